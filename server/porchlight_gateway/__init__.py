@@ -1,0 +1,1 @@
+"""The process that runs next to the devices and connects them to the Porchlight server."""

@@ -1,0 +1,127 @@
+"""The gateway's connection to the server: handshake, heartbeat, outbox upload and reconnection."""
+
+import asyncio
+import logging
+import random
+from typing import Protocol
+from uuid import UUID
+
+from websockets.asyncio.client import ClientConnection, connect
+from websockets.exceptions import WebSocketException
+
+from porchlight_gateway.clock import ServerClock, Stopwatch
+from porchlight_gateway.protocol.base import PROTOCOL_VERSION
+from porchlight_gateway.protocol.connection import (
+    HeartbeatAckMessage,
+    HeartbeatMessage,
+    HelloMessage,
+    WelcomeMessage,
+)
+from porchlight_gateway.protocol.events import EventAckMessage
+from porchlight_gateway.protocol.messages import GatewayMessage, ServerMessage, server_message_adapter
+from porchlight_gateway.storage.outbox import Outbox
+
+HEARTBEAT_INTERVAL_SECONDS = 60
+REPLY_TIMEOUT_SECONDS = 30
+MIN_RECONNECT_DELAY_SECONDS = 0.25
+MAX_RECONNECT_DELAY_SECONDS = 10
+MAX_SERVER_MESSAGE_BYTES = 16 * 2**20
+
+logger = logging.getLogger(__name__)
+
+
+class ClientListener(Protocol):
+    def handle_server_message(self, message: ServerMessage) -> None:
+        """Receives every message except acknowledgements."""
+
+    def list_reachable_device_ids(self) -> list[UUID]: ...
+
+
+class ServerClient:
+    def __init__(self, url: str, token: str, outbox: Outbox, listener: ClientListener) -> None:
+        self.clock = ServerClock()
+        self._url = url
+        self._token = token
+        self._outbox = outbox
+        self._listener = listener
+        self._send_queue: asyncio.Queue[GatewayMessage] | None = None
+        self._upload_requested = asyncio.Event()
+        self._batch_acknowledged = asyncio.Event()
+        self._heartbeat_acknowledged = asyncio.Event()
+        self._heartbeat_stopwatch = Stopwatch()
+
+    def send_message(self, message: GatewayMessage) -> None:
+        """Send on the current connection. Without one the message is dropped, never replayed."""
+        if self._send_queue is not None:
+            self._send_queue.put_nowait(message)
+
+    def request_upload(self) -> None:
+        self._upload_requested.set()
+
+    async def run(self) -> None:
+        """Stay connected until cancelled."""
+        delay_seconds = MIN_RECONNECT_DELAY_SECONDS
+        while True:
+            try:
+                async with connect(self._url, compression=None, max_size=MAX_SERVER_MESSAGE_BYTES) as socket:
+                    await self._perform_handshake(socket)
+                    delay_seconds = MIN_RECONNECT_DELAY_SECONDS
+                    await self._serve_connection(socket)
+            except* (OSError, WebSocketException) as errors:
+                logger.warning("No connection to %s: %r", self._url, errors.exceptions[0])
+            await asyncio.sleep(delay_seconds * random.uniform(0.5, 1))
+            delay_seconds = min(delay_seconds * 2, MAX_RECONNECT_DELAY_SECONDS)
+
+    async def _perform_handshake(self, socket: ClientConnection) -> None:
+        stopwatch = Stopwatch()
+        hello = HelloMessage(protocol_version=PROTOCOL_VERSION, token=self._token)
+        await socket.send(hello.model_dump_json())
+        async with asyncio.timeout(REPLY_TIMEOUT_SECONDS):
+            welcome = WelcomeMessage.model_validate_json(await socket.recv())
+        self.clock.synchronize(welcome.server_time, stopwatch)
+        logger.info("Connected to %s", self._url)
+
+    async def _serve_connection(self, socket: ClientConnection) -> None:
+        self._send_queue = asyncio.Queue()
+        try:
+            async with asyncio.TaskGroup() as tasks:
+                tasks.create_task(self._receive_messages(socket))
+                tasks.create_task(self._send_heartbeats())
+                tasks.create_task(self._upload_events())
+                while True:
+                    message = await self._send_queue.get()
+                    await socket.send(message.model_dump_json())
+        finally:
+            self._send_queue = None
+
+    async def _receive_messages(self, socket: ClientConnection) -> None:
+        while True:
+            match message := server_message_adapter.validate_json(await socket.recv()):
+                case HeartbeatAckMessage():
+                    self.clock.synchronize(message.server_time, self._heartbeat_stopwatch)
+                    self._heartbeat_acknowledged.set()
+                case EventAckMessage():
+                    self._outbox.delete_batch(message.batch_id)
+                    self._batch_acknowledged.set()
+                case _:
+                    self._listener.handle_server_message(message)
+
+    async def _send_heartbeats(self) -> None:
+        while True:
+            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+            self._heartbeat_stopwatch = Stopwatch()
+            heartbeat = HeartbeatMessage(reachable_device_ids=self._listener.list_reachable_device_ids())
+            await self._send_and_wait(heartbeat, self._heartbeat_acknowledged)
+
+    async def _upload_events(self) -> None:
+        while True:
+            self._upload_requested.clear()
+            while batch := self._outbox.read_batch():
+                await self._send_and_wait(batch, self._batch_acknowledged)
+            await self._upload_requested.wait()
+
+    async def _send_and_wait(self, message: GatewayMessage, acknowledged: asyncio.Event) -> None:
+        acknowledged.clear()
+        self.send_message(message)
+        async with asyncio.timeout(REPLY_TIMEOUT_SECONDS):
+            await acknowledged.wait()

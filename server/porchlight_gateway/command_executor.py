@@ -1,0 +1,98 @@
+"""Executes each command at most once, and never after its deadline."""
+
+import asyncio
+import logging
+from collections.abc import Callable
+from uuid import UUID
+
+from porchlight_gateway.clock import ServerClock
+from porchlight_gateway.commissioner import Commissioner
+from porchlight_gateway.driver import DeviceDriver, DeviceError
+from porchlight_gateway.protocol.commands import (
+    CommandMessage,
+    CommandResultMessage,
+    CommissionAction,
+    LockAction,
+    SetPowerAction,
+    UnlockAction,
+)
+from porchlight_gateway.protocol.messages import GatewayMessage
+from porchlight_gateway.storage.binding_table import BindingTable
+
+# A command id is kept this long after its deadline, in case a synchronization moves the clock back.
+DEDUPLICATION_MARGIN_SECONDS = 300
+
+logger = logging.getLogger(__name__)
+
+
+class CommandExecutor:
+    def __init__(
+        self,
+        driver: DeviceDriver,
+        bindings: BindingTable,
+        commissioner: Commissioner,
+        clock: ServerClock,
+        send_message: Callable[[GatewayMessage], None],
+    ) -> None:
+        self._driver = driver
+        self._bindings = bindings
+        self._commissioner = commissioner
+        self._clock = clock
+        self._send_message = send_message
+        self._received_command_ids: set[UUID] = set()
+
+    async def execute_command(self, command: CommandMessage) -> None:
+        if command.id in self._received_command_ids:
+            return
+        try:
+            remaining_seconds = self._require_remaining_seconds(command)
+            self._remember_command(command.id, remaining_seconds)
+            async with asyncio.timeout(remaining_seconds):
+                result = await self._execute_action(command)
+        except TimeoutError:
+            logger.warning("Command %s (%s) timed out", command.id, command.action.type)
+            return
+        except DeviceError as error:
+            result = CommandResultMessage(command_id=command.id, error=error.code)
+        if result is not None:
+            self._send_message(result)
+
+    async def _execute_action(self, command: CommandMessage) -> CommandResultMessage | None:
+        action = command.action
+        if isinstance(action, CommissionAction):
+            hardware_id = await self._commissioner.commission_device(command.id, action)
+            return CommandResultMessage(command_id=command.id, hardware_id=hardware_id)
+
+        hardware_id = self._get_hardware_id(action.device_id)
+        match action:
+            case UnlockAction():
+                state = await self._driver.probe_device(hardware_id)
+                if state.mode == "deadbolt":
+                    raise DeviceError("deadbolt")
+                remaining_seconds = self._require_remaining_seconds(command)
+                await self._driver.unlock_bolt(hardware_id, command.id, remaining_seconds)
+                return None
+            case LockAction():
+                await self._driver.probe_device(hardware_id)
+                await self._driver.lock_bolt(hardware_id, self._require_remaining_seconds(command))
+            case SetPowerAction():
+                await self._driver.set_power(hardware_id, action.power)
+        return CommandResultMessage(command_id=command.id)
+
+    def _get_hardware_id(self, device_id: UUID) -> str:
+        binding = self._bindings.find_by_device_id(device_id)
+        if binding is None or binding.is_removed:
+            raise DeviceError("offline")
+        return binding.hardware_id
+
+    def _require_remaining_seconds(self, command: CommandMessage) -> float:
+        remaining_seconds = self._clock.get_remaining_seconds(command.deadline)
+        if remaining_seconds <= 0:
+            raise TimeoutError
+        return remaining_seconds
+
+    def _remember_command(self, command_id: UUID, remaining_seconds: float) -> None:
+        self._received_command_ids.add(command_id)
+        asyncio.get_running_loop().call_later(
+            remaining_seconds + DEDUPLICATION_MARGIN_SECONDS, self._received_command_ids.discard, command_id
+        )

@@ -1,0 +1,34 @@
+"""Handshake and heartbeat messages."""
+
+from typing import Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from porchlight_gateway.protocol.base import ProtocolModel
+
+
+class HelloMessage(ProtocolModel):
+    """The gateway's first message."""
+
+    type: Literal["hello"] = "hello"
+    protocol_version: int
+    token: str = Field(repr=False)
+
+
+class WelcomeMessage(ProtocolModel):
+    """The reply to `hello`. A `bindings` message follows it."""
+
+    type: Literal["welcome"] = "welcome"
+    protocol_version: int
+    server_time: AwareDatetime
+
+
+class HeartbeatMessage(ProtocolModel):
+    type: Literal["heartbeat"] = "heartbeat"
+    reachable_device_ids: list[UUID]
+
+
+class HeartbeatAckMessage(ProtocolModel):
+    type: Literal["heartbeat.ack"] = "heartbeat.ack"
+    server_time: AwareDatetime

@@ -1,0 +1,1 @@
+"""The gateway's SQLite database: bindings, the outbox and the slot table."""

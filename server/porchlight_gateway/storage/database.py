@@ -1,0 +1,50 @@
+"""Opens the gateway's database and creates its schema."""
+
+import sqlite3
+from pathlib import Path
+
+from porchlight_gateway.storage.binding_table import BindingTable
+from porchlight_gateway.storage.outbox import Outbox
+from porchlight_gateway.storage.slot_table import SlotTable
+
+SCHEMA = """
+BEGIN;
+CREATE TABLE bindings (
+    device_id TEXT PRIMARY KEY,
+    hardware_id TEXT NOT NULL UNIQUE,
+    event_cursor TEXT,
+    is_removed INTEGER NOT NULL DEFAULT 0
+);
+CREATE TABLE slots (
+    device_id TEXT NOT NULL REFERENCES bindings ON DELETE CASCADE,
+    slot INTEGER NOT NULL,
+    method_id TEXT NOT NULL,
+    PRIMARY KEY (device_id, slot)
+);
+CREATE TABLE outbox (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    entry TEXT NOT NULL
+);
+PRAGMA user_version = 1;
+COMMIT;
+"""
+
+
+class GatewayDatabase:
+    """Every write method of its tables is one transaction, which is on disk when the method returns."""
+
+    def __init__(self, state_directory: Path) -> None:
+        state_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        self._connection = sqlite3.connect(state_directory / "gateway.sqlite3")
+        self._connection.executescript(
+            "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;"
+        )
+        (schema_version,) = self._connection.execute("PRAGMA user_version").fetchone()
+        if schema_version == 0:
+            self._connection.executescript(SCHEMA)
+        self.bindings = BindingTable(self._connection)
+        self.outbox = Outbox(self._connection)
+        self.slots = SlotTable(self._connection)
+
+    def close(self) -> None:
+        self._connection.close()
