@@ -1,0 +1,58 @@
+import re
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
+
+from porchlight.schemas import NormalizedCode, NormalizedName, RequestBody, ResponseModel
+
+CODE_LENGTH = 6
+MAX_DISPLAY_NAME_LENGTH = 40
+
+
+def normalize_email(value: str) -> str:
+    try:
+        return validate_email(value.strip(), check_deliverability=False).normalized.lower()
+    except EmailNotValidError:
+        raise ValueError("Enter an e-mail address like name@example.com") from None
+
+
+def validate_code(value: str) -> str:
+    if not re.fullmatch(f"[0-9]{{{CODE_LENGTH}}}", value):
+        raise ValueError(f"Enter the {CODE_LENGTH} digits from the e-mail")
+    return value
+
+
+Email = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+
+
+class RequestCodeBody(RequestBody):
+    email: Email
+
+
+class VerifyCodeBody(RequestBody):
+    email: Email
+    code: Annotated[str, NormalizedCode, AfterValidator(validate_code)]
+
+
+class UpdateUserBody(RequestBody):
+    display_name: Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), NormalizedName]
+
+
+class CodeSentResponse(ResponseModel):
+    expires_in_seconds: int
+
+
+class UserResponse(ResponseModel):
+    id: UUID
+    email: str
+    display_name: str
+    needs_name: bool
+    created_at: datetime
+
+
+class SessionResponse(ResponseModel):
+    token: str
+    user: UserResponse

@@ -1,0 +1,57 @@
+"""Session tokens."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy.orm import Session
+
+from porchlight.auth.models import AuthSession, User
+from porchlight.clock import get_current_time
+from porchlight.crypto import generate_token, hash_token
+from porchlight.errors import UnauthorizedError
+from porchlight.pubsub import Channel, publish_notifications
+
+SESSION_IDLE_LIFETIME = timedelta(days=90)
+# last_used_at is written at most this often, which keeps most requests read-only.
+LAST_USE_RESOLUTION = timedelta(hours=1)
+
+_USER_QUERY = (
+    select(User, AuthSession.last_used_at)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(AuthSession.token_hash == bindparam("token_hash"), User.deleted_at.is_(None))
+)
+
+
+def create_session_token(session: Session, user_id: UUID) -> str:
+    token = generate_token()
+    session.add(AuthSession(user_id=user_id, token_hash=hash_token(token), last_used_at=get_current_time()))
+    return token
+
+
+def authenticate_token(session: Session, token: str) -> User:
+    """Return the token's user or raise UnauthorizedError. Commits when it extends the session."""
+    now = get_current_time()
+    token_hash = hash_token(token)
+    row = session.execute(_USER_QUERY, {"token_hash": token_hash}).one_or_none()
+    if row is None or now - row.last_used_at >= SESSION_IDLE_LIFETIME:
+        raise UnauthorizedError
+    user, last_used_at = row
+    if now - last_used_at >= LAST_USE_RESOLUTION:
+        session.execute(update(AuthSession).filter_by(token_hash=token_hash).values(last_used_at=now))
+        session.commit()
+    return user
+
+
+def end_session(session: Session, token: str) -> None:
+    _end_sessions(session, AuthSession.token_hash == hash_token(token))
+
+
+def delete_expired_sessions(session: Session) -> None:
+    _end_sessions(session, AuthSession.last_used_at <= get_current_time() - SESSION_IDLE_LIFETIME)
+
+
+def _end_sessions(session: Session, condition: ColumnElement[bool]) -> None:
+    """Delete the matching sessions and close their sockets."""
+    token_hashes = session.scalars(delete(AuthSession).where(condition).returning(AuthSession.token_hash))
+    publish_notifications(session, Channel.SESSION_ENDED, [(token_hash, "") for token_hash in token_hashes])

@@ -1,0 +1,64 @@
+"""The production entry point: the `porchlight` command."""
+
+import logging
+
+import click
+from flask import Flask
+from flask.cli import ScriptInfo
+
+from porchlight.api.server import ApiServer
+from porchlight.app import create_app
+from porchlight.config import Settings, SmtpSettings, load_settings
+from porchlight.context import ServerContext
+from porchlight.gateways.cli import gateway_cli
+from porchlight.gateways.service import find_home_gateway
+from porchlight.mail import SmtpMailSender
+from porchlight.migration import migrate_database
+from porchlight.realtime.server import run_realtime
+from porchlight.scheduler import run_scheduler
+
+
+def create_production_context() -> ServerContext:
+    return ServerContext(
+        settings=load_settings(Settings),
+        mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+        find_gateway=find_home_gateway,
+    )
+
+
+def create_production_app() -> Flask:
+    return create_app(create_production_context())
+
+
+@click.group(context_settings={"obj": ScriptInfo(create_app=create_production_app)})
+def cli() -> None:
+    """Run and administer a Porchlight server."""
+    logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+
+
+@cli.command("migrate", with_appcontext=False)
+def apply_migrations() -> None:
+    """Bring the database schema up to date."""
+    migrate_database(load_settings(Settings).database_url)
+
+
+@cli.command("api", with_appcontext=False)
+def start_api() -> None:
+    """Serve the HTTP API."""
+    context = create_production_context()
+    ApiServer(context.settings, lambda: create_app(context)).run()
+
+
+@cli.command("realtime", with_appcontext=False)
+def start_realtime() -> None:
+    """Serve the phone and gateway sockets."""
+    run_realtime(create_production_context())
+
+
+@cli.command("scheduler", with_appcontext=False)
+def start_scheduler() -> None:
+    """Run the periodic jobs."""
+    run_scheduler(create_production_context())
+
+
+cli.add_command(gateway_cli)

@@ -1,0 +1,1 @@
+"""Gateway registration, connections and incoming messages."""

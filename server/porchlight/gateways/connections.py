@@ -1,0 +1,79 @@
+"""The database side of a gateway's socket."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import exists, literal_column, select, update
+from sqlalchemy.orm import Session
+
+from porchlight.clock import get_current_time
+from porchlight.commands.models import Command
+from porchlight.crypto import hash_token
+from porchlight.devices.models import Device
+from porchlight.devices.state import mark_gateway_devices_offline
+from porchlight.errors import UnauthorizedError
+from porchlight.gateways.models import Gateway
+from porchlight_gateway.protocol.bindings import BindingsMessage, DeviceBinding
+
+
+@dataclass(frozen=True)
+class GatewayConnection:
+    id: UUID
+    gateway_id: UUID
+    opened_at: datetime
+
+
+def open_connection(session: Session, token: str) -> GatewayConnection:
+    """Authenticate a gateway and supersede its previous connection."""
+    connection_id, now = uuid4(), get_current_time()
+    gateway_id = session.scalar(
+        update(Gateway)
+        .filter_by(token_hash=hash_token(token))
+        .values(connection_id=connection_id, last_seen_at=now)
+        .returning(Gateway.id)
+    )
+    if gateway_id is None:
+        raise UnauthorizedError
+    return GatewayConnection(connection_id, gateway_id, now)
+
+
+def renew_connection(session: Session, connection: GatewayConnection) -> None:
+    """Record that the connection is alive. Raises UnauthorizedError if it is superseded or revoked."""
+    if not _update_gateway(session, connection, last_seen_at=get_current_time()):
+        raise UnauthorizedError
+
+
+def close_connection(session: Session, connection: GatewayConnection) -> None:
+    """Mark the gateway's devices offline, unless a newer connection has superseded this one."""
+    if _update_gateway(session, connection, connection_id=None):
+        mark_gateway_devices_offline(session, connection.gateway_id)
+
+
+def create_bindings_message(session: Session, gateway_id: UUID) -> BindingsMessage:
+    devices = session.execute(
+        select(Device.id, Device.hardware_id, Device.removed_at).filter_by(gateway_id=gateway_id)
+    ).all()
+    # The gateway may have paired a device although its command expired or its result was rejected.
+    abandoned_device_ids = session.scalars(
+        select(Command.id).where(
+            Command.gateway_id == gateway_id,
+            Command.type == literal_column("'commission'"),
+            Command.status != "pending",
+            ~exists().where(Device.id == Command.id),
+        )
+    )
+    return BindingsMessage(
+        bindings=[
+            DeviceBinding(device_id=device.id, hardware_id=device.hardware_id)
+            for device in devices
+            if device.removed_at is None
+        ],
+        removed_device_ids=[*(device.id for device in devices if device.removed_at), *abandoned_device_ids],
+    )
+
+
+def _update_gateway(session: Session, connection: GatewayConnection, **values: object) -> bool:
+    """Update the gateway only if `connection` is its current one, and return whether it is."""
+    statement = update(Gateway).filter_by(id=connection.gateway_id, connection_id=connection.id)
+    return session.scalar(statement.values(**values).returning(Gateway.id)) is not None

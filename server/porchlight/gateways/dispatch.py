@@ -1,0 +1,34 @@
+"""Routes a gateway's message to the service that handles it."""
+
+from sqlalchemy.orm import Session
+
+from porchlight.clock import get_current_time
+from porchlight.commands.service import apply_command_result
+from porchlight.devices.state import apply_heartbeat, apply_reports
+from porchlight.gateways.connections import GatewayConnection, renew_connection
+from porchlight.unlock_events.ingestion import ingest_batch
+from porchlight_gateway.protocol.commands import CommandResultMessage
+from porchlight_gateway.protocol.connection import HeartbeatAckMessage, HeartbeatMessage
+from porchlight_gateway.protocol.events import EventAckMessage, EventBatchMessage
+from porchlight_gateway.protocol.messages import GatewayMessage, ServerMessage
+from porchlight_gateway.protocol.state import StateMessage
+
+
+def handle_gateway_message(
+    session: Session, connection: GatewayConnection, message: GatewayMessage
+) -> ServerMessage | None:
+    """Apply `message` and return the reply, which the caller must send only after the commit."""
+    gateway_id = connection.gateway_id
+    match message:
+        case StateMessage():
+            apply_reports(session, gateway_id, message.reports)
+        case CommandResultMessage():
+            apply_command_result(session, gateway_id, message)
+        case EventBatchMessage():
+            ingest_batch(session, gateway_id, message)
+            return EventAckMessage(batch_id=message.batch_id)
+        case HeartbeatMessage():
+            renew_connection(session, connection)
+            apply_heartbeat(session, gateway_id, message.reachable_device_ids)
+            return HeartbeatAckMessage(server_time=get_current_time())
+    return None

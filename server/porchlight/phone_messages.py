@@ -1,0 +1,68 @@
+"""Publishes messages to the phone socket. Each feature defines its own messages in its schemas."""
+
+from collections.abc import Sequence
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from porchlight.pubsub import Channel, publish_notification
+from porchlight.schemas import ResponseModel
+
+HomeResource = Literal["home", "rooms", "devices", "members", "invites", "methods", "timers", "events"]
+
+# Recipients are resolved for each message, so a revoked member's open socket receives nothing more.
+NOTIFY_MEMBERS_STATEMENT = text("""
+    SELECT pg_notify(:channel, memberships.user_id || ' ' || message.body)
+    FROM unnest(CAST(:home_ids AS uuid[]), CAST(:bodies AS text[]))
+        WITH ORDINALITY AS message (home_id, body, position)
+    JOIN memberships ON memberships.home_id = message.home_id AND memberships.status = 'active'
+    ORDER BY message.position
+""")
+
+
+class HomeMessage(ResponseModel):
+    """Subclasses add `type` and `data`."""
+
+    home_id: UUID
+
+
+class HomeChange(ResponseModel):
+    resource: HomeResource
+
+
+class HomeChangedMessage(HomeMessage):
+    """Tells a phone to fetch a resource again."""
+
+    type: Literal["home.changed"] = "home.changed"
+    data: HomeChange
+
+
+class HomeRemovedMessage(HomeMessage):
+    """Tells a phone that its user is no longer a member of the home."""
+
+    type: Literal["home.removed"] = "home.removed"
+    data: None = None
+
+
+def publish_to_members(session: Session, messages: Sequence[HomeMessage]) -> None:
+    """Send each message to the active members of its home when the transaction commits."""
+    if messages:
+        parameters = {
+            "channel": Channel.USER_MESSAGE.value,
+            "home_ids": [message.home_id for message in messages],
+            "bodies": [message.model_dump_json() for message in messages],
+        }
+        session.execute(NOTIFY_MEMBERS_STATEMENT, parameters)
+
+
+def publish_home_change(session: Session, home_id: UUID, *resources: HomeResource) -> None:
+    publish_to_members(
+        session,
+        [HomeChangedMessage(home_id=home_id, data=HomeChange(resource=resource)) for resource in resources],
+    )
+
+
+def publish_to_user(session: Session, user_id: UUID, message: ResponseModel) -> None:
+    publish_notification(session, Channel.USER_MESSAGE, user_id, message.model_dump_json())

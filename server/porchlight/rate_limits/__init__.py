@@ -1,0 +1,1 @@
+"""Fixed-window rate limits, stored in PostgreSQL so that all workers share them."""

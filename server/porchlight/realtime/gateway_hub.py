@@ -1,0 +1,110 @@
+"""The gateway sockets of one realtime process."""
+
+import asyncio
+import logging
+from dataclasses import dataclass, field
+
+from pydantic import ValidationError
+from websockets.asyncio.server import ServerConnection
+from websockets.frames import CloseCode
+
+from porchlight.clock import get_current_time
+from porchlight.commands.service import list_pending_commands
+from porchlight.crypto import Keyring
+from porchlight.gateways import connections
+from porchlight.gateways.dispatch import handle_gateway_message
+from porchlight.gateways.service import publish_gateway_change
+from porchlight.realtime.peer import AUTH_TIMEOUT_SECONDS, Peer
+from porchlight.realtime.transactions import TransactionRunner
+from porchlight_gateway.protocol.base import PROTOCOL_VERSION
+from porchlight_gateway.protocol.connection import HelloMessage, WelcomeMessage
+from porchlight_gateway.protocol.messages import gateway_message_adapter
+
+MAX_QUEUE_LENGTH = 16_384
+DRAIN_POLL_INTERVAL_SECONDS = 0.1
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass
+class ConnectedGateway:
+    connection: connections.GatewayConnection
+    peer: Peer
+    refresh_requested: asyncio.Event = field(default_factory=asyncio.Event)
+
+
+class GatewayHub:
+    def __init__(self, transactions: TransactionRunner, keyring: Keyring) -> None:
+        self._transactions = transactions
+        self._keyring = keyring
+        self._gateways: dict[str, ConnectedGateway] = {}
+
+    async def serve_socket(self, socket: ServerConnection) -> None:
+        async with asyncio.timeout(AUTH_TIMEOUT_SECONDS):
+            hello = HelloMessage.model_validate_json(await socket.recv())
+        if hello.protocol_version != PROTOCOL_VERSION:
+            await socket.close(CloseCode.POLICY_VIOLATION, f"protocolVersion must be {PROTOCOL_VERSION}")
+            return
+        connection = await self._transactions.run(connections.open_connection, hello.token)
+        gateway = ConnectedGateway(connection, Peer(socket, MAX_QUEUE_LENGTH))
+        welcome = WelcomeMessage(protocol_version=PROTOCOL_VERSION, server_time=get_current_time())
+        gateway.peer.send_text(welcome.model_dump_json())
+
+        gateway_id = str(connection.gateway_id)
+        if superseded_gateway := self._gateways.get(gateway_id):
+            superseded_gateway.peer.close(CloseCode.NORMAL_CLOSURE, "superseded by a newer connection")
+        self._gateways[gateway_id] = gateway
+        try:
+            # This triggers the first refresh here, and closes a superseded socket in another process.
+            await self._transactions.run(publish_gateway_change, connection.gateway_id)
+            async with asyncio.TaskGroup() as tasks:
+                tasks.create_task(self._serve_refresh_requests(gateway))
+                tasks.create_task(self._receive_messages(socket, gateway))
+        finally:
+            if self._gateways.get(gateway_id) is gateway:
+                del self._gateways[gateway_id]
+            await self._transactions.run(connections.close_connection, connection)
+
+    def send_command(self, gateway_id: str, encrypted_message: str) -> None:
+        if gateway := self._gateways.get(gateway_id):
+            gateway.peer.send_text(self._keyring.decrypt_text(encrypted_message))
+
+    def refresh_gateway(self, gateway_id: str) -> None:
+        if gateway := self._gateways.get(gateway_id):
+            gateway.refresh_requested.set()
+
+    def refresh_all_gateways(self) -> None:
+        for gateway in self._gateways.values():
+            gateway.refresh_requested.set()
+
+    async def wait_for_pending_commands(self) -> None:
+        gateway_ids = [gateway.connection.gateway_id for gateway in self._gateways.values()]
+        while await self._transactions.run(list_pending_commands, gateway_ids):  # noqa: ASYNC110
+            await asyncio.sleep(DRAIN_POLL_INTERVAL_SECONDS)
+
+    async def _receive_messages(self, socket: ServerConnection, gateway: ConnectedGateway) -> None:
+        while True:
+            try:
+                message = gateway_message_adapter.validate_json(await socket.recv())
+            except ValidationError as error:
+                logger.warning("Invalid message from gateway %s: %s", gateway.connection.gateway_id, error)
+                continue
+            reply = await self._transactions.run(handle_gateway_message, gateway.connection, message)
+            if reply is not None:
+                gateway.peer.send_text(reply.model_dump_json())
+
+    async def _serve_refresh_requests(self, gateway: ConnectedGateway) -> None:
+        """Check that the connection is current, then send whatever a lost notification could have held."""
+        connection = gateway.connection
+        while True:
+            await gateway.refresh_requested.wait()
+            gateway.refresh_requested.clear()
+            await self._transactions.run(connections.renew_connection, connection)
+            bindings = await self._transactions.run(
+                connections.create_bindings_message, connection.gateway_id
+            )
+            gateway.peer.send_text(bindings.model_dump_json())
+            for command in await self._transactions.run(list_pending_commands, [connection.gateway_id]):
+                # The gateway deduplicates in memory, so a command from before it restarted could run twice.
+                if command.encrypted_message and command.created_at >= connection.opened_at:
+                    gateway.peer.send_text(self._keyring.decrypt_text(command.encrypted_message))

@@ -1,0 +1,33 @@
+"""Calls the synchronous services from the event loop."""
+
+import asyncio
+from collections.abc import Callable
+from typing import Concatenate, ParamSpec, TypeVar
+
+from sqlalchemy.orm import Session
+
+from porchlight.database import SessionFactory
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+
+class TransactionRunner:
+    def __init__(self, session_factory: SessionFactory) -> None:
+        self._session_factory = session_factory
+
+    async def run(
+        self,
+        service: Callable[Concatenate[Session, Parameters], Result],
+        *args: Parameters.args,
+        **kwargs: Parameters.kwargs,
+    ) -> Result:
+        """Call `service` in a worker thread, and return its result after the commit."""
+
+        def run_transaction() -> Result:
+            with self._session_factory() as session:
+                result = service(session, *args, **kwargs)
+                session.commit()
+                return result
+
+        return await asyncio.to_thread(run_transaction)

@@ -1,0 +1,20 @@
+"""The IANA time zone field type."""
+
+from importlib.resources import files
+from typing import Annotated
+
+from pydantic import AfterValidator
+
+# tzdata's list includes aliases such as Asia/Calcutta, and no host-specific entries such as localtime.
+_NAMES_BY_LOWER_CASE = {name.lower(): name for name in (files("tzdata") / "zones").read_text().split()}
+
+
+def normalize_time_zone(value: str) -> str:
+    name = _NAMES_BY_LOWER_CASE.get(value.strip().replace(" ", "_").lower())
+    # "Factory" is tzdata's placeholder for an unconfigured zone.
+    if name is None or name == "Factory":
+        raise ValueError("Choose a time zone such as Europe/Berlin")
+    return name
+
+
+TimeZoneName = Annotated[str, AfterValidator(normalize_time_zone)]

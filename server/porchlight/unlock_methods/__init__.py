@@ -1,0 +1,1 @@
+"""Fingerprints, passwords and cards."""
