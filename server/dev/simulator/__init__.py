@@ -1,0 +1,1 @@
+"""Simulated locks and switches, their driver and their control API."""

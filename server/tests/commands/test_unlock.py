@@ -1,0 +1,204 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select
+
+from porchlight.clock import get_current_time
+from porchlight.commands.models import Command
+from porchlight.commands.service import build_command, expire_overdue_commands
+from porchlight.commands.waiters import WaiterRegistry
+from porchlight_gateway.protocol.commands import UnlockAction
+from tests.support.waiting import wait_until
+
+HOUR = timedelta(hours=1)
+
+
+@pytest.fixture
+def lock(live_system):
+    return live_system.add_lock()
+
+
+@pytest.fixture
+def list_outcomes(owner_client, lock):
+    def list_outcomes():
+        events = owner_client.get(f"/devices/{lock.id}/events").json["items"]
+        return [(event["result"], event["reason"], event["actorName"]) for event in reversed(events)]
+
+    return list_outcomes
+
+
+def request_unlock(client, lock, timeout_seconds=None, **body):
+    if timeout_seconds is not None:
+        body["expiresAt"] = (get_current_time() + timedelta(seconds=timeout_seconds)).isoformat()
+    return client.post(f"/devices/{lock.id}/unlock", json=body or None)
+
+
+def test_unlock_returns_the_unlocked_device(owner_client, lock):
+    assert request_unlock(owner_client, lock).json["lockState"]["bolt"] == "unlocked"
+
+
+def test_event_is_committed_before_the_response(owner_client, lock, list_outcomes):
+    request_unlock(owner_client, lock)
+
+    assert list_outcomes() == [("success", None, "Alex")]
+
+
+def test_lock_closes_the_bolt_without_an_event(live_system, owner_client, lock, list_outcomes):
+    live_system.update_simulated_device(lock, bolt="unlocked")
+
+    response = owner_client.post(f"/devices/{lock.id}/lock")
+
+    assert (response.json["lockState"]["bolt"], list_outcomes()) == ("locked", [])
+
+
+def test_granted_member_unlocks_inside_the_access_window(factory, home, lock):
+    now = get_current_time()
+    member = factory.create_member(
+        home, granted_lock_ids=[lock.id], access_start=now - HOUR, access_end=now + HOUR
+    )
+
+    assert request_unlock(factory.create_client(member), lock).status_code == 200
+
+
+@pytest.mark.parametrize("reason", ["no_grant", "access_not_started", "access_ended"])
+def test_member_without_access_is_refused_and_logged(live_system, factory, home, lock, list_outcomes, reason):
+    fields = {
+        "no_grant": {},
+        "access_not_started": {"granted_lock_ids": [lock.id], "access_start": get_current_time() + HOUR},
+        "access_ended": {"granted_lock_ids": [lock.id], "access_end": get_current_time()},
+    }[reason]
+
+    response = request_unlock(factory.create_client(factory.create_member(home, **fields)), lock)
+
+    assert (response.status_code, response.json["code"]) == (403, reason)
+    assert list_outcomes() == [("denied", reason, "Maya")]
+    assert live_system.get_received_commands(lock) == []
+
+
+def test_command_deadline_does_not_outlast_the_members_access(session, factory, home, lock):
+    access_end = get_current_time() + timedelta(seconds=5)
+    member = factory.create_member(home, granted_lock_ids=[lock.id], access_end=access_end)
+
+    request_unlock(factory.create_client(member), lock)
+
+    assert session.scalar(select(Command.deadline)) == access_end
+
+
+def test_another_homes_owner_gets_404(live_system, factory, lock, list_outcomes):
+    other_owner = factory.create_user()
+    factory.create_home(other_owner)
+
+    assert request_unlock(factory.create_client(other_owner), lock).status_code == 404
+    assert (list_outcomes(), live_system.get_received_commands(lock)) == ([], [])
+
+
+@pytest.mark.parametrize(
+    ("state", "reason", "message"),
+    [
+        ({"online": False}, "offline", "This lock is offline"),
+        ({"mode": "deadbolt"}, "deadbolt", "Deadbolt on"),
+    ],
+)
+def test_unavailable_lock_is_refused_and_logged(
+    live_system, owner_client, lock, list_outcomes, state, reason, message
+):
+    live_system.update_simulated_device(lock, **state)
+    wait_until(lambda: owner_client.get(f"/devices/{lock.id}").json["stateVersion"] > lock.state_version)
+
+    response = request_unlock(owner_client, lock)
+
+    assert (response.status_code, response.json["message"]) == (409, message)
+    assert list_outcomes() == [("denied", reason, "Alex")]
+    assert live_system.get_received_commands(lock) == []
+
+
+def test_jammed_lock_logs_one_denied_event(live_system, owner_client, lock, list_outcomes):
+    live_system.update_simulated_device(lock, jammed=True)
+
+    assert request_unlock(owner_client, lock).json["code"] == "jammed"
+    assert list_outcomes() == [("denied", "jammed", "Alex")]
+
+
+def test_request_that_arrives_after_its_deadline_sends_no_command(
+    live_system, owner_client, lock, list_outcomes
+):
+    assert request_unlock(owner_client, lock, timeout_seconds=-1).status_code == 409
+    assert list_outcomes() == [("denied", "request_expired", "Alex")]
+    assert live_system.get_received_commands(lock) == []
+
+
+def test_repeated_request_id_unlocks_once(live_system, owner_client, lock):
+    with ThreadPoolExecutor() as executor:
+        responses = executor.map(lambda _: request_unlock(owner_client, lock, requestId="a1"), range(3))
+
+    assert [response.status_code for response in responses] == [200] * 3
+    assert live_system.get_received_commands(lock) == ["unlock"]
+
+
+def test_second_request_returns_409_while_one_is_pending(live_system, owner_client, lock):
+    live_system.update_simulated_device(lock, drop_replies=True)
+    with ThreadPoolExecutor() as executor:
+        executor.submit(request_unlock, owner_client, lock)
+        wait_until(lambda: live_system.get_received_commands(lock))
+
+        response = request_unlock(owner_client, lock)
+        live_system.update_simulated_device(lock, drop_replies=False)
+
+    assert (response.status_code, response.json["code"]) == (409, "command_pending")
+    assert live_system.get_received_commands(lock) == ["unlock"]
+
+
+def test_silent_lock_returns_504_and_logs_unconfirmed(live_system, owner_client, lock, list_outcomes):
+    live_system.update_simulated_device(lock, drop_replies=True)
+
+    response = request_unlock(owner_client, lock, timeout_seconds=1)
+
+    assert (response.status_code, response.json["message"]) == (504, "Lock did not respond")
+    assert list_outcomes() == [("unconfirmed", None, "Alex")]
+
+
+def test_late_confirmation_adds_a_success_with_the_same_person(
+    live_system, owner_client, lock, list_outcomes
+):
+    live_system.update_simulated_device(lock, drop_replies=True)
+    request_unlock(owner_client, lock, timeout_seconds=2)
+
+    live_system.update_simulated_device(lock, drop_replies=False)
+
+    wait_until(lambda: len(list_outcomes()) == 2)
+    assert list_outcomes() == [("unconfirmed", None, "Alex"), ("success", None, "Alex")]
+
+
+def test_scheduler_logs_a_command_whose_api_process_died(
+    session, context, factory, owner, lock, list_outcomes
+):
+    action = UnlockAction(device_id=lock.id)
+    factory.save_row(
+        build_command(context.keyring, lock.gateway_id, action, get_current_time(), user_id=owner.id)
+    )
+
+    expire_overdue_commands(session)
+    session.commit()
+
+    assert list_outcomes() == [("unconfirmed", None, "Alex")]
+
+
+def test_overdue_command_does_not_block_the_next_unlock(context, factory, owner, owner_client, lock):
+    action = UnlockAction(device_id=lock.id)
+    factory.save_row(
+        build_command(context.keyring, lock.gateway_id, action, get_current_time(), user_id=owner.id)
+    )
+
+    assert request_unlock(owner_client, lock).status_code == 200
+
+
+def test_full_worker_returns_503(live_system, app, settings, monkeypatch, owner_client, lock, list_outcomes):
+    full_registry = WaiterRegistry(settings.database_url, capacity=0)
+    monkeypatch.setitem(app.extensions, "waiter_registry", full_registry)
+
+    response = request_unlock(owner_client, lock)
+    full_registry.close()
+
+    assert (response.status_code, list_outcomes()) == (503, [("denied", "server_busy", "Alex")])
+    assert live_system.get_received_commands(lock) == []

@@ -1,0 +1,44 @@
+import pytest
+
+
+def create_home(client, name="Flat", time_zone="Europe/Berlin"):
+    return client.post("/homes", json={"name": name, "timeZone": time_zone})
+
+
+def test_creator_owns_the_home(owner, owner_client):
+    create_home(owner_client)
+
+    (home,) = owner_client.get("/homes").json["items"]
+    assert (home["name"], home["ownerId"], home["role"]) == ("Flat", str(owner.id), "owner")
+
+
+@pytest.mark.parametrize(
+    ("typed_name", "expected_name"),
+    [("  Beach   house ", "Beach house"), ("Cafe\u0301", "Café"), ("🏠" * 40, "🏠" * 40), ("'; --", "'; --")],
+)
+def test_name_is_normalized(owner_client, typed_name, expected_name):
+    assert create_home(owner_client, typed_name).json["name"] == expected_name
+
+
+@pytest.mark.parametrize("name", ["", "   ", "\u200b", "x" * 41, "a\x00b", 7, None])
+def test_invalid_name_returns_422(owner_client, name):
+    assert list(create_home(owner_client, name).json["fields"]) == ["name"]
+
+
+@pytest.mark.parametrize(
+    ("typed_zone", "expected_zone"),
+    [("Asia/Calcutta", "Asia/Calcutta"), (" america/new york ", "America/New_York")],
+)
+def test_time_zone_is_normalized(owner_client, typed_zone, expected_zone):
+    assert create_home(owner_client, time_zone=typed_zone).json["timeZone"] == expected_zone
+
+
+@pytest.mark.parametrize("time_zone", ["Mars/Olympus", "../etc/passwd", "localtime", "Europe"])
+def test_unknown_time_zone_returns_422(owner_client, time_zone):
+    assert list(create_home(owner_client, time_zone=time_zone).json["fields"]) == ["timeZone"]
+
+
+def test_revoked_member_does_not_see_the_home(factory, home):
+    client = factory.create_client(factory.create_member(home, status="revoked"))
+
+    assert client.get("/homes").json == {"items": []}

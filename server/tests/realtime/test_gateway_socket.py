@@ -1,0 +1,77 @@
+import pytest
+
+from porchlight.gateways.cli import gateway_cli
+from porchlight.gateways.connections import close_connection, open_connection
+
+
+@pytest.fixture
+def other_home(factory, owner):
+    return factory.create_home(owner, name="Cabin")
+
+
+def test_devices_go_offline_when_the_gateway_disconnects(live_system, owner_client):
+    live_system.add_lock()
+    phone = live_system.connect_phone(owner_client.token)
+
+    live_system.stop_gateway()
+
+    assert phone.receive_message("device.online")["data"]["online"] is False
+
+
+def test_new_connection_closes_the_previous_one(live_system, other_home):
+    first_socket = live_system.connect_scripted_gateway(other_home)
+
+    live_system.connect_scripted_gateway(other_home)
+
+    assert first_socket.receive_close_code() == 1000
+
+
+def test_closing_a_superseded_connection_keeps_devices_online(session, factory, home):
+    lock = factory.create_lock(home)
+    superseded_connection = open_connection(session, factory.gateway_tokens[home.id])
+    open_connection(session, factory.gateway_tokens[home.id])
+
+    close_connection(session, superseded_connection)
+
+    assert lock.online is True
+
+
+@pytest.mark.parametrize(("protocol_version", "expected_close_code"), [(1, 4401), (99, 1008)])
+def test_invalid_hello_closes_the_socket(live_system, protocol_version, expected_close_code):
+    socket = live_system.open_socket("/gateway/ws")
+
+    socket.send_message({"type": "hello", "protocolVersion": protocol_version, "token": "unknown"})
+
+    assert socket.receive_close_code() == expected_close_code
+
+
+def test_malformed_message_does_not_end_the_connection(live_system, other_home):
+    socket = live_system.connect_scripted_gateway(other_home)
+
+    socket.connection.send("{")
+    socket.send_message({"type": "heartbeat", "reachableDeviceIds": []})
+
+    assert socket.receive_message()["type"] == "heartbeat.ack"
+
+
+def test_revoke_command_closes_the_socket(live_system, app, owner, other_home):
+    socket = live_system.connect_scripted_gateway(other_home)
+
+    app.test_cli_runner().invoke(gateway_cli, ["revoke", owner.email, "--home-id", str(other_home.id)])
+
+    assert socket.receive_close_code() == 4401
+
+
+def test_register_command_prints_a_working_token(session, app, factory, owner, home):
+    result = app.test_cli_runner().invoke(gateway_cli, ["register", owner.email.upper()])
+
+    connection = open_connection(session, result.stdout.strip())
+
+    assert connection.gateway_id == factory.create_lock(home).gateway_id
+
+
+def test_register_command_lists_the_homes_when_the_owner_has_several(app, owner, home, other_home):
+    result = app.test_cli_runner().invoke(gateway_cli, ["register", owner.email])
+
+    assert result.exit_code == 1
+    assert f"{other_home.id}  Cabin" in result.stderr
