@@ -6,6 +6,7 @@ import random
 from typing import Protocol
 from uuid import UUID
 
+from pydantic import ValidationError
 from websockets.asyncio.client import ClientConnection, connect
 from websockets.exceptions import WebSocketException
 
@@ -67,7 +68,7 @@ class ServerClient:
                     await self._perform_handshake(socket)
                     delay_seconds = MIN_RECONNECT_DELAY_SECONDS
                     await self._serve_connection(socket)
-            except* (OSError, WebSocketException) as errors:
+            except* (OSError, ValidationError, WebSocketException) as errors:
                 logger.warning("No connection to %s: %r", self._url, errors.exceptions[0])
             await asyncio.sleep(delay_seconds * random.uniform(0.5, 1))
             delay_seconds = min(delay_seconds * 2, MAX_RECONNECT_DELAY_SECONDS)
@@ -96,7 +97,12 @@ class ServerClient:
 
     async def _receive_messages(self, socket: ClientConnection) -> None:
         while True:
-            match message := server_message_adapter.validate_json(await socket.recv()):
+            try:
+                message = server_message_adapter.validate_json(await socket.recv())
+            except ValidationError as error:
+                logger.warning("Ignored an invalid message from %s: %s", self._url, error)
+                continue
+            match message:
                 case HeartbeatAckMessage():
                     self.clock.synchronize(message.server_time, self._heartbeat_stopwatch)
                     self._heartbeat_acknowledged.set()

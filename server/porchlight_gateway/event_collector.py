@@ -6,7 +6,7 @@ from collections.abc import Callable
 from uuid import UUID
 
 from porchlight_gateway.driver import DeviceDriver
-from porchlight_gateway.protocol.events import LockEvent, LogRecord, OutboxEntry
+from porchlight_gateway.protocol.events import LockEvent, LogRecord, OutboxEntry, derive_source_id
 from porchlight_gateway.storage.database import GatewayDatabase
 
 READ_TIMEOUT_SECONDS = 30
@@ -35,7 +35,7 @@ class EventCollector:
             entries = [
                 OutboxEntry(
                     device_id=device_id,
-                    source_id=source_id,
+                    source_id=derive_source_id(source_id),
                     method_id=_find_method_id(record, method_ids),
                     record=record,
                 )

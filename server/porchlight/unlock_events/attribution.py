@@ -5,13 +5,14 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import any_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from porchlight.auth.models import User
 from porchlight.commands.models import Command
 from porchlight.devices.models import Device
 from porchlight.rooms.models import Room
+from porchlight.unlock_events.models import UnlockEvent
 from porchlight.unlock_methods.models import UnlockMethod
 from porchlight_gateway.protocol.events import LockEvent, OutboxEntry
 
@@ -30,6 +31,7 @@ _COMMANDS_QUERY = (
     select(Command, User.display_name)
     .join(User, User.id == Command.user_id)
     .where(Command.id == any_(bindparam("ids")), Command.type == "unlock")
+    .where(~exists().where(UnlockEvent.command_id == Command.id, UnlockEvent.result == "success"))
     .order_by(Command.id)
     .with_for_update(of=Command, key_share=True)
 )
@@ -49,6 +51,9 @@ class Attribution(NamedTuple):
     method_id: UUID | None = None
     method_label: str | None = None
     command: Command | None = None
+
+
+NO_ATTRIBUTION = Attribution()
 
 
 def load_locks(session: Session, gateway_id: UUID, device_ids: set[UUID]) -> dict[UUID, LockSnapshot]:
@@ -73,6 +78,13 @@ class AttributionIndex:
                 attribution = Attribution(command.user_id, user_name, command=command)
                 self._attributions[command.device_id, "remote", command.id] = attribution
 
-    def get_attribution(self, entry: OutboxEntry, event: LockEvent) -> Attribution:
-        reference_id = event.command_id if event.method == "remote" else entry.method_id
-        return self._attributions.get((entry.device_id, event.method, reference_id), Attribution())
+    def attribute_event(self, entry: OutboxEntry, event: LockEvent) -> Attribution:
+        """Call this in the batch's order: a command accounts only for the first unlock that cites it."""
+        if event.method != "remote":
+            # A credential that the lock did not recognize is nobody's, whichever slot the lock reports.
+            method_id = None if event.reason == "invalid_credential" else entry.method_id
+            return self._attributions.get((entry.device_id, event.method, method_id), NO_ATTRIBUTION)
+        key = (entry.device_id, "remote", event.command_id)
+        if event.result == "success":
+            return self._attributions.pop(key, NO_ATTRIBUTION)
+        return self._attributions.get(key, NO_ATTRIBUTION)

@@ -1,5 +1,6 @@
 """Records the time ranges in which events were lost."""
 
+from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -13,14 +14,24 @@ from porchlight.unlock_events.models import UnlockEvent, UnlockEventGap
 from porchlight_gateway.protocol.events import EventGap
 
 
-def record_gap(
-    session: Session, lock: LockSnapshot, source_id: str, gap: EventGap, received_at: datetime
-) -> None:
-    """Store `gap` once. An unknown or implausible bound is replaced by the widest possible one."""
-    end_at = gap.end_at if gap.end_at and lock.bound_at <= gap.end_at <= received_at else received_at
-    if gap.start_at and lock.bound_at <= gap.start_at <= end_at:
-        start_at = gap.start_at
-    else:
+@dataclass(frozen=True)
+class ReportedGap:
+    lock: LockSnapshot
+    source_id: str
+    record: EventGap
+    # The number of events that precede the gap in its batch.
+    event_index: int
+
+
+def record_gap(session: Session, gap: ReportedGap, latest_end_at: datetime) -> None:
+    """Store `gap` once.
+
+    An unknown or implausible end becomes `latest_end_at`, and such a start the lock's previous event.
+    """
+    lock, start_at, end_at = gap.lock, gap.record.start_at, gap.record.end_at
+    if end_at is None or not lock.bound_at <= end_at <= latest_end_at:
+        end_at = latest_end_at
+    if start_at is None or not lock.bound_at <= start_at <= end_at:
         start_at = _find_previous_event_time(session, lock, end_at) or lock.bound_at
     session.execute(
         insert(UnlockEventGap)
@@ -28,10 +39,10 @@ def record_gap(
             id=uuid7(),
             home_id=lock.home_id,
             device_id=lock.id,
-            source_id=source_id,
+            source_id=gap.source_id,
             start_at=start_at,
             end_at=end_at,
-            lost_event_count=gap.lost_event_count,
+            lost_event_count=gap.record.lost_event_count,
             device_name=lock.name,
         )
         .on_conflict_do_nothing()
@@ -40,8 +51,9 @@ def record_gap(
 
 
 def _find_previous_event_time(session: Session, lock: LockSnapshot, before: datetime) -> datetime | None:
+    """Ignore the events that the server wrote, which it also does while the lock is offline."""
     return session.scalar(
         select(func.max(UnlockEvent.at)).where(
-            UnlockEvent.device_id == lock.id, UnlockEvent.at <= before, UnlockEvent.source_id.is_not(None)
+            UnlockEvent.device_id == lock.id, UnlockEvent.at < before, UnlockEvent.source_id.is_not(None)
         )
     )

@@ -11,9 +11,16 @@ from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
 from porchlight.commands.service import finish_command
 from porchlight.unlock_events.attribution import Attribution, AttributionIndex, LockSnapshot, load_locks
-from porchlight.unlock_events.gaps import record_gap
+from porchlight.unlock_events.gaps import ReportedGap, record_gap
 from porchlight.unlock_events.recording import NewUnlockEvent, record_events
-from porchlight_gateway.protocol.events import EventBatchMessage, EventGap, LockEvent, OutboxEntry
+from porchlight_gateway.protocol.events import (
+    EventBatchMessage,
+    EventGap,
+    InvalidEntry,
+    LockEvent,
+    OutboxEntry,
+    derive_source_id,
+)
 
 # A lock's clock may be off by this much before its time counts as implausible.
 CLOCK_TOLERANCE = timedelta(seconds=30)
@@ -22,36 +29,56 @@ logger = logging.getLogger(__name__)
 
 
 def ingest_batch(session: Session, gateway_id: UUID, batch: EventBatchMessage) -> None:
-    """Store each entry once. An entry whose record is invalid is stored as a gap."""
+    """Store each entry once. An invalid entry is stored as a gap."""
     received_at = get_current_time()
-    entries = [entry for entry in batch.entries if isinstance(entry, OutboxEntry)]
+    entries = [entry for entry in batch.entries if isinstance(entry, OutboxEntry | InvalidEntry)]
     locks = load_locks(session, gateway_id, {entry.device_id for entry in entries})
-    entries = [entry for entry in entries if entry.device_id in locks]
-    if ignored_count := len(batch.entries) - len(entries):
+    valid_entries = [_replace_invalid_entry(entry) for entry in entries if entry.device_id in locks]
+    if ignored_count := len(batch.entries) - len(valid_entries):
         logger.warning("Ignored %d entries that name no lock of gateway %s", ignored_count, gateway_id)
 
-    attribution_index = AttributionIndex(session, entries)
-    events = []
-    for entry in entries:
+    attribution_index = AttributionIndex(session, valid_entries)
+    events: list[NewUnlockEvent] = []
+    gaps = []
+    confirmations = []
+    for entry in valid_entries:
         lock, record = locks[entry.device_id], entry.record
         if isinstance(record, LockEvent):
-            attribution = attribution_index.get_attribution(entry, record)
+            attribution = attribution_index.attribute_event(entry, record)
             events.append(_build_event(lock, entry.source_id, record, attribution, received_at))
             if attribution.command is not None:
-                _confirm_command(session, attribution.command, record)
+                confirmations.append((attribution.command, record))
         else:
-            gap = record if isinstance(record, EventGap) else EventGap(lost_event_count=1)
-            record_gap(session, lock, entry.source_id, gap, received_at)
+            gaps.append(ReportedGap(lock, entry.source_id, record, event_index=len(events)))
+
+    # Events come first: they bound the gaps, and take precedence over the server's record of a failure.
     record_events(session, events)
+    for gap in gaps:
+        later_times = (event.at for event in events[gap.event_index :] if event.device_id == gap.lock.id)
+        record_gap(session, gap, latest_end_at=next(later_times, received_at))
+    for command, record in confirmations:
+        _confirm_command(session, command, record)
+
+
+def _replace_invalid_entry(entry: OutboxEntry | InvalidEntry) -> OutboxEntry:
+    """Return a gap of one event for an invalid entry. Its source id is the same on every delivery."""
+    if isinstance(entry, OutboxEntry):
+        return entry
+    logger.warning("Recording an invalid entry of lock %s as a gap", entry.device_id)
+    source_id = derive_source_id(entry.model_dump_json())
+    return OutboxEntry(device_id=entry.device_id, source_id=source_id, record=EventGap(lost_event_count=1))
 
 
 def _confirm_command(session: Session, command: Command, event: LockEvent) -> None:
     if command.status != "pending":
         return
-    if event.result == "success":
-        finish_command(session, command, "succeeded")
-    else:
-        finish_command(session, command, "failed", "jammed" if event.reason == "jammed" else "refused")
+    match event.result, event.reason:
+        case "success", _:
+            finish_command(session, command, "succeeded")
+        case _, "deadbolt" | "jammed" as reason:
+            finish_command(session, command, "failed", reason)
+        case _:
+            finish_command(session, command, "failed", "refused")
 
 
 def _build_event(
@@ -70,7 +97,7 @@ def _build_event(
         is_time_approximate=at is None,
         method=event.method,
         result=event.result,
-        reason=event.reason,
+        reason=(event.reason or "refused") if event.result == "denied" else None,
         actor_user_id=attribution.actor_user_id,
         actor_name=attribution.actor_name,
         method_id=attribution.method_id,

@@ -1,13 +1,16 @@
 """Unlock events and gaps, sent in acknowledged batches."""
 
+import hashlib
+import re
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, JsonValue
+from pydantic import AwareDatetime, ConfigDict, Field, JsonValue
 
 from porchlight_gateway.protocol.base import ProtocolModel
 
 MAX_ENTRIES_PER_BATCH = 500
+SOURCE_ID_PATTERN = r"^[!-~]{1,100}$"
 
 EventMethod = Literal["remote", "fingerprint", "password", "card", "key", "inside", "manual", "other"]
 LockDenialReason = Literal["invalid_credential", "credential_disabled", "deadbolt", "jammed", "refused"]
@@ -40,11 +43,21 @@ LogRecord = Annotated[LockEvent | EventGap, Field(discriminator="kind")]
 class OutboxEntry(ProtocolModel):
     device_id: UUID
     # Unique for the device and identical on every delivery.
-    source_id: str = Field(pattern=r"^[!-~]{1,100}$")
+    source_id: str = Field(pattern=SOURCE_ID_PATTERN)
     # The unlock method that occupied the event's slot.
     method_id: UUID | None = None
-    # A record that is not a valid LogRecord remains plain JSON, and the server stores a gap for it.
-    record: LogRecord | JsonValue = Field(union_mode="left_to_right")
+    record: LogRecord
+
+
+class InvalidEntry(ProtocolModel):
+    """Names a device but is not a valid OutboxEntry. The server stores a gap for it."""
+
+    model_config = ConfigDict(extra="allow")
+
+    device_id: UUID
+
+
+BatchEntry = Annotated[OutboxEntry | InvalidEntry | JsonValue, Field(union_mode="left_to_right")]
 
 
 class EventBatchMessage(ProtocolModel):
@@ -52,9 +65,7 @@ class EventBatchMessage(ProtocolModel):
 
     type: Literal["events"] = "events"
     batch_id: int
-    entries: list[Annotated[OutboxEntry | JsonValue, Field(union_mode="left_to_right")]] = Field(
-        max_length=MAX_ENTRIES_PER_BATCH
-    )
+    entries: list[BatchEntry] = Field(max_length=MAX_ENTRIES_PER_BATCH)
 
 
 class EventAckMessage(ProtocolModel):
@@ -62,3 +73,10 @@ class EventAckMessage(ProtocolModel):
 
     type: Literal["events.ack"] = "events.ack"
     batch_id: int
+
+
+def derive_source_id(key: str) -> str:
+    """Return `key` if it is a valid source id, and otherwise its hash."""
+    if re.fullmatch(SOURCE_ID_PATTERN, key):
+        return key
+    return f"sha256:{hashlib.sha256(key.encode(errors='surrogatepass')).hexdigest()}"
