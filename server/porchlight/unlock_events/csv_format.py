@@ -34,16 +34,15 @@ HEADER = (",".join(COLUMN_NAMES) + "\r\n").encode("utf-8-sig")
 # Where a cell could start with a formula. Some locales split cells at semicolons, even inside a name.
 _FORMULA_START = re.compile(r"""(^|;)(?=[ "]*[-=+@\uff0d\uff1d\uff0b\uff20])""")
 
+LogRow = UnlockEventResponse | EventGapResponse
 Cells = tuple[object, ...]
 
 
-def format_rows(records: Iterable[UnlockEventResponse | EventGapResponse], time_zone: ZoneInfo) -> bytes:
+def format_rows(rows: Iterable[LogRow], time_zone: ZoneInfo) -> bytes:
     buffer = io.StringIO()
     csv.writer(buffer).writerows(
-        _format_gap(record, time_zone)
-        if isinstance(record, EventGapResponse)
-        else _format_event(record, time_zone)
-        for record in records
+        _format_event(row, time_zone) if isinstance(row, UnlockEventResponse) else _format_gap(row, time_zone)
+        for row in rows
     )
     return buffer.getvalue().encode()
 

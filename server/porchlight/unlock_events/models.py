@@ -1,10 +1,11 @@
-"""Triggers reject UPDATE, DELETE and TRUNCATE on both tables."""
+"""Triggers reject UPDATE, DELETE and TRUNCATE on events and gaps. The other tables are derived data."""
 
-from datetime import datetime
+from datetime import date, datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, Integer, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.database import Base
@@ -16,6 +17,15 @@ EventResult = Literal["success", "denied", "unconfirmed"]
 DenialReason = Literal[
     LockDenialReason, UnlockRestriction, "offline", "command_pending", "request_expired", "server_busy"
 ]
+
+# Every time zone's UTC offset is a multiple of this, so no bucket spans a local midnight.
+BUCKET_DURATION = timedelta(minutes=15)
+BUCKETS_PER_DAY = timedelta(days=1) // BUCKET_DURATION
+
+
+def _define_series_id(scope_column: str) -> Computed:
+    key = f"{scope_column}::text || method || result || coalesce(actor_user_id::text, ''::text)"
+    return Computed(f"md5({key})::uuid", persisted=True)
 
 
 class UnlockEvent(Base):
@@ -32,6 +42,9 @@ class UnlockEvent(Base):
             postgresql_where=text("command_id IS NOT NULL"),
         ),
         Index(None, "device_id", "at", "id"),
+        Index(None, "home_id", "at", "id"),
+        Index(None, "device_series_id", "at", "id"),
+        Index(None, "home_series_id", "at", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -52,13 +65,15 @@ class UnlockEvent(Base):
     method_label: Mapped[str | None]
     device_name: Mapped[str]
     room_name: Mapped[str | None]
+    device_series_id: Mapped[UUID] = mapped_column(_define_series_id("device_id"))
+    home_series_id: Mapped[UUID] = mapped_column(_define_series_id("home_id"))
 
 
 class UnlockEventGap(Base):
     """A time range in which events of a lock are known to be lost."""
 
     __tablename__ = "unlock_event_gaps"
-    __table_args__ = (UniqueConstraint("device_id", "source_id"),)
+    __table_args__ = (UniqueConstraint("device_id", "source_id"), Index(None, "home_id", "end_at"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     home_id: Mapped[UUID]
@@ -68,3 +83,30 @@ class UnlockEventGap(Base):
     end_at: Mapped[datetime]
     lost_event_count: Mapped[int | None]
     device_name: Mapped[str]
+
+
+class UnlockEventSeries(Base):
+    """The events of one lock, or of one home, that have the same method, result and person.
+
+    Any combination of filters selects whole series, so no query reads events only to discard them.
+    """
+
+    __tablename__ = "unlock_event_series"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    # The id of the lock or the home.
+    scope_id: Mapped[UUID] = mapped_column(index=True)
+    method: Mapped[EventMethod]
+    result: Mapped[EventResult]
+    actor_user_id: Mapped[UUID | None]
+
+
+class UnlockEventHistogram(Base):
+    """The event counts of a series on one UTC date. They do not depend on the home's time zone."""
+
+    __tablename__ = "unlock_event_histograms"
+
+    series_id: Mapped[UUID] = mapped_column(primary_key=True)
+    utc_date: Mapped[date] = mapped_column(primary_key=True)
+    # The number of the date's events before each bucket, followed by the date's total.
+    cumulative_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))

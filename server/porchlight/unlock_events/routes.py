@@ -1,17 +1,15 @@
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from flask import Response
 
 from porchlight.api.blueprints import create_blueprint
 from porchlight.api.request import get_current_user, get_session
 from porchlight.errors import NotFoundError
-from porchlight.homes.models import Home
 from porchlight.permissions import require_device, require_membership
 from porchlight.schemas import IdPath
 from porchlight.unlock_events.export import create_export
 from porchlight.unlock_events.filter_options import list_filter_options
-from porchlight.unlock_events.filters import EventFilter
+from porchlight.unlock_events.filters import EventFilter, create_event_filter
 from porchlight.unlock_events.pages import read_page
 from porchlight.unlock_events.schemas import (
     EventFilterOptionsResponse,
@@ -35,8 +33,7 @@ blueprint = create_blueprint("unlock-events")
 @blueprint.get("/devices/<uuid:id>/events", responses={200: EventPageResponse})
 def list_device_events(path: IdPath, query: EventPageQuery) -> EventPageResponse:
     """List a lock's unlock events, newest first."""
-    home_id = _require_lock_home_id(path.id)
-    event_filter = EventFilter(home_id, path.id, _get_time_zone(home_id), query)
+    event_filter = create_event_filter(get_session(), _require_lock_home_id(path.id), path.id, query)
     return read_page(get_session(), event_filter, query.cursor, query.limit)
 
 
@@ -75,13 +72,9 @@ def _authorize_home_filter(home_id: UUID, query: HomeEventFilterQuery) -> EventF
         require_membership(get_session(), get_current_user().id, home_id)
     elif _require_lock_home_id(query.device_id) != home_id:
         raise NotFoundError("lock")
-    return EventFilter(home_id, query.device_id, _get_time_zone(home_id), query)
+    return create_event_filter(get_session(), home_id, query.device_id, query)
 
 
 def _require_lock_home_id(lock_id: UUID) -> UUID:
     lock, _ = require_device(get_session(), get_current_user().id, lock_id, "lock", include_removed=True)
     return lock.home_id
-
-
-def _get_time_zone(home_id: UUID) -> ZoneInfo:
-    return ZoneInfo(get_session().get_one(Home, home_id).time_zone)

@@ -74,7 +74,7 @@ class EventGapResponse(ResponseModel):
 
 
 class EventPageResponse(ResponseModel):
-    """Both lists are newest first. A gap precedes the first event whose `at` is not after its `endAt`."""
+    """Both lists are newest first. A gap precedes the first event whose `at` is before its `endAt`."""
 
     items: list[UnlockEventResponse]
     next_cursor: str | None

@@ -1,33 +1,57 @@
 """Counts events for each day in the home's time zone."""
 
 from collections import Counter
+from collections.abc import Iterator
+from datetime import UTC, date
+from typing import TypedDict
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from pydantic_core import to_json
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
-from porchlight.unlock_events.filters import ONE_DAY, EventFilter, compute_day_start
-from porchlight.unlock_events.models import UnlockEvent
-from porchlight.unlock_events.schemas import MIN_DATE, EventDayResponse, EventSummaryResponse
+from porchlight.unlock_events.filters import (
+    MATCHING_SERIES_SQL,
+    ONE_DAY,
+    EventFilter,
+    compute_day_start,
+    load_time_zone,
+)
+from porchlight.unlock_events.models import BUCKET_DURATION, BUCKETS_PER_DAY
+from porchlight.unlock_events.schemas import EventDayResponse, EventFilterQuery, EventSummaryResponse
 
 DEFAULT_DAY_COUNT = 14
 MAX_DAY_COUNT = 366
 
+# SQL arrays start at index 1.
+_DAY_COUNTS_QUERY = text(f"""
+    SELECT local_date, result, sum(cumulative_counts[end_bucket + 1] - cumulative_counts[start_bucket + 1])
+    FROM ({MATCHING_SERIES_SQL}) AS series
+    JOIN unlock_event_histograms ON series_id = series.id
+    JOIN json_to_recordset(CAST(:segments AS json))
+        AS segment (local_date date, utc_date date, start_bucket int, end_bucket int) USING (utc_date)
+    WHERE utc_date BETWEEN :start_date - 1 AND :end_date + 1
+    GROUP BY local_date, result
+""")
+
+
+class DaySegment(TypedDict):
+    """The buckets of `utc_date` that lie on `local_date`. `end_bucket` is exclusive."""
+
+    local_date: date
+    utc_date: date
+    start_bucket: int
+    end_bucket: int
+
 
 def summarize_events(session: Session, event_filter: EventFilter) -> EventSummaryResponse:
-    query, time_zone = event_filter.query, event_filter.time_zone
-    today = get_current_time().astimezone(time_zone).date()
-    end_date = query.end_date or max(today, query.start_date or MIN_DATE)
-    day_count = (end_date - query.start_date).days + 1 if query.start_date else DEFAULT_DAY_COUNT
-    dates = [end_date - offset * ONE_DAY for offset in reversed(range(min(day_count, MAX_DAY_COUNT)))]
-    rows = session.execute(
-        select(UnlockEvent.at, UnlockEvent.result).where(
-            *event_filter.build_conditions(),
-            UnlockEvent.at >= compute_day_start(dates[0], time_zone),
-            UnlockEvent.at < compute_day_start(end_date + ONE_DAY, time_zone),
-        )
-    )
-    counts = Counter((at.astimezone(time_zone).date(), result) for at, result in rows)
+    time_zone = load_time_zone(session, event_filter.home_id)
+    dates = _list_dates(event_filter.query, today=get_current_time().astimezone(time_zone).date())
+    segments = [segment for day in dates for segment in _split_at_utc_midnight(day, time_zone)]
+    parameters = {"segments": to_json(segments).decode(), "start_date": dates[0], "end_date": dates[-1]}
+    rows = session.execute(_DAY_COUNTS_QUERY, event_filter.build_parameters() | parameters).all()
+    counts = Counter({(day, result): event_count for day, result, event_count in rows})
     days = [
         EventDayResponse(
             date=day,
@@ -37,4 +61,24 @@ def summarize_events(session: Session, event_filter: EventFilter) -> EventSummar
         )
         for day in dates
     ]
-    return EventSummaryResponse(start_date=dates[0], end_date=end_date, days=days)
+    return EventSummaryResponse(start_date=dates[0], end_date=dates[-1], days=days)
+
+
+def _list_dates(query: EventFilterQuery, today: date) -> list[date]:
+    end_date = query.end_date or max(today, query.start_date or today)
+    day_count = (end_date - query.start_date).days + 1 if query.start_date else DEFAULT_DAY_COUNT
+    return [end_date - offset * ONE_DAY for offset in reversed(range(min(day_count, MAX_DAY_COUNT)))]
+
+
+def _split_at_utc_midnight(local_date: date, time_zone: ZoneInfo) -> Iterator[DaySegment]:
+    start_at = compute_day_start(local_date, time_zone)
+    end_at = compute_day_start(local_date + ONE_DAY, time_zone)
+    utc_midnight = compute_day_start(start_at.date(), UTC)
+    while utc_midnight < end_at:
+        yield DaySegment(
+            local_date=local_date,
+            utc_date=utc_midnight.date(),
+            start_bucket=max((start_at - utc_midnight) // BUCKET_DURATION, 0),
+            end_bucket=min((end_at - utc_midnight) // BUCKET_DURATION, BUCKETS_PER_DAY),
+        )
+        utc_midnight += ONE_DAY
