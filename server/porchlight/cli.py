@@ -36,26 +36,26 @@ def cli() -> None:
     logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
 
 
-@cli.command("migrate", with_appcontext=False)
+@cli.command("migrate")
 def apply_migrations() -> None:
     """Bring the database schema up to date."""
     migrate_database(load_settings(Settings).database_url)
 
 
-@cli.command("api", with_appcontext=False)
+@cli.command("api")
 def start_api() -> None:
     """Serve the HTTP API."""
     context = create_production_context()
     ApiServer(context.settings, lambda: create_app(context)).run()
 
 
-@cli.command("realtime", with_appcontext=False)
+@cli.command("realtime")
 def start_realtime() -> None:
     """Serve the phone and gateway sockets."""
     run_realtime(create_production_context())
 
 
-@cli.command("scheduler", with_appcontext=False)
+@cli.command("scheduler")
 def start_scheduler() -> None:
     """Run the periodic jobs."""
     run_scheduler(create_production_context())
