@@ -1,4 +1,5 @@
 import re
+from contextlib import suppress
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -13,10 +14,12 @@ MAX_DISPLAY_NAME_LENGTH = 40
 
 
 def normalize_email(value: str) -> str:
-    try:
-        return validate_email(value.strip(), check_deliverability=False).normalized.lower()
-    except EmailNotValidError:
-        raise ValueError("Enter an e-mail address like name@example.com") from None
+    # A mail header decodes "=?" as the start of an RFC 2047 encoded word, which yields another address.
+    with suppress(EmailNotValidError):
+        email = validate_email(value.strip(), check_deliverability=False).normalized.lower()
+        if "=?" not in email:
+            return email
+    raise ValueError("Enter an e-mail address like name@example.com")
 
 
 def validate_code(value: str) -> str:

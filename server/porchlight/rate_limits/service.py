@@ -2,7 +2,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import case, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -40,15 +40,23 @@ def count_attempt(
 
 def refund_attempt(session: Session, keys: list[str]) -> None:
     """Uncount a successful attempt, for a limit that applies to failures only."""
-    session.execute(
-        update(RateLimitCounter)
-        .where(RateLimitCounter.key.in_(keys))
-        .values(attempt_count=RateLimitCounter.attempt_count - 1)
-    )
+    # One statement for each key locks the rows in the order of `count_attempt`, which prevents a deadlock.
+    for key in keys:
+        session.execute(
+            update(RateLimitCounter)
+            .filter_by(key=key)
+            .values(attempt_count=RateLimitCounter.attempt_count - 1)
+        )
 
 
 def delete_expired_counters(session: Session) -> None:
-    session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= get_current_time()))
+    """Skips locked counters, because waiting for one can deadlock with `count_attempt`."""
+    expired_keys = (
+        select(RateLimitCounter.key)
+        .where(RateLimitCounter.expires_at <= get_current_time())
+        .with_for_update(skip_locked=True)
+    )
+    session.execute(delete(RateLimitCounter).where(RateLimitCounter.key.in_(expired_keys)))
 
 
 def _increment_counter(session: Session, key: str, max_count: int, window: timedelta) -> None:

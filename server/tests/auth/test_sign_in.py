@@ -133,7 +133,17 @@ def test_code_is_stored_as_a_keyed_hash(session, context, request_code):
     assert session.scalar(select(SignInCode.code_hash)) == expected_hash
 
 
-@pytest.mark.parametrize("email", ["", "ana", "ana@", "ana@example.com\nBcc: bo@example.com", "a\x00@b.com"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "",
+        "ana",
+        "ana@",
+        "ana@example.com\nBcc: bo@example.com",
+        "a\x00@b.com",
+        "=?utf-8?q?a=0d=0ab?=@example.com",
+    ],
+)
 def test_invalid_email_returns_422_for_that_field(anonymous_client, email):
     response = anonymous_client.post("/auth/code", json={"email": email})
 

@@ -1,0 +1,28 @@
+"""Observes and interrupts the other connections to the test database."""
+
+from sqlalchemy import text
+
+from tests.support.waiting import wait_until
+
+OTHER_CONNECTIONS = """
+    pg_stat_activity
+    WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()
+"""
+
+
+def wait_for_blocked_transaction(session):
+    """Return once another transaction is waiting for a lock that `session` holds."""
+    query = text(
+        f"SELECT count(*) FROM {OTHER_CONNECTIONS} AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+
+    def count_blocked_transactions():
+        session.execute(text("SELECT pg_stat_clear_snapshot()"))
+        return session.scalar(query)
+
+    wait_until(count_blocked_transactions)
+
+
+def terminate_other_connections(session):
+    session.execute(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {OTHER_CONNECTIONS}"))
+    session.commit()
