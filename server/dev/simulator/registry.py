@@ -4,6 +4,7 @@ import asyncio
 from pathlib import Path
 
 from dev.simulator.device import SimulatedDevice
+from dev.simulator.journal import DeviceJournal
 from porchlight_gateway.driver import DriverListener
 
 RELOCK_DELAY_SECONDS = 15
@@ -15,18 +16,18 @@ class DeviceRegistry:
     def __init__(self, state_directory: Path) -> None:
         self._directory = state_directory / "devices"
         self._directory.mkdir(parents=True, exist_ok=True)
-        paths = sorted(self._directory.glob("*.json"))
-        devices = [SimulatedDevice.model_validate_json(path.read_bytes()) for path in paths]
-        self.devices = {device.hardware_id: device for device in devices}
+        self._journals = {path.stem: DeviceJournal(path) for path in sorted(self._directory.glob("*.jsonl"))}
+        self.devices = {hardware_id: journal.load_device() for hardware_id, journal in self._journals.items()}
         self.listener: DriverListener | None = None
         self._relock_timers: dict[str, asyncio.TimerHandle] = {}
 
     def save_device(self, device: SimulatedDevice) -> None:
-        """Add or update `device`. The rename keeps its file complete if the process is killed."""
-        self.devices[device.hardware_id] = device
-        temporary_path = self._directory / f"{device.hardware_id}.tmp"
-        temporary_path.write_text(device.model_dump_json(exclude_computed_fields=True), encoding="utf-8")
-        temporary_path.replace(temporary_path.with_suffix(".json"))
+        """Add or update `device`."""
+        hardware_id = device.hardware_id
+        if hardware_id not in self._journals:
+            self._journals[hardware_id] = DeviceJournal(self._directory / f"{hardware_id}.jsonl")
+        self._journals[hardware_id].save_device(device)
+        self.devices[hardware_id] = device
         self.update_relock_timer(device)
 
     def report_change(self, device: SimulatedDevice) -> None:
