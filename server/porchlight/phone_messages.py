@@ -4,22 +4,12 @@ from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from porchlight.pubsub import Channel, publish_notification
+from porchlight.pubsub import Channel, Notification, publish_notification, queue_notifications
 from porchlight.schemas import ResponseModel
 
 HomeResource = Literal["home", "rooms", "devices", "members", "invites", "methods", "timers", "events"]
-
-# Recipients are resolved for each message, so a revoked member's open socket receives nothing more.
-NOTIFY_MEMBERS_STATEMENT = text("""
-    SELECT pg_notify(:channel, memberships.user_id || ' ' || message.body)
-    FROM unnest(CAST(:home_ids AS uuid[]), CAST(:bodies AS text[]))
-        WITH ORDINALITY AS message (home_id, body, position)
-    JOIN memberships ON memberships.home_id = message.home_id AND memberships.status = 'active'
-    ORDER BY message.position
-""")
 
 
 class HomeMessage(ResponseModel):
@@ -47,14 +37,14 @@ class HomeRemovedMessage(HomeMessage):
 
 
 def publish_to_members(session: Session, messages: Sequence[HomeMessage]) -> None:
-    """Send each message to the active members of its home when the transaction commits."""
-    if messages:
-        parameters = {
-            "channel": Channel.USER_MESSAGE.value,
-            "home_ids": [message.home_id for message in messages],
-            "bodies": [message.model_dump_json() for message in messages],
-        }
-        session.execute(NOTIFY_MEMBERS_STATEMENT, parameters)
+    """Send each message to those who are active members of its home at the time of the commit."""
+    queue_notifications(
+        session,
+        [
+            Notification(Channel.USER_MESSAGE, message.model_dump_json(), home_id=message.home_id)
+            for message in messages
+        ],
+    )
 
 
 def publish_home_change(session: Session, home_id: UUID, *resources: HomeResource) -> None:

@@ -1,5 +1,6 @@
 """Lets a request thread wait for the end of a command without holding a database connection."""
 
+import asyncio
 import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -9,7 +10,7 @@ from sqlalchemy.orm import Session
 from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
 from porchlight.commands.service import refresh_command
-from porchlight.pubsub import Channel, NotificationListener
+from porchlight.pubsub import Channel, listen_for_notifications
 
 MAX_WAITING_REQUESTS = 224
 
@@ -21,16 +22,23 @@ class WaiterRegistry:
         self._capacity = threading.Semaphore(capacity)
         self._mutex = threading.Lock()
         self._command_ids: dict[threading.Event, str] = {}
-        self._listener = NotificationListener(
+        listener = listen_for_notifications(
             database_url,
             [Channel.COMMAND_FINISHED],
             on_notification=lambda _channel, command_id, _body: self._wake_waiters(command_id),
             on_connect=self._wake_waiters,
         )
-        self._listener.start()
+        loop = asyncio.new_event_loop()
+        self._listener_task = loop.create_task(listener)
+        self._listener_task.add_done_callback(lambda _task: loop.stop())
+        self._listener_thread = threading.Thread(target=loop.run_forever, name="listener", daemon=True)
+        self._listener_thread.start()
 
     def close(self) -> None:
-        self._listener.stop()
+        loop = self._listener_task.get_loop()
+        loop.call_soon_threadsafe(self._listener_task.cancel)
+        self._listener_thread.join()
+        loop.close()
 
     @contextmanager
     def reserve_capacity(self) -> Iterator[bool]:

@@ -17,7 +17,7 @@ from websockets.http11 import Request, Response
 from porchlight.context import ServerContext
 from porchlight.database import SessionFactory, create_session_factory
 from porchlight.errors import UnauthorizedError
-from porchlight.pubsub import Channel, NotificationListener
+from porchlight.pubsub import Channel, listen_for_notifications
 from porchlight.realtime.gateway_hub import GatewayHub
 from porchlight.realtime.peer import CLOSE_TIMEOUT_SECONDS, UNAUTHORIZED_CLOSE_CODE
 from porchlight.realtime.phone_hub import PhoneHub
@@ -65,19 +65,20 @@ class RealtimeServer:
 
     @asynccontextmanager
     async def _listen_for_notifications(self) -> AsyncIterator[None]:
-        loop = asyncio.get_running_loop()
-        listener = NotificationListener(
-            self._settings.database_url,
-            CHANNELS,
-            on_notification=lambda *args: loop.call_soon_threadsafe(self._route_notification, *args),
-            on_connect=lambda: loop.call_soon_threadsafe(self._recover_lost_notifications),
+        listener_task = asyncio.create_task(
+            listen_for_notifications(
+                self._settings.database_url,
+                CHANNELS,
+                on_notification=self._route_notification,
+                on_connect=self._recover_lost_notifications,
+            )
         )
-        listener.start()
         try:
             await self._is_listening.wait()
             yield
         finally:
-            await asyncio.to_thread(listener.stop)
+            listener_task.cancel()
+            await asyncio.wait([listener_task])
 
     def _route_notification(self, channel: Channel, key: str, body: str) -> None:
         match channel:
