@@ -40,14 +40,23 @@ def open_connection(session: Session, token: str) -> GatewayConnection:
 
 def renew_connection(session: Session, connection: GatewayConnection) -> None:
     """Record that the connection is alive. Raises UnauthorizedError if it is superseded or revoked."""
-    if not _update_gateway(session, connection, last_seen_at=get_current_time()):
+    gateway_id = session.scalar(
+        update(Gateway)
+        .filter_by(id=connection.gateway_id, connection_id=connection.id)
+        .values(last_seen_at=get_current_time())
+        .returning(Gateway.id)
+    )
+    if gateway_id is None:
         raise UnauthorizedError
 
 
 def close_connection(session: Session, connection: GatewayConnection) -> None:
-    """Mark the gateway's devices offline, unless a newer connection has superseded this one."""
-    if _update_gateway(session, connection, connection_id=None):
-        mark_gateway_devices_offline(session, connection.gateway_id)
+    """Mark the gateway's devices offline, unless a newer connection is open."""
+    gateway = session.get_one(Gateway, connection.gateway_id, with_for_update={"key_share": True})
+    # After a revocation the id is None, and a report that was in flight may have marked a device online.
+    if gateway.connection_id in (connection.id, None):
+        gateway.connection_id = None
+        mark_gateway_devices_offline(session, gateway.id)
 
 
 def create_bindings_message(session: Session, gateway_id: UUID) -> BindingsMessage:
@@ -71,9 +80,3 @@ def create_bindings_message(session: Session, gateway_id: UUID) -> BindingsMessa
         ],
         removed_device_ids=[*(device.id for device in devices if device.removed_at), *abandoned_device_ids],
     )
-
-
-def _update_gateway(session: Session, connection: GatewayConnection, **values: object) -> bool:
-    """Update the gateway only if `connection` is its current one, and return whether it is."""
-    statement = update(Gateway).filter_by(id=connection.gateway_id, connection_id=connection.id)
-    return session.scalar(statement.values(**values).returning(Gateway.id)) is not None

@@ -1,5 +1,7 @@
 """Routes a gateway's message to the service that handles it."""
 
+from collections.abc import Iterable
+
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
@@ -14,10 +16,17 @@ from porchlight_gateway.protocol.messages import GatewayMessage, ServerMessage
 from porchlight_gateway.protocol.state import StateMessage
 
 
-def handle_gateway_message(
+def handle_gateway_messages(
+    session: Session, connection: GatewayConnection, messages: Iterable[GatewayMessage]
+) -> list[ServerMessage]:
+    """Apply `messages` and return the replies, which the caller must send only after the commit."""
+    replies = [_handle_message(session, connection, message) for message in messages]
+    return [reply for reply in replies if reply is not None]
+
+
+def _handle_message(
     session: Session, connection: GatewayConnection, message: GatewayMessage
 ) -> ServerMessage | None:
-    """Apply `message` and return the reply, which the caller must send only after the commit."""
     gateway_id = connection.gateway_id
     match message:
         case StateMessage():

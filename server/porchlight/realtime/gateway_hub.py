@@ -1,10 +1,9 @@
 """The gateway sockets of one realtime process."""
 
 import asyncio
-import logging
+from contextlib import closing
 from dataclasses import dataclass, field
 
-from pydantic import ValidationError
 from websockets.asyncio.server import ServerConnection
 from websockets.frames import CloseCode
 
@@ -12,18 +11,16 @@ from porchlight.clock import get_current_time
 from porchlight.commands.service import list_pending_commands
 from porchlight.crypto import Keyring
 from porchlight.gateways import connections
-from porchlight.gateways.dispatch import handle_gateway_message
+from porchlight.gateways.dispatch import handle_gateway_messages
 from porchlight.gateways.service import publish_gateway_change
+from porchlight.realtime.gateway_reader import GatewayReader
 from porchlight.realtime.peer import AUTH_TIMEOUT_SECONDS, Peer
 from porchlight.realtime.transactions import TransactionRunner
 from porchlight_gateway.protocol.base import PROTOCOL_VERSION
 from porchlight_gateway.protocol.connection import HelloMessage, WelcomeMessage
-from porchlight_gateway.protocol.messages import gateway_message_adapter
 
 MAX_QUEUE_LENGTH = 16_384
 DRAIN_POLL_INTERVAL_SECONDS = 0.1
-
-logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -83,15 +80,15 @@ class GatewayHub:
             await asyncio.sleep(DRAIN_POLL_INTERVAL_SECONDS)
 
     async def _receive_messages(self, socket: ServerConnection, gateway: ConnectedGateway) -> None:
-        while True:
-            try:
-                message = gateway_message_adapter.validate_json(await socket.recv())
-            except ValidationError as error:
-                logger.warning("Invalid message from gateway %s: %s", gateway.connection.gateway_id, error)
-                continue
-            reply = await self._transactions.run(handle_gateway_message, gateway.connection, message)
-            if reply is not None:
-                gateway.peer.send_text(reply.model_dump_json())
+        with closing(GatewayReader(socket, gateway.connection.gateway_id)) as reader:
+            while True:
+                messages = await reader.receive_group()
+                # The buffered reports of a superseded socket are older than its successor's snapshot.
+                if gateway.peer.is_closing:
+                    continue
+                replies = await self._transactions.run(handle_gateway_messages, gateway.connection, messages)
+                for reply in replies:
+                    gateway.peer.send_text(reply.model_dump_json())
 
     async def _serve_refresh_requests(self, gateway: ConnectedGateway) -> None:
         """Check that the connection is current, then send whatever a lost notification could have held."""

@@ -30,4 +30,10 @@ class TransactionRunner:
                 session.commit()
                 return result
 
-        return await asyncio.to_thread(run_transaction)
+        transaction = asyncio.get_running_loop().run_in_executor(None, run_transaction)
+        try:
+            return await asyncio.shield(transaction)
+        except asyncio.CancelledError:
+            # A thread cannot be cancelled, and its commit must not follow the caller's clean-up.
+            await asyncio.gather(transaction, return_exceptions=True)
+            raise

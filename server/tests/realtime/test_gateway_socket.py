@@ -1,7 +1,11 @@
 import pytest
 
+from porchlight.devices.state import apply_reports
 from porchlight.gateways.cli import gateway_cli
 from porchlight.gateways.connections import close_connection, open_connection
+from porchlight.gateways.service import find_home_gateway, revoke_gateway
+from porchlight_gateway.protocol.state import DeviceReport
+from tests.support.database import wait_for_blocked_transaction
 
 
 @pytest.fixture
@@ -34,6 +38,38 @@ def test_closing_a_superseded_connection_keeps_devices_online(session, factory, 
     close_connection(session, superseded_connection)
 
     assert lock.online is True
+
+
+def test_closing_a_revoked_connection_overrides_its_last_report(session, factory, home):
+    lock = factory.create_lock(home)
+    connection = open_connection(session, factory.gateway_tokens[home.id])
+    revoke_gateway(session, find_home_gateway(session, home.id))
+    apply_reports(session, lock.gateway_id, [DeviceReport(device_id=lock.id, state={"online": True})])
+
+    close_connection(session, connection)
+
+    assert lock.online is False
+
+
+def test_buffered_reports_of_a_superseded_connection_are_discarded(live_system, session, factory, other_home):
+    def report_battery(socket, battery):
+        report = {"deviceId": lock.id, "state": {"online": True, "battery": battery}}
+        socket.send_message({"type": "state", "reports": [report]})
+
+    lock = factory.create_lock(other_home)
+    phone = live_system.connect_phone(factory.create_token(factory.create_member(other_home)))
+    superseded_socket = live_system.connect_scripted_gateway(other_home)
+    session.refresh(lock, with_for_update=True)
+    report_battery(superseded_socket, 90)
+    report_battery(superseded_socket, 80)
+    wait_for_blocked_transaction(session)
+    current_socket = live_system.connect_scripted_gateway(other_home)
+    session.commit()
+    phone.receive_message("lock.state")
+
+    report_battery(current_socket, 70)
+
+    assert phone.receive_message("lock.state")["data"]["battery"] == 70
 
 
 @pytest.mark.parametrize(("protocol_version", "expected_close_code"), [(1, 4401), (99, 1008)])

@@ -1,0 +1,54 @@
+"""Reads a gateway's socket and groups its messages into transactions."""
+
+import asyncio
+import logging
+from collections.abc import Iterator
+from uuid import UUID
+
+from pydantic import ValidationError
+from websockets.asyncio.server import ServerConnection
+
+from porchlight_gateway.protocol.commands import CommandResultMessage
+from porchlight_gateway.protocol.events import EventBatchMessage
+from porchlight_gateway.protocol.messages import GatewayMessage, gateway_message_adapter
+from porchlight_gateway.protocol.state import StateMessage
+
+logger = logging.getLogger(__name__)
+
+
+class GatewayReader:
+    """A command produces a state report and then a result or an event. One commit can store both.
+
+    No other messages are grouped, because a transaction must lock devices once, and before commands.
+    """
+
+    def __init__(self, socket: ServerConnection, gateway_id: UUID) -> None:
+        self._socket = socket
+        self._gateway_id = gateway_id
+        self._read_ahead_task: asyncio.Task[GatewayMessage] | None = None
+
+    async def receive_group(self) -> Iterator[GatewayMessage]:
+        """Wait for a message. The iterator is lazy: it includes an outcome that arrives during iteration."""
+        message = await (self._read_ahead_task or self._receive_message())
+        is_state_report = isinstance(message, StateMessage)
+        self._read_ahead_task = asyncio.create_task(self._receive_message()) if is_state_report else None
+        return self._iterate_group(message)
+
+    def close(self) -> None:
+        if self._read_ahead_task is not None:
+            self._read_ahead_task.cancel()
+
+    def _iterate_group(self, first_message: GatewayMessage) -> Iterator[GatewayMessage]:
+        yield first_message
+        task = self._read_ahead_task
+        next_message = task.result() if task and task.done() and not task.exception() else None
+        if isinstance(next_message, CommandResultMessage | EventBatchMessage):
+            self._read_ahead_task = None
+            yield next_message
+
+    async def _receive_message(self) -> GatewayMessage:
+        while True:
+            try:
+                return gateway_message_adapter.validate_json(await self._socket.recv())
+            except ValidationError as error:
+                logger.warning("Invalid message from gateway %s: %s", self._gateway_id, error)
