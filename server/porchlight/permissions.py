@@ -22,7 +22,7 @@ _DEVICE_QUERY = (
     .join(Membership, Membership.home_id == Device.home_id)
     .where(Device.id == bindparam("device_id"), _IS_USERS_MEMBERSHIP)
 )
-_LOCKING_DEVICE_QUERY = _DEVICE_QUERY.with_for_update(of=Device, key_share=True)
+_DEVICE_LOCK_QUERY = _DEVICE_QUERY.with_only_columns(Device.id).with_for_update(of=Device, key_share=True)
 
 
 def require_membership(
@@ -45,8 +45,11 @@ def require_device(
     for_update: bool = False,
 ) -> tuple[Device, Membership]:
     """Return a device of one of the user's homes, with the user's membership of that home."""
-    query = _LOCKING_DEVICE_QUERY if for_update else _DEVICE_QUERY
-    row = session.execute(query, {"user_id": user_id, "device_id": device_id}).one_or_none()
+    parameters = {"user_id": user_id, "device_id": device_id}
+    # Locking is a separate statement, since it cannot see a revocation that commits while it waits.
+    if for_update and session.scalar(_DEVICE_LOCK_QUERY, parameters) is None:
+        raise NotFoundError(device_type or "device")
+    row = session.execute(_DEVICE_QUERY, parameters).one_or_none()
     if row is not None:
         device, membership = row
         if device_type in (None, device.type) and (include_removed or device.removed_at is None):

@@ -17,6 +17,7 @@ from porchlight_gateway.protocol.commands import (
     UnlockAction,
 )
 from porchlight_gateway.protocol.messages import GatewayMessage
+from porchlight_gateway.protocol.state import DeviceState
 from porchlight_gateway.storage.binding_table import BindingTable
 
 # A command id is kept this long after its deadline, in case a synchronization moves the clock back.
@@ -63,23 +64,29 @@ class CommandExecutor:
             hardware_id = await self._commissioner.commission_device(command.id, action)
             return CommandResultMessage(command_id=command.id, hardware_id=hardware_id)
 
-        hardware_id = self._get_hardware_id(action.device_id)
+        hardware_id = self._require_hardware_id(action.device_id)
         match action:
             case UnlockAction():
-                state = await self._driver.probe_device(hardware_id)
+                state = await self._probe_lock(action.device_id)
                 if state.mode == "deadbolt":
                     raise DeviceError("deadbolt")
                 remaining_seconds = self._require_remaining_seconds(command)
                 await self._driver.unlock_bolt(hardware_id, command.id, remaining_seconds)
                 return None
             case LockAction():
-                await self._driver.probe_device(hardware_id)
+                await self._probe_lock(action.device_id)
                 await self._driver.lock_bolt(hardware_id, self._require_remaining_seconds(command))
             case SetPowerAction():
                 await self._driver.set_power(hardware_id, action.power)
         return CommandResultMessage(command_id=command.id)
 
-    def _get_hardware_id(self, device_id: UUID) -> str:
+    async def _probe_lock(self, device_id: UUID) -> DeviceState:
+        """Return the lock's state. A probe can take seconds, so the binding is checked again afterwards."""
+        state = await self._driver.probe_device(self._require_hardware_id(device_id))
+        self._require_hardware_id(device_id)
+        return state
+
+    def _require_hardware_id(self, device_id: UUID) -> str:
         binding = self._bindings.find_by_device_id(device_id)
         if binding is None or binding.is_removed:
             raise DeviceError("offline")

@@ -15,7 +15,12 @@ from porchlight_gateway.protocol.commands import DeviceErrorCode
 # A failed command had no effect. The effect of an expired command is unknown.
 CommandStatus = Literal["pending", "succeeded", "failed", "expired"]
 CommandError = Literal[
-    DeviceErrorCode, UnlockRestriction, "command_pending", "request_expired", "server_busy"
+    DeviceErrorCode,
+    UnlockRestriction,
+    "command_pending",
+    "request_expired",
+    "request_id_reused",
+    "server_busy",
 ]
 
 

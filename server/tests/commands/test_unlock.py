@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from datetime import timedelta
 
 import pytest
@@ -9,6 +10,7 @@ from porchlight.commands.models import Command
 from porchlight.commands.service import build_command, expire_overdue_commands
 from porchlight.commands.waiters import WaiterRegistry
 from porchlight_gateway.protocol.commands import UnlockAction
+from tests.support.database import terminate_other_connections, wait_for_blocked_transaction
 from tests.support.waiting import wait_until
 
 HOUR = timedelta(hours=1)
@@ -26,6 +28,13 @@ def list_outcomes(owner_client, lock):
         return [(event["result"], event["reason"], event["actorName"]) for event in reversed(events)]
 
     return list_outcomes
+
+
+@pytest.fixture
+def full_worker(app, settings, monkeypatch):
+    with closing(WaiterRegistry(settings.database_url, capacity=0)) as registry:
+        monkeypatch.setitem(app.extensions, "waiter_registry", registry)
+        yield
 
 
 def request_unlock(client, lock, timeout_seconds=None, **body):
@@ -193,12 +202,58 @@ def test_overdue_command_does_not_block_the_next_unlock(context, factory, owner,
     assert request_unlock(owner_client, lock).status_code == 200
 
 
-def test_full_worker_returns_503(live_system, app, settings, monkeypatch, owner_client, lock, list_outcomes):
-    full_registry = WaiterRegistry(settings.database_url, capacity=0)
-    monkeypatch.setitem(app.extensions, "waiter_registry", full_registry)
-
+@pytest.mark.usefixtures("full_worker")
+def test_full_worker_returns_503(live_system, owner_client, lock, list_outcomes):
     response = request_unlock(owner_client, lock)
-    full_registry.close()
 
     assert (response.status_code, list_outcomes()) == (503, [("denied", "server_busy", "Alex")])
     assert live_system.get_received_commands(lock) == []
+
+
+@pytest.mark.usefixtures("full_worker")
+def test_repeated_request_does_not_wait_in_a_full_worker(
+    live_system, context, factory, owner, owner_client, lock
+):
+    action, deadline = UnlockAction(device_id=lock.id), get_current_time() + timedelta(seconds=10)
+    factory.save_row(
+        build_command(context.keyring, lock.gateway_id, action, deadline, user_id=owner.id, request_id="a1")
+    )
+
+    response = request_unlock(owner_client, lock, requestId="a1")
+
+    assert (response.status_code, live_system.get_received_commands(lock)) == (503, [])
+
+
+def test_unlock_with_a_lock_requests_id_is_refused_and_logged(live_system, owner_client, lock, list_outcomes):
+    owner_client.post(f"/devices/{lock.id}/lock", json={"requestId": "a1"})
+
+    response = request_unlock(owner_client, lock, requestId="a1")
+
+    assert (response.status_code, response.json["code"]) == (409, "request_id_reused")
+    assert list_outcomes() == [("denied", "refused", "Alex")]
+    assert live_system.get_received_commands(lock) == ["lock"]
+
+
+def test_revocation_stops_a_request_that_waits_for_the_device_row(live_system, session, factory, home, lock):
+    admin = factory.create_user()
+    membership = factory.create_membership(home, admin, "admin")
+    admin_client = factory.create_client(admin)
+    session.refresh(lock, with_for_update=True)
+    with ThreadPoolExecutor() as executor:
+        response = executor.submit(request_unlock, admin_client, lock)
+        wait_for_blocked_transaction(session)
+
+        membership.status = "revoked"
+        session.commit()
+
+    assert (response.result().status_code, live_system.get_received_commands(lock)) == (404, [])
+
+
+def test_unlock_succeeds_once_after_the_database_drops_its_connections(
+    live_system, session, owner_client, lock
+):
+    terminate_other_connections(session)
+
+    response = request_unlock(owner_client, lock)
+
+    assert (response.status_code, live_system.get_received_commands(lock)) == (200, ["unlock"])

@@ -10,6 +10,7 @@ from dev.simulator.registry import DeviceRegistry
 from porchlight.clock import get_current_time
 from porchlight_gateway.clock import ServerClock, Stopwatch
 from porchlight_gateway.command_executor import CommandExecutor
+from porchlight_gateway.protocol.bindings import BindingsMessage
 from porchlight_gateway.protocol.commands import CommandMessage, UnlockAction
 from porchlight_gateway.storage.binding_table import Binding
 from porchlight_gateway.storage.database import GatewayDatabase
@@ -35,9 +36,14 @@ def driver(tmp_path, lock):
 
 
 @pytest.fixture
-def execute_command(tmp_path, lock, clock, driver):
+def bindings(tmp_path, lock):
     bindings = GatewayDatabase(tmp_path).bindings
     bindings.add_binding(Binding(DEVICE_ID, lock.hardware_id))
+    return bindings
+
+
+@pytest.fixture
+def execute_command(bindings, clock, driver):
     executor = CommandExecutor(driver, bindings, commissioner=None, clock=clock, send_message=lambda _: None)
     return lambda command: asyncio.run(executor.execute_command(command))
 
@@ -84,6 +90,18 @@ def test_deadline_uses_server_time_when_the_local_clock_is_behind(execute_comman
 
 def test_deadbolt_that_the_server_has_not_seen_stops_the_command(execute_command, lock):
     lock.mode = "deadbolt"
+
+    execute_command(create_unlock_command())
+
+    assert lock.commands == []
+
+
+def test_lock_removed_during_the_probe_stays_locked(execute_command, bindings, driver, lock, monkeypatch):
+    async def remove_lock(_hardware_id):
+        bindings.apply_message(BindingsMessage(bindings=[], removed_device_ids=[DEVICE_ID]))
+        return lock.get_state()
+
+    monkeypatch.setattr(driver, "probe_device", remove_lock)
 
     execute_command(create_unlock_command())
 
