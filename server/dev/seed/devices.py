@@ -43,6 +43,14 @@ def seed_devices(demo: DemoHome, gateway_id: UUID) -> None:
     removed_lock.removed_at = removed_lock.last_seen_at = get_current_time() - REMOVED_LOCK_AGE
 
 
+def seed_extra_switches(demo: DemoHome, switch_count: int) -> None:
+    gateway_id = demo.devices["Front door"].gateway_id
+    for switch_number in range(1, switch_count + 1):
+        simulated_switch = SimulatedDevice(type="switch")
+        switch = _add_device(demo, gateway_id, f"Light {switch_number}", simulated_switch)
+        _bind_device(demo, switch, simulated_switch)
+
+
 def _add_device(demo: DemoHome, gateway_id: UUID, name: str, simulated_device: SimulatedDevice) -> Device:
     device = Device(
         home_id=demo.home.id,

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from dev.context import find_simulator_gateway
 from dev.seed.demo_home import HISTORY_DURATION, DemoHome
-from dev.seed.devices import seed_devices
+from dev.seed.devices import seed_devices, seed_extra_switches
 from dev.seed.events import seed_events
 from dev.seed.members import seed_members
 from dev.seed.methods import seed_methods
@@ -49,9 +49,11 @@ class DemoSeeder:
                         SimulatedDevice(type=device.type, hardware_id=device.hardware_id, commissioned=True)
                     )
 
-    def seed_home_copy(self) -> DemoHome:
+    def seed_home_copy(self, extra_switch_count: int) -> DemoHome:
         with self._session_factory.begin() as session:
-            return self._seed_home(session, email_suffix=f".{secrets.token_hex(3)}")
+            demo = self._seed_home(session, email_suffix=f".{secrets.token_hex(3)}")
+            seed_extra_switches(demo, extra_switch_count)
+            return demo
 
     def _seed_home(self, session: Session, email_suffix: str) -> DemoHome:
         home = Home(name="Flat", time_zone="Europe/Berlin", created_at=get_current_time() - HISTORY_DURATION)

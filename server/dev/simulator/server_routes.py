@@ -1,6 +1,7 @@
 """The control API's routes for readiness, fake mail and demo accounts."""
 
 from flask import Blueprint, abort, request
+from pydantic import Field
 from sqlalchemy import select
 
 from dev.context import find_simulator_gateway
@@ -14,6 +15,11 @@ from porchlight.auth.sessions import create_session_token
 from porchlight.clock import get_current_time
 from porchlight.database import SessionFactory
 from porchlight.errors import UnavailableError
+from porchlight.schemas import RequestBody
+
+
+class CreateDemoHomeBody(RequestBody):
+    extra_switch_count: int = Field(default=0, ge=0, le=1000)
 
 
 def create_server_blueprint(
@@ -48,7 +54,8 @@ def create_server_blueprint(
     @blueprint.post("/demo-homes")
     def create_demo_home() -> tuple[JsonObject, int]:
         """Create an independent copy of the demo home, with its own accounts and devices."""
-        demo = seeder.seed_home_copy()
+        body = CreateDemoHomeBody.model_validate(request.get_json(silent=True))
+        demo = seeder.seed_home_copy(body.extra_switch_count)
         return {
             "homeId": demo.home.id,
             "users": {name: {"id": user.id, "email": user.email} for name, user in demo.users.items()},
