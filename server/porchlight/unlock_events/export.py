@@ -47,7 +47,7 @@ def _read_events(session_factory: SessionFactory, event_filter: EventFilter) -> 
     before = None
     while True:
         # Closing the session returns its connection to the pool while the client reads the chunk.
-        with session_factory() as session:
+        with session_factory.begin() as session:
             events = list_events(session, event_filter, before, ROWS_PER_CHUNK)
         yield from events
         if len(events) < ROWS_PER_CHUNK:

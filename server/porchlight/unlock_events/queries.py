@@ -1,7 +1,7 @@
 """Reads the events and gaps that match a filter, newest first.
 
-Each statement names only the columns of the index that it needs, so a prepared statement's generic plan
-uses the same index as a plan for the actual values.
+Only one index can serve each scan of the events, so neither outdated statistics nor a prepared statement's
+generic plan make a page read the whole log.
 """
 
 from datetime import UTC, datetime
@@ -27,6 +27,8 @@ def _build_scoped_queries(template: str) -> dict[Scope, TextClause]:
         "matching_series": MATCHING_SERIES_SQL,
         "is_in_range": "at >= :start_at AND (at, id) < (:before_at, :before_id)",
         "newest_first": "ORDER BY at DESC, id DESC",
+        # With a constant limit above its row estimate, the planner reads and sorts the entire range.
+        "limit": "(SELECT CAST(:limit AS int))",
     }
     return {scope: text(template.format(scope=scope, **fragments)) for scope in get_args(Scope)}
 
@@ -34,21 +36,31 @@ def _build_scoped_queries(template: str) -> dict[Scope, TextClause]:
 _ALL_SERIES_QUERIES = _build_scoped_queries("""
     SELECT {columns} FROM unlock_events
     WHERE {scope}_id = :scope_id AND {is_in_range}
-    {newest_first} LIMIT :limit
+    {newest_first} LIMIT {limit}
 """)
 
 # Merges the newest index entries of each matching series, then reads only the rows that it returns.
+# A broad filter has many series, but fills a page from the newest events, which bounds the scan of each.
 _MATCHING_SERIES_QUERIES = _build_scoped_queries("""
-    SELECT {columns} FROM unlock_events
-    WHERE id = ANY(ARRAY(
-        SELECT event.id
-        FROM ({matching_series}) AS series, LATERAL (
+    WITH series AS ({matching_series}), page_end AS (
+        SELECT at FROM (
+            SELECT at, id, {scope}_series_id AS series_id FROM unlock_events
+            WHERE {scope}_id = :scope_id AND {is_in_range}
+            {newest_first} LIMIT 5 * {limit}
+        ) AS newest_event
+        WHERE series_id = ANY(ARRAY(SELECT id FROM series))
+        {newest_first} OFFSET {limit} LIMIT 1
+    ), page_key AS (
+        SELECT key.id FROM series, LATERAL (
             SELECT at, id FROM unlock_events
             WHERE {scope}_series_id = series.id AND {is_in_range}
-            {newest_first} LIMIT :limit
-        ) AS event
-        {newest_first} LIMIT :limit
-    ))
+                AND at >= coalesce((SELECT at FROM page_end), :start_at)
+            {newest_first} LIMIT {limit}
+        ) AS key
+        {newest_first} LIMIT {limit}
+    )
+    SELECT event.*
+    FROM page_key, LATERAL (SELECT {columns} FROM unlock_events WHERE id = page_key.id LIMIT 1) AS event
     {newest_first}
 """)
 
