@@ -45,7 +45,7 @@ class ServerClient:
         self._token = token
         self._outbox = outbox
         self._listener = listener
-        self._send_queue: asyncio.Queue[GatewayMessage] | None = None
+        self._send_queue: asyncio.Queue[str] | None = None
         self._upload_requested = asyncio.Event()
         self._batch_acknowledged = asyncio.Event()
         self._heartbeat_acknowledged = asyncio.Event()
@@ -53,8 +53,7 @@ class ServerClient:
 
     def send_message(self, message: GatewayMessage) -> None:
         """Send on the current connection. Without one the message is dropped, never replayed."""
-        if self._send_queue is not None:
-            self._send_queue.put_nowait(message)
+        self._send_json(message.model_dump_json())
 
     def request_upload(self) -> None:
         self._upload_requested.set()
@@ -90,8 +89,7 @@ class ServerClient:
                 tasks.create_task(self._send_heartbeats())
                 tasks.create_task(self._upload_events())
                 while True:
-                    message = await self._send_queue.get()
-                    await socket.send(message.model_dump_json())
+                    await socket.send(await self._send_queue.get())
         finally:
             self._send_queue = None
 
@@ -117,17 +115,21 @@ class ServerClient:
             await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
             self._heartbeat_stopwatch = Stopwatch()
             heartbeat = HeartbeatMessage(reachable_device_ids=self._listener.list_reachable_device_ids())
-            await self._send_and_wait(heartbeat, self._heartbeat_acknowledged)
+            await self._send_and_wait(heartbeat.model_dump_json(), self._heartbeat_acknowledged)
 
     async def _upload_events(self) -> None:
         while True:
             self._upload_requested.clear()
-            while batch := self._outbox.read_batch():
-                await self._send_and_wait(batch, self._batch_acknowledged)
+            while batch_json := self._outbox.read_batch():
+                await self._send_and_wait(batch_json, self._batch_acknowledged)
             await self._upload_requested.wait()
 
-    async def _send_and_wait(self, message: GatewayMessage, acknowledged: asyncio.Event) -> None:
+    def _send_json(self, message_json: str) -> None:
+        if self._send_queue is not None:
+            self._send_queue.put_nowait(message_json)
+
+    async def _send_and_wait(self, message_json: str, acknowledged: asyncio.Event) -> None:
         acknowledged.clear()
-        self.send_message(message)
+        self._send_json(message_json)
         async with asyncio.timeout(REPLY_TIMEOUT_SECONDS):
             await acknowledged.wait()

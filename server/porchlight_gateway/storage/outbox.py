@@ -3,9 +3,7 @@
 import sqlite3
 from uuid import UUID
 
-from pydantic_core import from_json
-
-from porchlight_gateway.protocol.events import MAX_ENTRIES_PER_BATCH, EventBatchMessage, OutboxEntry
+from porchlight_gateway.protocol.events import MAX_ENTRIES_PER_BATCH, OutboxEntry
 
 
 class Outbox:
@@ -22,14 +20,18 @@ class Outbox:
                 "UPDATE bindings SET event_cursor = ? WHERE device_id = ?", (event_cursor, str(device_id))
             )
 
-    def read_batch(self) -> EventBatchMessage | None:
-        """Return the oldest entries. The batch id is the row id of the last one."""
+    def read_batch(self) -> str | None:
+        """Return the oldest entries as the JSON of an EventBatchMessage, without parsing them again.
+
+        The batch id is the row id of the last entry.
+        """
         rows = self._connection.execute(
             "SELECT id, entry FROM outbox ORDER BY id LIMIT ?", (MAX_ENTRIES_PER_BATCH,)
         ).fetchall()
         if not rows:
             return None
-        return EventBatchMessage(batch_id=rows[-1][0], entries=[from_json(entry) for _, entry in rows])
+        entries_json = ",".join(entry for _, entry in rows)
+        return f'{{"type":"events","batchId":{rows[-1][0]},"entries":[{entries_json}]}}'
 
     def delete_batch(self, batch_id: int) -> None:
         with self._connection:
