@@ -27,12 +27,12 @@ _METHODS_QUERY = (
     .outerjoin(User, User.id == UnlockMethod.holder_user_id)
     .where(UnlockMethod.id == any_(bindparam("ids")))
 )
-_COMMANDS_QUERY = (
+# A batch rarely cites more than one command, and for one id PostgreSQL reuses a primary key plan.
+_COMMAND_QUERY = (
     select(Command, User.display_name)
     .join(User, User.id == Command.user_id)
-    .where(Command.id == any_(bindparam("ids")), Command.type == "unlock")
+    .where(Command.id == bindparam("id"), Command.type == "unlock")
     .where(~exists().where(UnlockEvent.command_id == Command.id, UnlockEvent.result == "success"))
-    .order_by(Command.id)
     .with_for_update(of=Command, key_share=True)
 )
 
@@ -73,8 +73,8 @@ class AttributionIndex:
             for method, holder_name in session.execute(_METHODS_QUERY, {"ids": method_ids}):
                 attribution = Attribution(method.holder_user_id, holder_name, method.id, method.label)
                 self._attributions[method.device_id, method.kind, method.id] = attribution
-        if command_ids := list({event.command_id for event in events if event.command_id}):
-            for command, user_name in session.execute(_COMMANDS_QUERY, {"ids": command_ids}):
+        for command_id in sorted({event.command_id for event in events if event.command_id}):
+            for command, user_name in session.execute(_COMMAND_QUERY, {"id": command_id}):
                 attribution = Attribution(command.user_id, user_name, command=command)
                 self._attributions[command.device_id, "remote", command.id] = attribution
 

@@ -17,13 +17,14 @@ ONE_DAY = timedelta(days=1)
 # The prefix of the columns `..._id` and `..._series_id` by which a query selects.
 Scope = Literal["device", "home"]
 
-# A subquery that takes the parameters of an EventFilter.
+# A subquery that takes the parameters of an EventFilter. A NULL array matches every series.
+# Unlike `= ANY`, `<@` is false instead of NULL for a series without a person.
 MATCHING_SERIES_SQL = """
     SELECT id, result FROM unlock_event_series
     WHERE scope_id = :scope_id
-        AND (CAST(:methods AS text[]) IS NULL OR method = ANY(:methods))
-        AND (CAST(:results AS text[]) IS NULL OR result = ANY(:results))
-        AND (CAST(:actor_user_ids AS uuid[]) IS NULL OR actor_user_id = ANY(:actor_user_ids))
+        AND coalesce(ARRAY[method] <@ CAST(:methods AS text[]), true)
+        AND coalesce(ARRAY[result] <@ CAST(:results AS text[]), true)
+        AND coalesce(ARRAY[actor_user_id] <@ CAST(:actor_user_ids AS uuid[]), true)
 """
 
 _TIME_ZONE_QUERY = select(Home.time_zone).where(Home.id == bindparam("home_id"))

@@ -24,9 +24,13 @@ from porchlight.unlock_events.schemas import EventDayResponse, EventFilterQuery,
 DEFAULT_DAY_COUNT = 14
 MAX_DAY_COUNT = 366
 
-# SQL arrays start at index 1. MATERIALIZED keeps the arrays out of the rows that GROUP BY sorts.
+# SQL arrays start at index 1. OFFSET 0 keeps the arrays out of the rows that GROUP BY may sort.
 _DAY_COUNTS_QUERY = text(f"""
-    WITH segment_count AS MATERIALIZED (
+    SELECT local_date,
+        coalesce(sum(event_count) FILTER (WHERE result = 'success'), 0),
+        coalesce(sum(event_count) FILTER (WHERE result = 'denied'), 0),
+        coalesce(sum(event_count) FILTER (WHERE result = 'unconfirmed'), 0)
+    FROM (
         SELECT local_date, result,
             cumulative_counts[end_bucket + 1] - cumulative_counts[start_bucket + 1] AS event_count
         FROM ({MATCHING_SERIES_SQL}) AS series
@@ -34,13 +38,8 @@ _DAY_COUNTS_QUERY = text(f"""
         JOIN json_to_recordset(CAST(:segments AS json))
             AS segment (local_date date, utc_date date, start_bucket int, end_bucket int) USING (utc_date)
         WHERE utc_date BETWEEN :start_date - 1 AND :end_date + 1
-    )
-    SELECT local_date,
-        coalesce(sum(event_count) FILTER (WHERE result = 'success'), 0),
-        coalesce(sum(event_count) FILTER (WHERE result = 'denied'), 0),
-        coalesce(sum(event_count) FILTER (WHERE result = 'unconfirmed'), 0)
-    FROM segment_count
-    WHERE event_count > 0
+        OFFSET 0
+    ) AS segment_count
     GROUP BY local_date
 """)
 
