@@ -1,5 +1,6 @@
 """Serves the API with gunicorn."""
 
+import gc
 from collections.abc import Callable
 
 from flask import Flask
@@ -35,4 +36,7 @@ class ApiServer(BaseApplication):  # type: ignore[misc]
             self.cfg.set(name, value)
 
     def load(self) -> Flask:
-        return self._create_application()
+        application = self._create_application()
+        # Otherwise each full garbage collection pauses all requests to traverse the imported modules.
+        gc.freeze()
+        return application

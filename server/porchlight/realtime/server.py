@@ -1,6 +1,7 @@
 """Accepts sockets, and routes database notifications to them."""
 
 import asyncio
+import gc
 import logging
 import signal
 from collections.abc import AsyncIterator
@@ -128,4 +129,6 @@ def run_realtime(context: ServerContext) -> None:
                 asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
             await stop_requested.wait()
 
+    # Otherwise each full garbage collection pauses all sockets to traverse the imported modules.
+    gc.freeze()
     asyncio.run(serve_until_signal())
