@@ -31,6 +31,8 @@ def _handle_message(
     match message:
         case StateMessage():
             apply_reports(session, gateway_id, message.reports)
+            # Writing now overlaps with the gateway's outbox write, so the event can join this transaction.
+            session.flush()
         case CommandResultMessage():
             apply_command_result(session, gateway_id, message)
         case EventBatchMessage():
