@@ -1,7 +1,6 @@
 """The database side of a gateway's socket."""
 
 from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import exists, literal_column, select, update
@@ -9,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
+from porchlight.commands.service import list_pending_commands
 from porchlight.crypto import hash_token
 from porchlight.devices.models import Device
 from porchlight.devices.state import mark_gateway_devices_offline
@@ -21,21 +21,23 @@ from porchlight_gateway.protocol.bindings import BindingsMessage, DeviceBinding
 class GatewayConnection:
     id: UUID
     gateway_id: UUID
-    opened_at: datetime
+    # Already pending at the handshake. A gateway that restarted cannot tell whether it executed them.
+    earlier_command_ids: frozenset[UUID]
 
 
 def open_connection(session: Session, token: str) -> GatewayConnection:
     """Authenticate a gateway and supersede its previous connection."""
-    connection_id, now = uuid4(), get_current_time()
+    connection_id = uuid4()
     gateway_id = session.scalar(
         update(Gateway)
         .filter_by(token_hash=hash_token(token))
-        .values(connection_id=connection_id, last_seen_at=now)
+        .values(connection_id=connection_id, last_seen_at=get_current_time())
         .returning(Gateway.id)
     )
     if gateway_id is None:
         raise UnauthorizedError
-    return GatewayConnection(connection_id, gateway_id, now)
+    command_ids = frozenset(command.id for command in list_pending_commands(session, [gateway_id]))
+    return GatewayConnection(connection_id, gateway_id, command_ids)
 
 
 def renew_connection(session: Session, connection: GatewayConnection) -> None:

@@ -102,6 +102,5 @@ class GatewayHub:
             )
             gateway.peer.send_text(bindings.model_dump_json())
             for command in await self._transactions.run(list_pending_commands, [connection.gateway_id]):
-                # The gateway deduplicates in memory, so a command from before it restarted could run twice.
-                if command.encrypted_message and command.created_at >= connection.opened_at:
+                if command.encrypted_message and command.id not in connection.earlier_command_ids:
                     gateway.peer.send_text(self._keyring.decrypt_text(command.encrypted_message))

@@ -1,9 +1,14 @@
+from datetime import timedelta
+
 import pytest
 
+from porchlight.clock import get_current_time
+from porchlight.commands.service import build_command
 from porchlight.devices.state import apply_reports
 from porchlight.gateways.cli import gateway_cli
 from porchlight.gateways.connections import close_connection, open_connection
-from porchlight.gateways.service import find_home_gateway, revoke_gateway
+from porchlight.gateways.service import find_home_gateway, publish_gateway_change, revoke_gateway
+from porchlight_gateway.protocol.commands import UnlockAction
 from porchlight_gateway.protocol.state import DeviceReport
 from tests.support.database import wait_for_blocked_transaction
 
@@ -70,6 +75,20 @@ def test_buffered_reports_of_a_superseded_connection_are_discarded(live_system, 
     report_battery(current_socket, 70)
 
     assert phone.receive_message("lock.state")["data"]["battery"] == 70
+
+
+def test_earlier_command_is_not_resent_when_the_api_clock_is_ahead(live_system, context, factory, other_home):
+    lock = factory.create_lock(other_home)
+    api_time = get_current_time() + timedelta(minutes=1)
+    command = build_command(context.keyring, lock.gateway_id, UnlockAction(device_id=lock.id), api_time)
+    command.created_at = api_time
+    factory.save_row(command)
+    socket = live_system.connect_scripted_gateway(other_home)
+
+    publish_gateway_change(factory.session, lock.gateway_id)
+    factory.session.commit()
+
+    assert socket.receive_message()["type"] == "bindings"
 
 
 @pytest.mark.parametrize(("protocol_version", "expected_close_code"), [(1, 4401), (99, 1008)])
