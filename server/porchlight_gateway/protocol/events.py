@@ -9,7 +9,7 @@ from pydantic import AwareDatetime, ConfigDict, Field, JsonValue
 
 from porchlight_gateway.protocol.base import ProtocolModel
 
-MAX_ENTRIES_PER_BATCH = 500
+MAX_ENTRIES_PER_BATCH = 1000
 SOURCE_ID_PATTERN = r"^[!-~]{1,100}$"
 
 EventMethod = Literal["remote", "fingerprint", "password", "card", "key", "inside", "manual", "other"]
