@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow } from './Button';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface ConfirmSheetProps extends SheetProps {
+  confirmLabel: string;
+  onConfirm: () => void;
+  loading?: boolean;
+}
+
+/** Says what an action will do. It is destructive unless it has a `tone` other than red. */
+export function ConfirmSheet({
+  confirmLabel,
+  onConfirm,
+  loading,
+  tone = 'red',
+  children,
+  ...sheetProps
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} tone={tone}>
+      {children}
+      <ButtonRow>
+        <Button variant="secondary" label={t('common.cancel')} onPress={sheetProps.onClose} />
+        <Button
+          variant={tone === 'red' ? 'danger' : 'primary'}
+          label={confirmLabel}
+          loading={loading}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

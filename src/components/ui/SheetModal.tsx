@@ -1,0 +1,119 @@
+import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { SheetControlProps } from '@/hooks/useSheet';
+import { createStyles, radii, spacing } from '@/theme';
+
+const ANIMATION_CONFIG = { duration: 260 };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetModalProps extends SheetControlProps {
+  /** By default the sheet is as tall as its content. */
+  fullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** Presents a bottom sheet declaratively. Use `Sheet` unless the content is a virtualized list. */
+export function SheetModal({ visible, onClose, fullHeight, children }: SheetModalProps) {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // The library stops responding after dismiss() on a closed sheet or present() on a closing one.
+  const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
+  const [dismissalCount, setDismissalCount] = useState(0);
+
+  useEffect(() => {
+    if (visible && phaseRef.current === 'closed') {
+      phaseRef.current = 'open';
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (!visible && phaseRef.current === 'open') {
+      phaseRef.current = 'closing';
+      modalRef.current?.dismiss();
+    }
+  }, [visible, dismissalCount]);
+
+  useEffect(() => {
+    if (!visible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible, onClose]);
+
+  function handleDismiss(): void {
+    const isDismissedByUser = phaseRef.current === 'open';
+    phaseRef.current = 'closed';
+    if (isDismissedByUser) onClose();
+    setDismissalCount((count) => count + 1);
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enableDynamicSizing={!fullHeight}
+      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.xl}
+      animationConfigs={ANIMATION_CONFIG}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // The defaults merge the whole sheet into one slider for screen readers.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t('common.closeSheet')}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function Background({ style }: Pick<ViewProps, 'style'>) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+}));

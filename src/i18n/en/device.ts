@@ -1,0 +1,21 @@
+export const device = {
+  battery: 'Battery',
+  batteryLevel: '{{level}}%',
+  batteryLabel: 'Battery {{level}}%',
+  lowBatteryLabel: 'Battery low, {{level}}%',
+  unknown: 'Unknown',
+  wifi: 'Wi-Fi',
+  online: 'Online',
+  offline: 'Offline',
+  lastSeen: 'Last seen {{time}}',
+  on: 'On',
+  off: 'Off',
+  since: 'Since {{time}}',
+  turnOn: 'Turn on {{name}}',
+  turnOff: 'Turn off {{name}}',
+  missing: {
+    title: 'This device is gone',
+    message: 'It was removed, or you no longer have access to its home.',
+    action: 'Go to Home',
+  },
+};
