@@ -1,0 +1,52 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { REQUEST_TIMEOUT_MS } from '@/config/timings';
+import type { Services } from '@/services/services';
+
+import { ApiError, NetworkError } from './errors';
+import type { paths } from './schema';
+import type { Schemas } from './types';
+
+export type ApiClient = Client<paths>;
+
+interface ApiClientOptions extends Pick<Services, 'apiUrl' | 'fetch'> {
+  getToken: () => string | null;
+  onUnauthorized: () => void;
+}
+
+interface ApiResult<Data> {
+  data?: Data;
+  error?: Schemas['ErrorResponse'];
+  response: Response;
+}
+
+export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized }: ApiClientOptions): ApiClient {
+  async function sendRequest(request: Request): Promise<Response> {
+    const token = getToken();
+    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+
+    const controller = new AbortController();
+    request.signal.addEventListener('abort', () => controller.abort());
+    const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      const response = await fetch(request, { signal: controller.signal });
+      // A late reply to an earlier session must not end the current one.
+      if (response.status === 401 && token === getToken()) onUnauthorized();
+      return response;
+    } catch (error) {
+      throw new NetworkError(`${request.method} request got no response`, { cause: error });
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
+}
+
+/** Returns the response body, or throws ApiError or NetworkError. */
+export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  const { data, error, response } = await request;
+  if (response.ok) return data as Data;
+  if (error?.code) throw new ApiError(error);
+  throw new NetworkError(`Status ${response.status} came from a proxy, not from the API`);
+}

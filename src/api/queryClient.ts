@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type InfiniteData, MutationCache, QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+
+import { showToast } from '@/components/ui/Toast';
+
+import { ApiError, getErrorMessage, NetworkError } from './errors';
+import type { HomeResource } from './types';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isPersisted?: boolean };
+    /** The errors that the caller displays itself. All others appear in a toast. */
+    mutationMeta: { handledErrors?: 'fields' | 'all' };
+  }
+}
+
+/** The prefix of a home's query keys. A `home.changed` message invalidates the queries under it. */
+export function getHomeQueryKey(homeId: string, resource?: HomeResource): string[] {
+  return resource ? ['homes', homeId, resource] : ['homes', homeId];
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        gcTime: Infinity,
+        retry: (failureCount, error) => error instanceof NetworkError && failureCount < 1,
+      },
+      // By default a mutation pauses while offline and resumes later, which would queue an unlock.
+      mutations: { networkMode: 'always', retry: 0, gcTime: 0 },
+    },
+    mutationCache: new MutationCache({
+      onError(error, _variables, _context, { meta }) {
+        const hasFieldErrors = error instanceof ApiError && error.fields !== undefined;
+        const isHandled =
+          meta?.handledErrors === 'all' || (meta?.handledErrors === 'fields' && hasFieldErrors);
+        if (!isHandled) showToast('error', getErrorMessage(error));
+      },
+    }),
+  });
+}
+
+function keepFirstPage(data: Partial<InfiniteData<unknown>> | null) {
+  return data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams?.slice(0, 1) } : data;
+}
+
+export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'porchlight.queries' }),
+  buster: '1',
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+    serializeData: keepFirstPage,
+  },
+};

@@ -1,0 +1,62 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { createStyles, spacing } from '@/theme';
+
+import { OfflineBanner } from './OfflineBanner';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  refreshable?: boolean;
+  /** `form` has wider margins. `custom` neither scrolls nor pads, for a virtualized list. */
+  layout?: 'list' | 'form' | 'custom';
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, keyboard avoidance, scrolling and the offline banner. */
+export function Screen({ header, footer, refreshable, layout = 'list', children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const paddingHorizontal = layout === 'form' ? spacing.xl : spacing.lg;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      <OfflineBanner />
+      {header}
+      {layout === 'custom' ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshable ? <RefreshControl {...refreshProps} /> : undefined}
+          contentContainerStyle={[
+            styles.content,
+            { paddingHorizontal, paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingHorizontal, paddingBottom: spacing.lg + bottomInset }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+}));

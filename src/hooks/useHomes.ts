@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useApi } from '@/api/ApiProvider';
+import { unwrapResponse } from '@/api/client';
+import { getErrorMessage } from '@/api/errors';
+import { refreshSnapshot } from '@/api/snapshot';
+import type { Home, Room, Schemas } from '@/api/types';
+import { showToast } from '@/components/ui/Toast';
+import { useHomeStore } from '@/stores/homeStore';
+import { selectHome, usePreferencesStore } from '@/stores/preferencesStore';
+
+export function useHomes(): Home[] {
+  return useHomeStore((state) => state.homes);
+}
+
+/** For screens of the main navigator, which is mounted only while the user has a home. */
+export function useCurrentHome(): Home {
+  const selectedHomeId = usePreferencesStore((state) => state.selectedHomeId);
+  const home = useHomeStore(({ homes }) => homes.find(({ id }) => id === selectedHomeId) ?? homes[0]);
+  if (!home) throw new Error('useCurrentHome requires at least one home');
+  return home;
+}
+
+export function useRooms(homeId: string): Room[] {
+  return useHomeStore(useShallow((state) => state.rooms.filter((room) => room.homeId === homeId)));
+}
+
+/** The returned function never rejects, so awaiting it cannot turn a saved change into a failed one. */
+export function useRefreshSnapshot(): () => Promise<void> {
+  const api = useApi();
+  return useCallback(
+    () => refreshSnapshot(api).catch((error: unknown) => showToast('error', getErrorMessage(error))),
+    [api],
+  );
+}
+
+export function useCreateHome() {
+  const api = useApi();
+  const refreshSnapshot = useRefreshSnapshot();
+  return useMutation({
+    meta: { handledErrors: 'fields' },
+    mutationFn: (body: Schemas['CreateHomeBody']) => unwrapResponse(api.POST('/homes', { body })),
+    async onSuccess(home) {
+      await refreshSnapshot();
+      selectHome(home.id);
+    },
+  });
+}

@@ -1,0 +1,54 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from '@/api/ApiProvider';
+import { unwrapResponse } from '@/api/client';
+import type { Schemas, User } from '@/api/types';
+import { useServices } from '@/services/services';
+import { clearSession, startSession } from '@/stores/sessionLifecycle';
+import { useSessionStore } from '@/stores/sessionStore';
+
+/** For screens that are mounted only while signed in. */
+export function useCurrentUser(): User {
+  const user = useSessionStore((state) => state.user);
+  if (!user) throw new Error('useCurrentUser requires a signed-in user');
+  return user;
+}
+
+export function useRequestCode() {
+  const api = useApi();
+  return useMutation({
+    meta: { handledErrors: 'fields' },
+    mutationFn: (body: Schemas['RequestCodeBody']) => unwrapResponse(api.POST('/auth/code', { body })),
+  });
+}
+
+export function useVerifyCode() {
+  const api = useApi();
+  const services = useServices();
+  return useMutation({
+    meta: { handledErrors: 'fields' },
+    mutationFn: (body: Schemas['VerifyCodeBody']) => unwrapResponse(api.POST('/auth/verify', { body })),
+    onSuccess: (session) => startSession(services, session),
+  });
+}
+
+export function useUpdateUser() {
+  const api = useApi();
+  return useMutation({
+    meta: { handledErrors: 'fields' },
+    mutationFn: (body: Schemas['UpdateUserBody']) => unwrapResponse(api.PATCH('/me', { body })),
+    onSuccess: (user) => useSessionStore.setState({ user }),
+  });
+}
+
+/** Clears the phone even if the server is unreachable. The deleted token then expires unused. */
+export function useSignOut() {
+  const api = useApi();
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { handledErrors: 'all' },
+    mutationFn: () => unwrapResponse(api.POST('/auth/sign-out')),
+    onSettled: () => clearSession(services, queryClient),
+  });
+}

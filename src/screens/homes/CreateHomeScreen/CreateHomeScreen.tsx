@@ -1,0 +1,79 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import limits from '@/api/limits.json';
+import { OnboardingHeader } from '@/components/OnboardingHeader';
+import { Screen } from '@/components/Screen';
+import { TimeZoneSheet } from '@/components/TimeZoneSheet';
+import {
+  Button,
+  FieldMessage,
+  FormTextField,
+  Intro,
+  ListGroup,
+  Stack,
+  StackHeader,
+  ValueRow,
+} from '@/components/ui';
+import { formatTimeZone, getPhoneTimeZone } from '@/domain/timeZones';
+import { createNameSchema } from '@/domain/validation';
+import { useCreateHome } from '@/hooks/useHomes';
+import { useNow } from '@/hooks/useNow';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useSheet } from '@/hooks/useSheet';
+import type { ScreenProps } from '@/navigation/types';
+
+const schema = z.object({ name: createNameSchema(limits.CreateHomeBody.name), timeZone: z.string() });
+
+export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const createHome = useCreateHome();
+  const timeZoneSheet = useSheet();
+  const isFirstHome = navigation.getState().routes[0]?.name === 'CreateHome';
+  const form = useServerForm({
+    schema,
+    defaultValues: { name: '', timeZone: getPhoneTimeZone() },
+    async onSubmit(values) {
+      await createHome.mutateAsync(values);
+      if (!isFirstHome) navigation.popTo('Tabs', { screen: 'Home' });
+    },
+  });
+  const timeZone = useController({ control: form.control, name: 'timeZone' });
+
+  return (
+    <Screen
+      layout="form"
+      header={isFirstHome ? <OnboardingHeader /> : <StackHeader />}
+      footer={<Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />}
+    >
+      <Stack gap="xl">
+        <Intro icon="home" title={t('home.create.title')} message={t('home.create.message')} />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('home.create.nameLabel')}
+          placeholder={t('home.create.namePlaceholder')}
+          returnKeyType="done"
+          onSubmitEditing={form.submit}
+        />
+      </Stack>
+      <Stack gap="sm">
+        <ListGroup>
+          <ValueRow
+            label={t('common.timeZone.label')}
+            value={formatTimeZone(timeZone.field.value, now)}
+            onPress={timeZoneSheet.open}
+          />
+        </ListGroup>
+        <FieldMessage error={timeZone.fieldState.error?.message} hint={t('home.create.timeZoneHint')} />
+      </Stack>
+      <TimeZoneSheet
+        {...timeZoneSheet.props}
+        value={timeZone.field.value}
+        onSelect={timeZone.field.onChange}
+      />
+    </Screen>
+  );
+}

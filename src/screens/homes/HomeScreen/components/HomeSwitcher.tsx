@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Home } from '@/api/types';
+import { Button, Icon, IconTile, ListGroup, OptionRow, Row, Sheet, Text, Touchable } from '@/components/ui';
+import { formatDeviceCounts } from '@/domain/homeSummary';
+import { useDevices } from '@/hooks/useDevices';
+import { useHomes } from '@/hooks/useHomes';
+import { useSheet } from '@/hooks/useSheet';
+import { selectHome } from '@/stores/preferencesStore';
+
+export function HomeSwitcher({ home }: { home: Home }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const homes = useHomes();
+  const devices = useDevices(home.id);
+  const sheet = useSheet();
+
+  function handleSelect(homeId: string): void {
+    sheet.close();
+    selectHome(homeId);
+  }
+
+  function handleCreate(): void {
+    sheet.close();
+    navigation.navigate('CreateHome');
+  }
+
+  return (
+    <>
+      <Touchable aria-label={t('home.switcher.label', { name: home.name })} onPress={sheet.open}>
+        <Row gap="xs">
+          <Text variant="display" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {home.name}
+          </Text>
+          <Icon name="chevron-down" />
+        </Row>
+        <Text variant="secondary" numberOfLines={1}>
+          {formatDeviceCounts(devices) || t('home.welcome')}
+        </Text>
+      </Touchable>
+      <Sheet {...sheet.props} title={t('home.switcher.title')}>
+        <ListGroup>
+          {homes.map(({ id, name, role }) => (
+            <OptionRow
+              key={id}
+              leading={<IconTile icon="home" />}
+              title={name}
+              subtitle={t(`common.roles.${role}`)}
+              selected={id === home.id}
+              onPress={() => handleSelect(id)}
+            />
+          ))}
+        </ListGroup>
+        <Button variant="secondary" label={t('home.switcher.create')} onPress={handleCreate} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/types';
+import { GradientFill, Icon, Pulse, Row, Stack, Text, Touchable } from '@/components/ui';
+import { type HomeSummary, summarizeHome } from '@/domain/homeSummary';
+import { findOpeningEvent } from '@/domain/lockStatus';
+import { joinDetails } from '@/domain/text';
+import { formatElapsedTime } from '@/domain/time';
+import { useBoltCommand } from '@/hooks/useDeviceCommands';
+import { useNow } from '@/hooks/useNow';
+import { useLatestEvents } from '@/hooks/useUnlockEvents';
+import { useIsOnline } from '@/stores/connectionStore';
+import {
+  createStyles,
+  DISABLED_OPACITY,
+  gradients,
+  MIN_TARGET_SIZE,
+  radii,
+  spacing,
+  useTheme,
+} from '@/theme';
+
+export function SummaryCard({ devices }: { devices: Device[] }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const summary = summarizeHome(devices);
+
+  return (
+    <Row gap="md" style={styles.card}>
+      <GradientFill name="summary" radius={radii.card} />
+      {summary.unlockedLock ? (
+        <UnlockedSummary summary={summary} lock={summary.unlockedLock} />
+      ) : (
+        <>
+          <SummaryText title={summary.title} detail={summary.detail} />
+          <Icon name={summary.icon} size={28} color={colors.onGradient} />
+        </>
+      )}
+    </Row>
+  );
+}
+
+function UnlockedSummary({ summary, lock }: { summary: HomeSummary; lock: Device }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const { sendCommand, pendingAction } = useBoltCommand(lock.id);
+  const event = findOpeningEvent(lock, useLatestEvents(lock).data);
+  const openedBy =
+    event?.actorName &&
+    t('home.summary.openedBy', { name: event.actorName, time: formatElapsedTime(event.at, now) });
+
+  return (
+    <>
+      <SummaryText title={summary.title} detail={joinDetails(openedBy, summary.detail)} />
+      {lock.canUnlock && (
+        <Pulse active={pendingAction === 'lock'}>
+          <Touchable
+            aria-label={t('lock.lockNamed', { name: lock.name })}
+            disabled={!isOnline || pendingAction !== undefined}
+            onPress={() => sendCommand('lock')}
+            style={[styles.lockButton, !isOnline && styles.disabled]}
+          >
+            <Icon name="lock-closed" size={15} color={gradients.summary.from} />
+            <Text variant="labelStrong" style={styles.lockLabel}>
+              {t('lock.lock')}
+            </Text>
+          </Touchable>
+        </Pulse>
+      )}
+    </>
+  );
+}
+
+function SummaryText({ title, detail }: { title: string; detail: string }) {
+  return (
+    <Stack fill accessible aria-live="polite">
+      <Text variant="heading" color="onGradient">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="secondary" color="onGradientSecondary">
+          {detail}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { minHeight: 76, padding: spacing.lg },
+  lockButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onGradient,
+  },
+  lockLabel: { color: gradients.summary.from },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/types';
+import { WifiIcon } from '@/components/devices/StatusIcons';
+import { Text, Toggle } from '@/components/ui';
+import { useSwitchPower } from '@/hooks/useDeviceCommands';
+
+import { DeviceCard } from './DeviceCard';
+
+export const SwitchCard = memo(function SwitchCard({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, canToggle, setPower } = useSwitchPower(device);
+  const isOn = status === 'on';
+  const statusText = t(`device.${status}`);
+
+  return (
+    <DeviceCard
+      name={device.name}
+      icon={isOn ? 'bulb' : 'bulb-outline'}
+      tone={isOn ? 'amber' : 'neutral'}
+      statusLabels={[statusText]}
+      control={<Toggle label={device.name} value={isOn} disabled={!canToggle} onChange={setPower} />}
+      onPress={() => navigation.navigate('SwitchDetail', { deviceId: device.id })}
+    >
+      <Text variant="secondary">{statusText}</Text>
+      <WifiIcon device={device} />
+    </DeviceCard>
+  );
+});

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { BatteryReading, WifiReading } from '@/components/devices/DeviceReadings';
+import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
+import { Screen } from '@/components/Screen';
+import { Card, Row, Stack, StackHeader } from '@/components/ui';
+import { useDevice } from '@/hooks/useDevices';
+import type { ScreenProps } from '@/navigation/types';
+
+import { LockStatusCard } from './components/LockStatusCard';
+
+export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
+  const lock = useDevice(route.params.deviceId);
+  if (!lock) return <MissingDeviceScreen />;
+
+  return (
+    <Screen refreshable header={<StackHeader title={lock.name} />}>
+      <Stack gap="md">
+        <LockStatusCard lock={lock} />
+        <Row gap="md" align="stretch">
+          <Card style={styles.reading}>
+            <BatteryReading device={lock} />
+          </Card>
+          <Card style={styles.reading}>
+            <WifiReading device={lock} />
+          </Card>
+        </Row>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ reading: { flex: 1 } });

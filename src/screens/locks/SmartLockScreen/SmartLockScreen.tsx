@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
+import { Screen } from '@/components/Screen';
+import { EmptyState, IconButton, TabHeader } from '@/components/ui';
+import { useDevices } from '@/hooks/useDevices';
+import { useCurrentHome } from '@/hooks/useHomes';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+import { LatestActivity } from './components/LatestActivity';
+import { LockControl } from './components/LockControl';
+import { LockPicker } from './components/LockPicker';
+import { LockReadings } from './components/LockReadings';
+import { RestrictedLock } from './components/RestrictedLock';
+
+export function SmartLockScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const home = useCurrentHome();
+  const locks = useDevices(home.id, 'lock');
+  const selectedLockId = usePreferencesStore((state) => state.selectedLockId);
+  const lock = locks.find(({ id }) => id === selectedLockId) ?? locks[0];
+
+  if (!lock) {
+    return (
+      <Screen refreshable header={<TabHeader title={t('common.tabs.smartLock')} />}>
+        <EmptyState
+          illustration={<PorchIllustration badgeIcon="lock-closed" />}
+          title={t('lock.empty.title')}
+          message={t('lock.empty.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const settingsButton = (
+    <IconButton
+      variant="outlined"
+      icon="settings-outline"
+      label={t('lock.settings', { name: lock.name })}
+      onPress={() => navigation.navigate('LockDetail', { deviceId: lock.id })}
+    />
+  );
+  return (
+    <Screen refreshable header={<TabHeader title={t('common.tabs.smartLock')} action={settingsButton} />}>
+      <LockPicker locks={locks} selectedLockId={lock.id} />
+      {/* The key ends a hold in progress when the selected lock changes. */}
+      {lock.unlockRestriction ? (
+        <RestrictedLock lock={lock} restriction={lock.unlockRestriction} home={home} />
+      ) : (
+        <LockControl key={lock.id} lock={lock} timeZone={home.timeZone} />
+      )}
+      <LockReadings lock={lock} />
+      <LatestActivity lock={lock} timeZone={home.timeZone} />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
+import type { FileSharing } from './fileSharing/types';
+import type { TokenStore } from './tokenStore/types';
+
+/** What an entry point hands to the app: the server's addresses and the phone's facilities. */
+export interface Services {
+  apiUrl: string;
+  socketUrl: string;
+  fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+  createSocket: (url: string) => WebSocket;
+  tokenStore: TokenStore;
+  fileSharing: FileSharing;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { clearHomes } from '@/stores/homeStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { NOW } from './factories';
+import type { FakeServer } from './FakeServer';
+
+/** Runs the fake timers that are due within `durationMs`, and the renders that follow. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // Effects run when act() ends, and the requests that they start need another pass.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Renders the whole app with fake timers that start at NOW. `services` replaces default fakes. */
+export async function renderApp(server: FakeServer, { isSignedIn = true, services = {} } = {}) {
+  jest.useFakeTimers({ now: Date.parse(NOW), doNotFake: ['queueMicrotask', 'nextTick'] });
+  await AsyncStorage.clear();
+  clearHomes();
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useSessionStore.setState({ token: null, user: isSignedIn ? server.user : null });
+
+  const allServices = {
+    apiUrl: 'http://api.test',
+    socketUrl: 'ws://api.test/ws',
+    fetch: server.fetch,
+    createSocket: server.createSocket,
+    tokenStore: {
+      loadToken: async () => (isSignedIn ? 'token-1' : null),
+      saveToken: jest.fn(),
+      deleteToken: jest.fn(),
+    },
+    fileSharing: { createCsvFile: jest.fn(), deleteFiles: jest.fn() },
+    ...services,
+  };
+  render(<App services={allServices} />);
+  await advanceTime();
+  await advanceTime();
+  return allServices;
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function receiveSocketMessage(server: FakeServer, type: string, data: unknown) {
+  act(() => server.socket.receiveMessage({ type, homeId: 'home-1', data }));
+  await advanceTime();
+}
