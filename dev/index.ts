@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { Platform } from 'react-native';
 
+import { prepareBrowserPreview } from './browserPreview';
 import { DevApp } from './DevApp';
 
-// The bottom sheet's input calls this method, which react-native-web has under its former name.
-TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
+if (Platform.OS === 'web') prepareBrowserPreview();
 
 registerRootComponent(DevApp);

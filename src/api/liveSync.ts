@@ -9,7 +9,7 @@ import { clearSession } from '@/stores/sessionLifecycle';
 
 import type { ApiClient } from './client';
 import { PhoneSocket } from './PhoneSocket';
-import { getHomeQueryKey } from './queryClient';
+import { getHomeQueryKey, refetchQueries } from './queryClient';
 import { refreshSnapshot } from './snapshot';
 import { publishSocketMessage } from './socketMessages';
 import type { HomeResource, PhoneMessage } from './types';
@@ -64,7 +64,7 @@ export function startLiveSync({ services, api, queryClient, token }: LiveSyncOpt
       case 'ready':
         setServerTime(message.serverTime);
         void synchronizeSnapshot();
-        void queryClient.invalidateQueries();
+        void refetchQueries(queryClient);
         break;
       case 'heartbeat':
         setServerTime(message.serverTime);
@@ -80,7 +80,7 @@ export function startLiveSync({ services, api, queryClient, token }: LiveSyncOpt
         if (SNAPSHOT_RESOURCES.includes(resource)) void synchronizeSnapshot();
         // A change of the home's time zone or of the user's role affects every query of the home.
         const queryKey = getHomeQueryKey(message.homeId, resource === 'home' ? undefined : resource);
-        void queryClient.invalidateQueries({ queryKey });
+        void refetchQueries(queryClient, queryKey);
         break;
       }
       case 'home.removed':

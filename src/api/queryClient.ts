@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, MutationCache, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { showToast } from '@/components/ui/Toast';
@@ -19,6 +19,12 @@ declare module '@tanstack/react-query' {
 /** The prefix of a home's query keys. A `home.changed` message invalidates the queries under it. */
 export function getHomeQueryKey(homeId: string, resource?: HomeResource): string[] {
   return resource ? ['homes', homeId, resource] : ['homes', homeId];
+}
+
+/** Unlike invalidation alone, this also restarts a first fetch, whose result may predate the change. */
+export async function refetchQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 export function createQueryClient(): QueryClient {
@@ -43,7 +49,7 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function keepFirstPage(data: Partial<InfiniteData<unknown>> | null) {
+export function keepFirstPage(data?: Partial<InfiniteData<unknown>> | null) {
   return data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams?.slice(0, 1) } : data;
 }
 

@@ -16,6 +16,8 @@ const FORMATS = {
   weekdayInitial: { weekday: 'narrow' },
   shortWeekday: { weekday: 'short' },
   weekday: { weekday: 'long' },
+  dayOfMonth: { day: 'numeric' },
+  monthAndYear: { month: 'long', year: 'numeric' },
   shortDate: { day: 'numeric', month: 'short' },
   shortDateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   longDate: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -96,4 +98,16 @@ export function formatElapsedTime(instant: Instant, now: number): string {
 export function getFirstWeekday(): number {
   // expo-localization counts from 1 for Sunday. Without a value, ISO 8601's Monday applies.
   return (getCalendars()[0].firstWeekday ?? 2) - 1;
+}
+
+/** The ISO 8601 weekdays (1 is Monday, 7 is Sunday) in the order of the phone's locale. */
+export function listWeekdays(): number[] {
+  return Array.from({ length: 7 }, (_, index) => (getFirstWeekday() + index) % 7 || 7);
+}
+
+export function formatWeekday(
+  isoWeekday: number,
+  format: 'weekdayInitial' | 'shortWeekday' | 'weekday',
+): string {
+  return formatInstant(moment.utc().isoWeekday(isoWeekday).valueOf(), 'UTC', format);
 }

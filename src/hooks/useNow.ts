@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { type DateKey, getDateKey } from '@/domain/time';
 import { getServerTimeMs } from '@/stores/connectionStore';
 
 /** Returns the server's time in milliseconds, updated every `intervalMs`. */
@@ -12,4 +13,8 @@ export function useNow(intervalMs = 20_000): number {
   }, [intervalMs]);
 
   return now;
+}
+
+export function useToday(timeZone: string): DateKey {
+  return getDateKey(useNow(), timeZone);
 }

@@ -6,6 +6,7 @@ import { VerifyCodeScreen } from '@/screens/auth/VerifyCodeScreen/VerifyCodeScre
 import { CreateHomeScreen } from '@/screens/homes/CreateHomeScreen/CreateHomeScreen';
 import { FirstSyncScreen } from '@/screens/homes/FirstSyncScreen/FirstSyncScreen';
 import { LockDetailScreen } from '@/screens/locks/LockDetailScreen/LockDetailScreen';
+import { UnlockLogScreen } from '@/screens/log/UnlockLogScreen/UnlockLogScreen';
 import { SwitchDetailScreen } from '@/screens/switches/SwitchDetailScreen/SwitchDetailScreen';
 
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +32,7 @@ export function StackNavigator({ phase }: { phase: AppPhase }) {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="LockDetail" component={LockDetailScreen} />
+          <Stack.Screen name="UnlockLog" component={UnlockLogScreen} />
           <Stack.Screen name="SwitchDetail" component={SwitchDetailScreen} />
         </>
       )}

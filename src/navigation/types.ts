@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LogFilters } from '@/domain/logFilters';
+
 export type TabParamList = {
   Home: undefined;
   SmartLock: undefined;
@@ -15,6 +17,7 @@ export type StackParamList = {
   CreateHome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   LockDetail: { deviceId: string };
+  UnlockLog: LogFilters | undefined;
   SwitchDetail: { deviceId: string };
 };
 

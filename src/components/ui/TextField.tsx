@@ -45,7 +45,10 @@ export function TextField({ label, error, hint, icon, secureTextEntry, ...inputP
           render={isInsideSheet ? renderSheetInput : undefined}
           style={styles.input}
           outlineStyle={styles.outline}
-          contentStyle={[icon && styles.afterIcon, secureTextEntry && styles.beforeButton]}
+          contentStyle={{
+            paddingLeft: icon ? MIN_TARGET_SIZE : spacing.lg,
+            paddingRight: secureTextEntry ? MIN_TARGET_SIZE + spacing.sm : spacing.lg,
+          }}
         />
         {icon && (
           <View style={styles.icon}>
@@ -93,8 +96,6 @@ const useStyles = createStyles(({ colors }) => ({
   field: { gap: 6 },
   input: { height: 52, backgroundColor: colors.surface },
   outline: { borderRadius: radii.control },
-  afterIcon: { paddingLeft: MIN_TARGET_SIZE },
-  beforeButton: { paddingRight: MIN_TARGET_SIZE + spacing.sm },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   button: { position: 'absolute', right: spacing.xs },
 }));

@@ -4,6 +4,7 @@ import { device } from './device';
 import { events } from './events';
 import { home } from './home';
 import { lock } from './lock';
+import { log } from './log';
 import { me } from './me';
 
-export const en = { auth, common, device, events, home, lock, me };
+export const en = { auth, common, device, events, home, lock, log, me };

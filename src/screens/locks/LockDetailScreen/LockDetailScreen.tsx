@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { BatteryReading, WifiReading } from '@/components/devices/DeviceReadings';
 import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
 import { Screen } from '@/components/Screen';
-import { Card, Row, Stack, StackHeader } from '@/components/ui';
+import { Card, ListGroup, Row, Stack, StackHeader } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevices';
 import type { ScreenProps } from '@/navigation/types';
 
 import { LockStatusCard } from './components/LockStatusCard';
+import { UnlockLogRow } from './components/UnlockLogRow';
 
 export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
   const lock = useDevice(route.params.deviceId);
@@ -25,6 +26,9 @@ export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
             <WifiReading device={lock} />
           </Card>
         </Row>
+        <ListGroup>
+          <UnlockLogRow lock={lock} />
+        </ListGroup>
       </Stack>
     </Screen>
   );

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Row, Stack, Text } from '@/components/ui';
+import { formatDate, formatWeekday, listWeekdays } from '@/domain/time';
+
+/** The props that react-native-calendars passes to a custom header. */
+interface CalendarHeaderProps {
+  month: { toString(format: string): string };
+  addMonth: (monthCount: number) => void;
+}
+
+export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <Row justify="space-between">
+        <IconButton
+          variant="accent"
+          icon="chevron-back"
+          label={t('common.time.previousMonth')}
+          onPress={() => addMonth(-1)}
+        />
+        <Text variant="bodyStrong" aria-live="polite">
+          {formatDate(month.toString('yyyy-MM-dd'), 'monthAndYear')}
+        </Text>
+        <IconButton
+          variant="accent"
+          icon="chevron-forward"
+          label={t('common.time.nextMonth')}
+          onPress={() => addMonth(1)}
+        />
+      </Row>
+      <Row aria-hidden>
+        {listWeekdays().map((weekday) => (
+          <Text key={weekday} variant="caption" centered maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
+            {formatWeekday(weekday, 'shortWeekday')}
+          </Text>
+        ))}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,63 @@
+import type { EventGap, EventPage, UnlockEvent } from '@/api/types';
+
+import { type DateKey, getDateKey } from './time';
+
+export type LogEntry = { id: string; timeMs: number; date: DateKey } & (
+  { type: 'event'; event: UnlockEvent } | { type: 'gap'; gap: EventGap }
+);
+
+export type LogRow =
+  /** `eventCount` is null while the day may continue on the next page. */
+  | { type: 'day'; id: string; date: DateKey; eventCount: number | null }
+  | (LogEntry & { isFirstOfDay: boolean; isLastOfDay: boolean });
+
+/** Drops the live events that a page already holds, and those that belong on a page that is not loaded. */
+function selectLiveEvents(liveEvents: UnlockEvent[], pagedEvents: UnlockEvent[], hasNextPage: boolean) {
+  const pagedIds = new Set(pagedEvents.map(({ id }) => id));
+  const oldestEvent = hasNextPage ? pagedEvents.at(-1) : undefined;
+  const minTimeMs = oldestEvent ? Date.parse(oldestEvent.at) : -Infinity;
+  return liveEvents.filter(({ id, at }) => !pagedIds.has(id) && Date.parse(at) >= minTimeMs);
+}
+
+function groupByDate(entries: LogEntry[]): Map<DateKey, LogEntry[]> {
+  const groups = new Map<DateKey, LogEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(entry.date) ?? [];
+    group.push(entry);
+    groups.set(entry.date, group);
+  }
+  return groups;
+}
+
+/** Merges pages, their gaps and `liveEvents` into rows under day headings. Both inputs are newest first. */
+export function buildLogRows(pages: EventPage[], liveEvents: UnlockEvent[], timeZone: string): LogRow[] {
+  const hasNextPage = Boolean(pages.at(-1)?.nextCursor);
+  const pagedEvents = pages.flatMap((page) => page.items);
+  const events = [...selectLiveEvents(liveEvents, pagedEvents, hasNextPage), ...pagedEvents];
+  const getPosition = (id: string, time: string) => {
+    const timeMs = Date.parse(time);
+    return { id, timeMs, date: getDateKey(timeMs, timeZone) };
+  };
+  // The sort is stable, so events within one millisecond keep the server's order.
+  const entries = [
+    ...events.map((event): LogEntry => ({ type: 'event', event, ...getPosition(event.id, event.at) })),
+    ...pages
+      .flatMap((page) => page.gaps)
+      .map((gap): LogEntry => ({ type: 'gap', gap, ...getPosition(gap.id, gap.endAt) })),
+  ].sort((a, b) => b.timeMs - a.timeMs);
+
+  const incompleteDate = hasNextPage ? entries.at(-1)?.date : undefined;
+  return [...groupByDate(entries)].flatMap(([date, dayEntries]): LogRow[] => [
+    {
+      type: 'day',
+      id: date,
+      date,
+      eventCount: date === incompleteDate ? null : dayEntries.filter(({ type }) => type === 'event').length,
+    },
+    ...dayEntries.map((entry, index) => ({
+      ...entry,
+      isFirstOfDay: index === 0,
+      isLastOfDay: index === dayEntries.length - 1,
+    })),
+  ]);
+}

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { createEvent, createHome, createLock } from '@tests/support/factories';
+import { FakeServer } from '@tests/support/FakeServer';
+import { pressButton, renderApp } from '@tests/support/renderApp';
+
+async function openLog({ events = [], ...snapshot } = {}) {
+  const page = { items: events, gaps: [], nextCursor: null };
+  const server = new FakeServer({ devices: [createLock()], ...snapshot })
+    .setReply('GET /devices/lock-1/events', page)
+    .setReply('GET /homes/home-1/events', page)
+    .setReply('GET /homes/home-1/events/summary', { days: [] })
+    .setReply('GET /homes/home-1/events/filter-options', { locks: [], members: [] });
+  const services = await renderApp(server);
+  await pressButton('Smart Lock');
+  await pressButton('See all');
+  return { server, services };
+}
+
+async function exportLog(announcedRowCount: number, csv: string) {
+  const { server, services } = await openLog();
+  const file = { appendBytes: jest.fn(), share: jest.fn(), discard: jest.fn() };
+  services.fileSharing.createCsvFile.mockReturnValue(file);
+  server.setReply(
+    'GET /homes/home-1/events/export',
+    new Response(csv, { headers: { 'X-Row-Count': String(announcedRowCount) } }),
+  );
+  await pressButton('Export the log');
+  await pressButton('Export');
+  return file;
+}
+
+test('a lock without events shows the empty state', async () => {
+  await openLog();
+
+  expect(await screen.findByRole('heading', { name: 'No unlocks yet' })).toBeOnTheScreen();
+});
+
+test('the home time zone is named when the phone is in another', async () => {
+  await openLog({ homes: [createHome({ timeZone: 'America/New_York' })], events: [createEvent()] });
+
+  expect(await screen.findByText('11:46')).toBeOnTheScreen();
+  expect(screen.getByText('Times are in New York time.')).toBeOnTheScreen();
+});
+
+test('an offline lock is not called up to date', async () => {
+  await openLog({ devices: [createLock({ online: false })] });
+
+  expect(screen.getByText(/Front door has been offline since 17:46/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Up to date/)).toBeNull();
+});
+
+test('a complete export is shared', async () => {
+  const file = await exportLog(2, 'header\r\nfirst\r\nsecond\r\n');
+
+  expect(file.share).toHaveBeenCalledTimes(1);
+});
+
+test('a truncated export is discarded', async () => {
+  const file = await exportLog(2, 'header\r\nfirst\r\n');
+
+  expect(file.discard).toHaveBeenCalledTimes(1);
+  expect(file.share).not.toHaveBeenCalled();
+});

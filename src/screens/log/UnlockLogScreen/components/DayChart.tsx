@@ -1,0 +1,99 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import type { DaySummary } from '@/api/types';
+import { Text, Touchable } from '@/components/ui';
+import { TRANSITION_DURATION_MS } from '@/config/timings';
+import { type DateKey, formatDate } from '@/domain/time';
+import { createStyles, radii, spacing } from '@/theme';
+
+const MAX_BAR_HEIGHT = 50;
+const MIN_BAR_HEIGHT = 3;
+const MAX_DAYS_WITH_WEEKDAY_LABELS = 14;
+
+interface DayChartProps {
+  days: DaySummary[];
+  today: DateKey;
+  selectedDate?: DateKey;
+  onPressDate: (date: DateKey) => void;
+}
+
+/** One bar of unlocks a day, with a marker for denied or unanswered attempts. A long range scrolls. */
+export function DayChart({ days, today, selectedDate, onPressDate }: DayChartProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const maxCount = Math.max(1, ...days.map((day) => day.successCount));
+  const labelFormat = days.length <= MAX_DAYS_WITH_WEEKDAY_LABELS ? 'weekdayInitial' : 'dayOfMonth';
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chart}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+    >
+      {days.map((day) => {
+        const isHighlighted = day.date === (selectedDate ?? today);
+        return (
+          <Touchable
+            key={day.date}
+            role="checkbox"
+            aria-checked={day.date === selectedDate}
+            aria-label={t('log.chart.barLabel', { ...day, date: formatDate(day.date, 'longDate') })}
+            onPress={() => onPressDate(day.date)}
+            style={styles.column}
+          >
+            <View style={styles.plot}>
+              {day.deniedCount + day.unconfirmedCount > 0 && (
+                <View style={[styles.marker, day.deniedCount > 0 && styles.deniedMarker]} />
+              )}
+              <Bar fraction={day.successCount / maxCount} isHighlighted={isHighlighted} />
+            </View>
+            <Text variant={isHighlighted ? 'captionStrong' : 'caption'} maxFontSizeMultiplier={1.2}>
+              {formatDate(day.date, labelFormat)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+function Bar({ fraction, isHighlighted }: { fraction: number; isHighlighted: boolean }) {
+  const styles = useStyles();
+  const height = MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
+  const heightStyle = useAnimatedStyle(() => ({
+    height: withTiming(height, { duration: TRANSITION_DURATION_MS }),
+  }));
+  return (
+    <Animated.View
+      style={[
+        styles.bar,
+        fraction === 0 && styles.emptyBar,
+        isHighlighted && styles.highlightedBar,
+        heightStyle,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  chart: { flexGrow: 1 },
+  column: { flexGrow: 1, width: 20, alignItems: 'center', gap: spacing.xs },
+  plot: {
+    width: '70%',
+    maxWidth: 40,
+    height: MAX_BAR_HEIGHT + 10,
+    justifyContent: 'flex-end',
+    gap: spacing.xxs,
+  },
+  bar: { borderRadius: 5, backgroundColor: colors.accentMuted },
+  emptyBar: { backgroundColor: colors.border },
+  highlightedBar: { backgroundColor: colors.accent },
+  marker: { height: 5, borderRadius: radii.pill, backgroundColor: tones.amber.icon },
+  deniedMarker: { backgroundColor: tones.red.icon },
+}));

@@ -1,0 +1,90 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import type { Home, UnlockEvent } from '@/api/types';
+import { Stack } from '@/components/ui';
+import type { LogFilters } from '@/domain/logFilters';
+import type { LogRow } from '@/domain/logRows';
+import { useToday } from '@/hooks/useNow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useUnlockLog } from '@/hooks/useUnlockLog';
+
+import { LogFooter } from './LogFooter';
+import { LogRowView } from './LogRowView';
+import { NewEventsPill } from './NewEventsPill';
+
+/** About the height of the chart. Beyond it, a new first row would be out of sight. */
+const SCROLLED_OFFSET = 200;
+
+interface LogListProps {
+  home: Home;
+  filters: LogFilters;
+  header: ReactElement;
+  onOpenEvent: (event: UnlockEvent) => void;
+  onClearFilters: () => void;
+}
+
+export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: LogListProps) {
+  const { query, rows, loadNextPage } = useUnlockLog(home, filters);
+  const today = useToday(home.timeZone);
+  const refreshProps = usePullToRefresh();
+  const listRef = useRef<FlashListRef<LogRow>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const headingIndices = useMemo(
+    () => rows.flatMap((row, index) => (row.type === 'day' ? index : [])),
+    [rows],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: LogRow }) => (
+      <LogRowView
+        row={item}
+        timeZone={home.timeZone}
+        today={today}
+        showsLockName={filters.deviceId === undefined}
+        onOpenEvent={onOpenEvent}
+      />
+    ),
+    [home.timeZone, today, filters.deviceId, onOpenEvent],
+  );
+
+  return (
+    <Stack fill style={{ overflow: 'hidden' }}>
+      <FlashList
+        ref={listRef}
+        testID="log-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.type}
+        stickyHeaderIndices={headingIndices}
+        maintainVisibleContentPosition={{ disabled: !isScrolled }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <LogFooter
+            home={home}
+            filters={filters}
+            query={query}
+            isEmpty={rows.length === 0}
+            onClearFilters={onClearFilters}
+          />
+        }
+      />
+      {isScrolled && (
+        <NewEventsPill
+          newestEntryId={rows[1]?.id}
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: true })}
+        />
+      )}
+    </Stack>
+  );
+}
