@@ -9,6 +9,8 @@ import { darkTheme, ThemeContext } from '@/theme/theme';
 
 import { DemoSignIn } from './DemoSignIn';
 import { DeviceControls } from './DeviceControls';
+import { NotificationControls } from './NotificationControls';
+import { ScanningControls } from './ScanningControls';
 
 export function DevMenu() {
   const isSignedIn = useSessionStore((state) => state.token !== null);
@@ -32,6 +34,8 @@ export function DevMenu() {
         {isSignedIn && isExpanded && (
           <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
             <DeviceControls />
+            <ScanningControls />
+            <NotificationControls />
           </ScrollView>
         )}
       </SafeAreaView>

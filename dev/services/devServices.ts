@@ -1,10 +1,13 @@
 import { Platform } from 'react-native';
 
+import { showToast } from '@/components/ui';
 import { nativeFileSharing } from '@/services/fileSharing/nativeFileSharing';
 import type { Services } from '@/services/services';
 
 import { devOptions } from '../options';
 import { browserFileSharing } from './browserFileSharing';
+import { fakeNotifications } from './fakeNotifications';
+import { fakeScanning } from './fakeScanning';
 import { fakeTokenStore } from './fakeTokenStore';
 
 export const devServices: Services = {
@@ -14,4 +17,7 @@ export const devServices: Services = {
   createSocket: (url) => new WebSocket(url),
   tokenStore: fakeTokenStore,
   fileSharing: Platform.OS === 'web' ? browserFileSharing : nativeFileSharing,
+  shareText: async (message) => showToast('info', `Shared: ${message}`),
+  scanning: fakeScanning,
+  notifications: fakeNotifications,
 };

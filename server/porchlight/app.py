@@ -11,16 +11,23 @@ from porchlight.api.application import Application
 from porchlight.api.error_handlers import handle_validation_error, register_error_handlers
 from porchlight.api.request import database, record_request_time
 from porchlight.auth import routes as auth_routes
+from porchlight.bindings import routes as binding_routes
 from porchlight.commands import routes as command_routes
 from porchlight.commands.waiters import WaiterRegistry
 from porchlight.context import ServerContext
 from porchlight.database import ENGINE_OPTIONS, create_engine_url
 from porchlight.devices import routes as device_routes
+from porchlight.guides import routes as guide_routes
 from porchlight.homes import routes as home_routes
+from porchlight.invites import routes as invite_routes
+from porchlight.members import routes as member_routes
+from porchlight.notifications import routes as notification_routes
 from porchlight.receivers import connect_receivers
 from porchlight.rooms import routes as room_routes
 from porchlight.schemas import ErrorResponse
+from porchlight.timers import routes as timer_routes
 from porchlight.unlock_events import routes as unlock_event_routes
+from porchlight.unlock_methods import routes as unlock_method_routes
 
 BLUEPRINTS = [
     health.blueprint,
@@ -31,6 +38,13 @@ BLUEPRINTS = [
     device_routes.blueprint,
     command_routes.blueprint,
     unlock_event_routes.blueprint,
+    binding_routes.blueprint,
+    guide_routes.blueprint,
+    member_routes.blueprint,
+    invite_routes.blueprint,
+    unlock_method_routes.blueprint,
+    timer_routes.blueprint,
+    notification_routes.blueprint,
 ]
 
 

@@ -11,10 +11,16 @@ from porchlight.context import ServerContext
 from porchlight.database import SessionFactory, create_session_factory
 from porchlight.devices.state import mark_silent_devices_offline
 from porchlight.jobs import Job
+from porchlight.notifications import jobs as notification_jobs
 from porchlight.rate_limits.service import delete_expired_counters
 from porchlight.receivers import connect_receivers
+from porchlight.timers import jobs as timer_jobs
+from porchlight.unlock_methods import jobs as unlock_method_jobs
 
 JOBS = [
+    *unlock_method_jobs.JOBS,
+    *timer_jobs.JOBS,
+    *notification_jobs.JOBS,
     Job("expire-commands", 1, lambda session, _: expire_overdue_commands(session)),
     Job("detect-offline-devices", 5, lambda session, _: mark_silent_devices_offline(session)),
     Job("delete-expired-codes", 600, lambda session, _: delete_expired_codes(session)),

@@ -9,6 +9,8 @@ from typing import Generic, ParamSpec
 from sqlalchemy.orm import Session
 
 from porchlight.commands.models import Command
+from porchlight.devices.models import Device
+from porchlight.members.models import Membership
 from porchlight_gateway.protocol.commands import CommandResultMessage
 
 Parameters = ParamSpec("Parameters")
@@ -29,3 +31,7 @@ class Signal(Generic[Parameters]):
 
 # A command succeeded, failed or expired. The last argument is the gateway's result, if it sent one.
 command_finished: Signal[[Session, Command, CommandResultMessage | None]] = Signal()
+# A device was removed, alone or with its home.
+device_removed: Signal[[Session, Device]] = Signal()
+# A membership's role, grants, access window or status changed.
+membership_changed: Signal[[Session, Membership]] = Signal()

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 
+import { NotificationListener } from '@/components/alerts/NotificationListener';
 import { useLiveSync } from '@/hooks/useLiveSync';
 import { useStartup } from '@/hooks/useStartup';
 import { useHomeStore } from '@/stores/homeStore';
@@ -34,6 +35,7 @@ export function RootNavigator() {
     <NavigationContainer key={phase} theme={createNavigationTheme(theme)}>
       <BottomSheetModalProvider>
         <StackNavigator phase={phase} />
+        {phase === 'ready' && <NotificationListener />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

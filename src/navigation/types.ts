@@ -19,6 +19,21 @@ export type StackParamList = {
   LockDetail: { deviceId: string };
   UnlockLog: LogFilters | undefined;
   SwitchDetail: { deviceId: string };
+  Homes: undefined;
+  HomeSettings: { homeId: string };
+  Rooms: undefined;
+  AddDevice: undefined;
+  DeviceSettings: { deviceId: string };
+  Members: undefined;
+  MemberEditor: { membershipId: string };
+  LockAccess: { deviceId: string };
+  UnlockMethods: { deviceId: string };
+  AddMethod: { deviceId: string; kind: 'fingerprint' | 'password' | 'card' };
+  TimerEditor: { deviceId: string; timerId?: string };
+  Alerts: undefined;
+  NotificationSettings: undefined;
+  Profile: undefined;
+  JoinHome: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

@@ -1,4 +1,8 @@
+import { Share } from 'react-native';
+
 import { nativeFileSharing } from './fileSharing/nativeFileSharing';
+import { nativeNotifications } from './notifications/nativeNotifications';
+import { nativeScanning } from './scanning/nativeScanning';
 import type { Services } from './services';
 import { secureTokenStore } from './tokenStore/secureTokenStore';
 
@@ -13,5 +17,8 @@ export function createNativeServices(): Services {
     createSocket: (url) => new WebSocket(url),
     tokenStore: secureTokenStore,
     fileSharing: nativeFileSharing,
+    shareText: (message) => Share.share({ message }),
+    scanning: nativeScanning,
+    notifications: nativeNotifications,
   };
 }

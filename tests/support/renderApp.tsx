@@ -6,6 +6,8 @@ import { clearHomes } from '@/stores/homeStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
+import { createFakeNotifications } from './createFakeNotifications';
+import { createFakeScanning } from './createFakeScanning';
 import { NOW } from './factories';
 import type { FakeServer } from './FakeServer';
 
@@ -35,6 +37,9 @@ export async function renderApp(server: FakeServer, { isSignedIn = true, service
       deleteToken: jest.fn(),
     },
     fileSharing: { createCsvFile: jest.fn(), deleteFiles: jest.fn() },
+    shareText: jest.fn(async () => {}),
+    scanning: createFakeScanning(),
+    notifications: createFakeNotifications(),
     ...services,
   };
   render(<App services={allServices} />);

@@ -6,11 +6,15 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.context import find_simulator_gateway
+from dev.seed.alerts import seed_alerts
+from dev.seed.bindings import seed_bindings
 from dev.seed.demo_home import HISTORY_DURATION, DemoHome
 from dev.seed.devices import seed_devices, seed_extra_switches
 from dev.seed.events import seed_events
+from dev.seed.guides import seed_guides
 from dev.seed.members import seed_members
 from dev.seed.methods import seed_methods
+from dev.seed.timers import seed_timers
 from dev.settings import DEV_GATEWAY_TOKEN
 from dev.simulator.device import SimulatedDevice
 from dev.simulator.registry import DeviceRegistry
@@ -53,7 +57,11 @@ class DemoSeeder:
         with self._session_factory.begin() as session:
             demo = self._seed_home(session, email_suffix=f".{secrets.token_hex(3)}")
             seed_extra_switches(demo, extra_switch_count)
-            return demo
+            seed_bindings(demo)
+        seed_guides(demo)
+        seed_timers(demo)
+        seed_alerts(demo)
+        return demo
 
     def _seed_home(self, session: Session, email_suffix: str) -> DemoHome:
         home = Home(name="Flat", time_zone="Europe/Berlin", created_at=get_current_time() - HISTORY_DURATION)
@@ -70,4 +78,8 @@ class DemoSeeder:
         seed_members(demo, email_suffix)
         seed_methods(demo)
         seed_events(demo)
+        seed_bindings(demo)
+        seed_guides(demo)
+        seed_timers(demo)
+        seed_alerts(demo)
         return demo

@@ -4,11 +4,13 @@ from collections.abc import Iterable
 
 from sqlalchemy.orm import Session
 
+from porchlight.bindings.progress import record_binding_stage
 from porchlight.clock import get_current_time
 from porchlight.commands.service import apply_command_result
 from porchlight.devices.state import apply_heartbeat, apply_reports
 from porchlight.gateways.connections import GatewayConnection, renew_connection
 from porchlight.unlock_events.ingestion import ingest_batch
+from porchlight_gateway.protocol.bindings import CommissioningProgressMessage
 from porchlight_gateway.protocol.commands import CommandResultMessage
 from porchlight_gateway.protocol.connection import HeartbeatAckMessage, HeartbeatMessage
 from porchlight_gateway.protocol.events import EventAckMessage, EventBatchMessage
@@ -35,6 +37,8 @@ def _handle_message(
             session.flush()
         case CommandResultMessage():
             apply_command_result(session, gateway_id, message)
+        case CommissioningProgressMessage():
+            record_binding_stage(session, gateway_id, message)
         case EventBatchMessage():
             ingest_batch(session, gateway_id, message)
             return EventAckMessage(batch_id=message.batch_id)

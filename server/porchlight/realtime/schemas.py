@@ -6,9 +6,11 @@ from typing import Literal
 from pydantic import Field, RootModel
 
 from porchlight.devices.schemas import DeviceStateMessage
+from porchlight.notifications.schemas import NotificationMessage
 from porchlight.phone_messages import HomeChangedMessage, HomeRemovedMessage
 from porchlight.schemas import ApiModel, ResponseModel
 from porchlight.unlock_events.schemas import UnlockEventMessage
+from porchlight.unlock_methods.schemas import MethodMessage
 
 
 class AuthMessage(ApiModel):
@@ -27,7 +29,13 @@ class ServerTimeMessage(ResponseModel):
 
 class PhoneMessage(
     RootModel[
-        ServerTimeMessage | DeviceStateMessage | UnlockEventMessage | HomeChangedMessage | HomeRemovedMessage
+        ServerTimeMessage
+        | DeviceStateMessage
+        | UnlockEventMessage
+        | HomeChangedMessage
+        | HomeRemovedMessage
+        | MethodMessage
+        | NotificationMessage
     ]
 ):
     """Any message from the server to a phone."""

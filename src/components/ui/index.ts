@@ -21,6 +21,7 @@ export { OptionRow } from './OptionRow';
 export { ProgressRing } from './ProgressRing';
 export { Pulse } from './Pulse';
 export { Section, SectionHeader } from './Section';
+export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { ListSkeleton, Skeleton } from './Skeleton';
 export { Row, Stack } from './Stack';

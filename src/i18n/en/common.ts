@@ -10,6 +10,11 @@ export const common = {
   save: 'Save',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    action: 'Discard',
+  },
   tabs: { home: 'Home', smartLock: 'Smart Lock', me: 'Me' },
   roles: { owner: 'Owner', admin: 'Admin', member: 'Member' },
   offline: {

@@ -1,5 +1,6 @@
 export const home = {
   welcome: 'Welcome home',
+  addDevice: 'Add device',
   unassigned: 'Unassigned',
   lockCount_one: '{{count}} lock',
   lockCount_other: '{{count}} locks',

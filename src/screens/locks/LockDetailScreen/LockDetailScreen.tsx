@@ -7,8 +7,10 @@ import { Card, ListGroup, Row, Stack, StackHeader } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevices';
 import type { ScreenProps } from '@/navigation/types';
 
+import { LockAccessRow } from './components/LockAccessRow';
 import { LockStatusCard } from './components/LockStatusCard';
 import { UnlockLogRow } from './components/UnlockLogRow';
+import { UnlockMethodsRow } from './components/UnlockMethodsRow';
 
 export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
   const lock = useDevice(route.params.deviceId);
@@ -28,6 +30,8 @@ export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
         </Row>
         <ListGroup>
           <UnlockLogRow lock={lock} />
+          <UnlockMethodsRow lock={lock} />
+          <LockAccessRow lock={lock} />
         </ListGroup>
       </Stack>
     </Screen>

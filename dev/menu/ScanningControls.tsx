@@ -1,0 +1,3 @@
+export function ScanningControls() {
+  return null;
+}

@@ -1,0 +1,5 @@
+from dev.seed.demo_home import DemoHome
+
+
+def seed_guides(demo: DemoHome) -> None:
+    pass

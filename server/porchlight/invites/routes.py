@@ -1,0 +1,3 @@
+from porchlight.api.blueprints import create_blueprint
+
+blueprint = create_blueprint("invites")

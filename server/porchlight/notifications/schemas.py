@@ -1,0 +1,7 @@
+from typing import Literal
+
+from porchlight.schemas import ResponseModel
+
+
+class NotificationMessage(ResponseModel):
+    type: Literal["push.notification"]

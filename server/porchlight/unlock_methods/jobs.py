@@ -1,0 +1,3 @@
+from porchlight.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,2 @@
+def connect_receivers() -> None:
+    pass

@@ -1,0 +1,3 @@
+export function HomeSettingsScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Device } from '@/api/types';
+
+export function LockAccessRow(_props: { lock: Device }) {
+  return null;
+}

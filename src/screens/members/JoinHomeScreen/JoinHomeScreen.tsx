@@ -1,0 +1,3 @@
+export function JoinHomeScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LockAccessScreen() {
+  return null;
+}

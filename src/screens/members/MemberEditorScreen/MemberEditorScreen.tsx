@@ -1,0 +1,3 @@
+export function MemberEditorScreen() {
+  return null;
+}

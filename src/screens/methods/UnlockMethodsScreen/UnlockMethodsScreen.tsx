@@ -1,0 +1,3 @@
+export function UnlockMethodsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerEditorScreen() {
+  return null;
+}
