@@ -7,6 +7,8 @@ import { Avatar, ListGroup, ListRow, NameSheet, TabHeader } from '@/components/u
 import { useCurrentUser, useUpdateUser } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 
+import { HomeSection } from './components/HomeSection';
+
 export function MeScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -24,6 +26,7 @@ export function MeScreen() {
           onPress={nameSheet.open}
         />
       </ListGroup>
+      <HomeSection />
       <ListGroup>
         <ListRow
           icon="log-out-outline"

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, Section } from '@/components/ui';
+import { useCurrentHome, useHomes, useRooms } from '@/hooks/useHomes';
+
+export function HomeSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const home = useCurrentHome();
+  const homes = useHomes();
+  const rooms = useRooms(home.id);
+  const rows = [
+    { route: 'Homes', icon: 'home', title: t('me.homes'), count: homes.length },
+    { route: 'Members', icon: 'people', title: t('me.members'), count: undefined },
+    { route: 'Rooms', icon: 'grid', title: t('me.rooms'), count: rooms.length },
+    { route: 'JoinHome', icon: 'enter', title: t('me.joinHome'), count: undefined },
+  ] as const;
+
+  return (
+    <Section title={home.name}>
+      <ListGroup>
+        {rows.map(({ route, icon, title, count }) => (
+          <ListRow
+            key={route}
+            icon={icon}
+            title={title}
+            aria-label={title}
+            value={count?.toString()}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
