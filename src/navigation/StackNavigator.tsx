@@ -13,16 +13,16 @@ import { HomeSettingsScreen } from '@/screens/homes/HomeSettingsScreen/HomeSetti
 import { HomesScreen } from '@/screens/homes/HomesScreen/HomesScreen';
 import { LockDetailScreen } from '@/screens/locks/LockDetailScreen/LockDetailScreen';
 import { UnlockLogScreen } from '@/screens/log/UnlockLogScreen/UnlockLogScreen';
+import { ProfileScreen } from '@/screens/me/ProfileScreen/ProfileScreen';
+import { JoinHomeScreen } from '@/screens/members/JoinHomeScreen/JoinHomeScreen';
 import { LockAccessScreen } from '@/screens/members/LockAccessScreen/LockAccessScreen';
 import { MemberEditorScreen } from '@/screens/members/MemberEditorScreen/MemberEditorScreen';
 import { MembersScreen } from '@/screens/members/MembersScreen/MembersScreen';
+import { AddMethodScreen } from '@/screens/methods/AddMethodScreen/AddMethodScreen';
+import { UnlockMethodsScreen } from '@/screens/methods/UnlockMethodsScreen/UnlockMethodsScreen';
 import { RoomsScreen } from '@/screens/rooms/RoomsScreen/RoomsScreen';
 import { SwitchDetailScreen } from '@/screens/switches/SwitchDetailScreen/SwitchDetailScreen';
-import { UnlockMethodsScreen } from '@/screens/methods/UnlockMethodsScreen/UnlockMethodsScreen';
-import { AddMethodScreen } from '@/screens/methods/AddMethodScreen/AddMethodScreen';
 import { TimerEditorScreen } from '@/screens/timers/TimerEditorScreen/TimerEditorScreen';
-import { ProfileScreen } from '@/screens/me/ProfileScreen/ProfileScreen';
-import { JoinHomeScreen } from '@/screens/members/JoinHomeScreen/JoinHomeScreen';
 
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
