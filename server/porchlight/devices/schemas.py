@@ -1,13 +1,24 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import Field
+
+from porchlight.patch_fields import Omittable
 from porchlight.permissions import UnlockRestriction
 from porchlight.phone_messages import HomeMessage
-from porchlight.schemas import ResponseModel
+from porchlight.schemas import NormalizedName, RequestBody, ResponseModel
 from porchlight_gateway.protocol.base import Bolt, DeviceType, LockMode
 
 DeviceMessageType = Literal["lock.state", "switch.state", "device.online"]
+DeviceName = Annotated[str, Field(min_length=1, max_length=30), NormalizedName]
+
+
+class UpdateDeviceBody(RequestBody):
+    """A `roomId` of null makes the device unassigned."""
+
+    name: Omittable[DeviceName] = None
+    room_id: UUID | None = None
 
 
 class LockState(ResponseModel):

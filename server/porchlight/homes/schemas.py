@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from porchlight.members.models import Role
+from porchlight.patch_fields import Omittable
 from porchlight.schemas import NormalizedName, RequestBody, ResponseModel
 from porchlight.time_zones import TimeZoneName
 
@@ -14,6 +15,11 @@ HomeName = Annotated[str, Field(min_length=1, max_length=40), NormalizedName]
 class CreateHomeBody(RequestBody):
     name: HomeName
     time_zone: TimeZoneName
+
+
+class UpdateHomeBody(RequestBody):
+    name: Omittable[HomeName] = None
+    time_zone: Omittable[TimeZoneName] = None
 
 
 class HomeResponse(ResponseModel):

@@ -3,11 +3,18 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
+from porchlight.auth.models import User
+from porchlight.clock import get_current_time
+from porchlight.devices.service import remove_home_devices
+from porchlight.errors import ConflictError
 from porchlight.homes.models import Home
-from porchlight.homes.schemas import HomeResponse
+from porchlight.homes.schemas import HomeResponse, UpdateHomeBody
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
+from porchlight.members.revocation import revoke_membership
 from porchlight.permissions import can_manage_home
 from porchlight.phone_messages import publish_home_change
+
+MAX_OWNED_HOMES = 20
 
 _owner = aliased(Membership)
 _HOMES_QUERY = (
@@ -25,6 +32,7 @@ def list_homes(session: Session, user_id: UUID) -> list[HomeResponse]:
 
 
 def create_home(session: Session, owner_id: UUID, name: str, time_zone: str) -> HomeResponse:
+    _check_home_limit(session, owner_id)
     home = Home(name=name, time_zone=time_zone)
     session.add(home)
     session.flush()
@@ -32,6 +40,32 @@ def create_home(session: Session, owner_id: UUID, name: str, time_zone: str) -> 
     session.add(membership)
     publish_home_change(session, home.id, "home")
     return _serialize_home(home, membership, owner_id)
+
+
+def update_home(session: Session, home: Home, membership: Membership, body: UpdateHomeBody) -> HomeResponse:
+    home.name = body.name or home.name
+    home.time_zone = body.time_zone or home.time_zone
+    publish_home_change(session, home.id, "home")
+    owner_id = session.scalars(select(Membership.user_id).filter_by(home_id=home.id, role="owner")).one()
+    return _serialize_home(home, membership, owner_id)
+
+
+def delete_home(session: Session, home: Home) -> None:
+    """Soft-delete a locked home. Its gateway stays registered, because it must still unpair the devices."""
+    home.deleted_at = get_current_time()
+    remove_home_devices(session, home.id)
+    memberships = select(Membership).where(Membership.home_id == home.id, IS_ACTIVE_MEMBERSHIP)
+    for membership in session.scalars(memberships).all():
+        revoke_membership(session, membership)
+
+
+def _check_home_limit(session: Session, owner_id: UUID) -> None:
+    # The lock on the user's row serializes concurrent creations.
+    session.get_one(User, owner_id, with_for_update={"key_share": True})
+    if sum(home.role == "owner" for home in list_homes(session, owner_id)) >= MAX_OWNED_HOMES:
+        raise ConflictError(
+            "home_limit_reached", f"You can own up to {MAX_OWNED_HOMES} homes. Delete one to create another."
+        )
 
 
 def _serialize_home(home: Home, membership: Membership, owner_id: UUID) -> HomeResponse:
