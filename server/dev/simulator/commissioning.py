@@ -17,8 +17,9 @@ STAGE_DURATION_SECONDS = 0.2
 async def commission_simulated_device(
     registry: DeviceRegistry, action: CommissionAction, report_stage: Callable[[CommissioningStage], None]
 ) -> CommissionedDevice:
+    await asyncio.sleep(STAGE_DURATION_SECONDS)
     device = _discover_device(registry, action.setup_code)
-    await asyncio.sleep(STAGE_DURATION_SECONDS + device.command_delay_ms / 1000)
+    await asyncio.sleep(device.command_delay_ms / 1000)
     if device.drop_replies:
         await asyncio.Future()
 
@@ -35,7 +36,8 @@ async def commission_simulated_device(
         raise DeviceError("already_bound")
     device.record_command("commission")
     device.commissioned = True
-    device.wifi_ssid, device.wifi_password = action.wifi_ssid, action.wifi_password
+    if action.wifi_ssid is not None:
+        device.wifi_ssid, device.wifi_password = action.wifi_ssid, action.wifi_password
     registry.save_device(device)
     return CommissionedDevice(device.hardware_id, device.type, event_cursor=str(device.event_count))
 

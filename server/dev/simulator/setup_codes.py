@@ -2,9 +2,10 @@
 
 from stdnum import verhoeff
 
+from porchlight.bindings.setup_codes import BASE38_ALPHABET
+
 TEST_VENDOR_ID = 0xFFF1
 BLUETOOTH_DISCOVERY_MASK = 2
-BASE38_ALPHABET = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ-."
 BASE38_LENGTHS_BY_BYTE_COUNT = {2: 4, 3: 5}
 
 

@@ -1,2 +1,6 @@
+from porchlight import signals
+from porchlight.bindings.completion import finish_binding
+
+
 def connect_receivers() -> None:
-    pass
+    signals.command_finished.connect(finish_binding)

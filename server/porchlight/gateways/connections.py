@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import exists, literal_column, select, update
 from sqlalchemy.orm import Session
 
+from porchlight.bindings.models import Binding
 from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
 from porchlight.commands.service import list_pending_commands
@@ -63,7 +64,9 @@ def close_connection(session: Session, connection: GatewayConnection) -> None:
 
 def create_bindings_message(session: Session, gateway_id: UUID) -> BindingsMessage:
     devices = session.execute(
-        select(Device.id, Device.hardware_id, Device.removed_at).filter_by(gateway_id=gateway_id)
+        select(Device.id, Device.hardware_id, Device.removed_at, Binding.event_cursor)
+        .outerjoin(Binding, Binding.id == Device.id)
+        .where(Device.gateway_id == gateway_id)
     ).all()
     # The gateway may have paired a device although its command expired or its result was rejected.
     abandoned_device_ids = session.scalars(
@@ -76,7 +79,9 @@ def create_bindings_message(session: Session, gateway_id: UUID) -> BindingsMessa
     )
     return BindingsMessage(
         bindings=[
-            DeviceBinding(device_id=device.id, hardware_id=device.hardware_id)
+            DeviceBinding(
+                device_id=device.id, hardware_id=device.hardware_id, event_cursor=device.event_cursor
+            )
             for device in devices
             if device.removed_at is None
         ],

@@ -14,6 +14,8 @@ CommissioningStage = Literal["discovering", "connecting", "configuring"]
 class DeviceBinding(ProtocolModel):
     device_id: UUID
     hardware_id: HardwareId
+    # The cursor at commissioning. A gateway without its own resumes here, after a previous home's events.
+    event_cursor: str | None = None
 
 
 class BindingsMessage(ProtocolModel):

@@ -41,8 +41,11 @@ class BindingTable:
     def apply_message(self, message: BindingsMessage) -> None:
         with self._connection:
             self._connection.executemany(
-                "INSERT OR IGNORE INTO bindings (device_id, hardware_id) VALUES (?, ?)",
-                [(str(binding.device_id), binding.hardware_id) for binding in message.bindings],
+                "INSERT OR IGNORE INTO bindings (device_id, hardware_id, event_cursor) VALUES (?, ?, ?)",
+                [
+                    (str(binding.device_id), binding.hardware_id, binding.event_cursor)
+                    for binding in message.bindings
+                ],
             )
             self._connection.executemany(
                 "UPDATE bindings SET is_removed = 1 WHERE device_id = ?",
