@@ -1,0 +1,86 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { TimePicker } from './TimePicker';
+
+let mockUses24HourClock: boolean;
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: mockUses24HourClock }] }));
+
+/** Returns a function that gives the picker's current value. */
+async function renderPicker(initialValue: string, { uses24HourClock = true } = {}) {
+  mockUses24HourClock = uses24HourClock;
+  const values = [initialValue];
+  function ControlledPicker() {
+    const [value, setValue] = useState(initialValue);
+    function handleChange(nextValue: string) {
+      values.push(nextValue);
+      setValue(nextValue);
+    }
+    return <TimePicker value={value} onChange={handleChange} />;
+  }
+  render(<ControlledPicker />);
+  await screen.findByLabelText('Hour');
+  return () => values.at(-1);
+}
+
+function typeDigits(label: string, digits: string) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  for (const digit of digits) {
+    const input = screen.getByLabelText(label);
+    fireEvent.changeText(input, input.props.value + digit);
+  }
+}
+
+test('typed digits apply without leaving the field', async () => {
+  const getValue = await renderPicker('07:00');
+
+  typeDigits('Hour', '19');
+  typeDigits('Minute', '5');
+
+  expect(getValue()).toBe('19:05');
+});
+
+test('a minute out of range is rejected with its cause', async () => {
+  const getValue = await renderPicker('07:00');
+
+  typeDigits('Minute', '75');
+
+  expect(getValue()).toBe('07:07');
+  expect(screen.getByRole('alert')).toHaveTextContent(/no minute 75/);
+});
+
+test.each([
+  ['23:00', 'Later hour', '00:00'],
+  ['00:00', 'Earlier hour', '23:00'],
+  ['07:00', 'Earlier minute', '07:55'],
+  ['07:58', 'Later minute', '07:00'],
+  ['07:12', 'Earlier minute', '07:10'],
+])('at %s, "%s" gives %s', async (initialValue, name, expectedValue) => {
+  const getValue = await renderPicker(initialValue);
+
+  fireEvent.press(screen.getByRole('button', { name }));
+
+  expect(getValue()).toBe(expectedValue);
+});
+
+test.each([
+  ['18:00', '07', '19:00'],
+  ['06:00', '12', '00:00'],
+  ['06:00', '19', '19:00'],
+  ['18:00', '00', '00:00'],
+])('on a 12-hour clock at %s, typing the hour %s gives %s', async (initialValue, digits, expectedValue) => {
+  const getValue = await renderPicker(initialValue, { uses24HourClock: false });
+
+  typeDigits('Hour', digits);
+
+  expect(getValue()).toBe(expectedValue);
+});
+
+test('on a 12-hour clock, PM turns midnight into noon', async () => {
+  const getValue = await renderPicker('00:30', { uses24HourClock: false });
+
+  fireEvent.press(screen.getByRole('radio', { name: 'PM' }));
+
+  expect(getValue()).toBe('12:30');
+  expect(screen.getByLabelText('Hour')).toHaveDisplayValue('12');
+});

@@ -1,0 +1,39 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { formatInstant } from './time';
+
+/** A wall-clock time as HH:mm, from 00:00 to 23:59. */
+export type TimeOfDay = string;
+
+export function parseTimeOfDay(timeOfDay: TimeOfDay): { hour: number; minute: number } {
+  return { hour: Number(timeOfDay.slice(0, 2)), minute: Number(timeOfDay.slice(3)) };
+}
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** `hour` and `minute` wrap around independently, so hour -1 is 23 and minute 60 is 0. */
+export function createTimeOfDay(hour: number, minute: number): TimeOfDay {
+  return `${padTwoDigits((hour + 24) % 24)}:${padTwoDigits((minute + 60) % 60)}`;
+}
+
+/** "19:30" or "7:30 PM", following the phone's setting. */
+export function formatTimeOfDay(timeOfDay: TimeOfDay): string {
+  return formatInstant(`2000-01-01T${timeOfDay}Z`, 'UTC', 'time');
+}
+
+/** Without a setting on the phone, its locale decides. */
+export function uses12HourClock(): boolean {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock !== null) return !uses24hourClock;
+  const formatter = new Intl.DateTimeFormat(getLocales()[0].languageTag, { hour: 'numeric' });
+  return Boolean(formatter.resolvedOptions().hour12);
+}
+
+/** Returns the hour from 0 to 23 for `digits` typed on a 12-hour clock. "19" and "00" also set AM or PM. */
+export function resolve12HourInput(digits: string, isPm: boolean): number {
+  const hour = Number(digits);
+  if (hour > 12 || digits === '00') return hour;
+  return (hour % 12) + (isPm ? 12 : 0);
+}
