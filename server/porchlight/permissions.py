@@ -8,7 +8,8 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from porchlight.devices.models import Device
-from porchlight.errors import ForbiddenError, NotFoundError
+from porchlight.errors import ConflictError, ForbiddenError, NotFoundError
+from porchlight.invites.models import Invite
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight_gateway.protocol.base import DeviceType
 
@@ -82,3 +83,58 @@ def find_unlock_restriction(membership: Membership, lock_id: UUID, at: datetime)
     if membership.access_end is not None and at >= membership.access_end:
         return "access_ended"
     return None
+
+
+def can_edit_membership(actor: Membership, target: Membership) -> bool:
+    """The owner edits admins and members, and an admin edits members. Nobody edits their own."""
+    if actor.role == "owner":
+        return target.role != "owner"
+    return actor.role == "admin" and target.role == "member"
+
+
+def require_membership_editor(actor: Membership, target: Membership) -> None:
+    require_manager(actor)
+    if not can_edit_membership(actor, target):
+        require_owner(actor)
+        raise ConflictError("transfer_required", "A home needs an owner. Make an admin the owner first.")
+
+
+def can_revoke_membership(actor: Membership, target: Membership) -> bool:
+    """Revoking one's own membership is leaving the home."""
+    return can_edit_membership(actor, target) or (actor.id == target.id and actor.role != "owner")
+
+
+def require_membership_revoker(actor: Membership, target: Membership) -> None:
+    if not can_revoke_membership(actor, target):
+        require_membership_editor(actor, target)
+
+
+def can_transfer_ownership(actor: Membership, target: Membership) -> bool:
+    return actor.role == "owner" and target.role == "admin"
+
+
+def require_ownership_transfer(actor: Membership, target: Membership) -> None:
+    require_owner(actor)
+    if not can_transfer_ownership(actor, target):
+        raise ConflictError("admin_required", "Only an admin can become the owner")
+
+
+def can_issue_invites(membership: Membership) -> bool:
+    return membership.status == "active" and can_manage_home(membership)
+
+
+def can_read_invite_code(actor: Membership, invite: Invite) -> bool:
+    """Only the creator can, so every code that a revoked admin has seen is void."""
+    return invite.created_by == actor.user_id
+
+
+def can_add_method(actor: Membership, holder: Membership | None) -> bool:
+    """`holder` is an active membership, or None for no holder. The caller checks the holder's grant."""
+    return can_manage_home(actor) and (
+        holder is None or holder.id == actor.id or can_edit_membership(actor, holder)
+    )
+
+
+def can_delete_method(actor: Membership, holder: Membership | None) -> bool:
+    """Like `can_add_method`, except that a member may also delete their own."""
+    return can_add_method(actor, holder) or (holder is not None and holder.id == actor.id)

@@ -11,6 +11,7 @@ from porchlight.database import Entity
 from porchlight.homes.models import Home
 
 Role = Literal["owner", "admin", "member"]
+AssignableRole = Literal["admin", "member"]
 MembershipStatus = Literal["active", "revoked"]
 
 
