@@ -62,7 +62,11 @@ class CommandExecutor:
         action = command.action
         if isinstance(action, CommissionAction):
             hardware_id = await self._commissioner.commission_device(command.id, action)
-            return CommandResultMessage(command_id=command.id, hardware_id=hardware_id)
+            binding = self._bindings.find_by_device_id(command.id)
+            event_cursor = binding.event_cursor if binding else None
+            return CommandResultMessage(
+                command_id=command.id, hardware_id=hardware_id, event_cursor=event_cursor
+            )
 
         hardware_id = self._require_hardware_id(action.device_id)
         match action:

@@ -75,6 +75,18 @@ def finish_command(
     signals.command_finished.send(session, command, result)
 
 
+def withdraw_command(session: Session, command_id: UUID | None) -> None:
+    """Expire a pending command early, so that it is not sent again. It may still have an effect.
+
+    This never waits for the command's row, so the caller may hold any other row lock.
+    """
+    if command_id is None:
+        return
+    query = select(Command).where(Command.id == command_id, IS_PENDING_COMMAND)
+    if command := session.scalar(query.with_for_update(key_share=True, skip_locked=True)):
+        finish_command(session, command, "expired")
+
+
 def apply_command_result(session: Session, gateway_id: UUID, result: CommandResultMessage) -> None:
     """End the command. A result for a finished command or another gateway's command is ignored."""
     command = session.get(Command, result.command_id, with_for_update={"key_share": True})

@@ -45,6 +45,7 @@ class UnlockEvent(Base):
         Index(None, "home_id", "at", "id"),
         Index(None, "device_series_id", "at", "id"),
         Index(None, "home_series_id", "at", "id"),
+        Index(None, "method_id", "at", postgresql_where=text("method_id IS NOT NULL AND result = 'success'")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

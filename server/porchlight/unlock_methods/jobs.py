@@ -1,3 +1,6 @@
 from porchlight.jobs import Job
+from porchlight.unlock_methods.synchronization import synchronize_methods
 
-JOBS: list[Job] = []
+JOBS = [
+    Job("synchronize-methods", 0.5, lambda session, context: synchronize_methods(session, context.keyring))
+]

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from porchlight_gateway.protocol.base import DeviceType, ProtocolModel
+from porchlight_gateway.protocol.base import DeviceType, MethodKind, ProtocolModel
 from porchlight_gateway.protocol.bindings import HardwareId
+from porchlight_gateway.protocol.credentials import AccessWindow, Slot
 
 DeviceErrorCode = Literal[
     "offline",
@@ -52,8 +53,34 @@ class CommissionAction(ProtocolModel):
     wifi_password: str | None = Field(default=None, repr=False)
 
 
+class AddMethodAction(ProtocolModel):
+    """Stores a password, or enrolls a fingerprint or card. The result names the slot that was used."""
+
+    type: Literal["add_method"] = "add_method"
+    device_id: UUID
+    method_id: UUID
+    kind: MethodKind
+    slot: Slot
+    window: AccessWindow
+    password: str | None = Field(default=None, repr=False)
+
+
+class SetMethodStateAction(ProtocolModel):
+    """The gateway stores the state even if the command fails, and applies it when it reaches the lock."""
+
+    type: Literal["set_method_state"] = "set_method_state"
+    device_id: UUID
+    method_id: UUID
+    # None removes the method.
+    window: AccessWindow | None
+    # These identify the credential to a gateway that has lost its slot table.
+    kind: MethodKind
+    confirmed_slot: Slot | None
+
+
 CommandAction = Annotated[
-    UnlockAction | LockAction | SetPowerAction | CommissionAction, Field(discriminator="type")
+    UnlockAction | LockAction | SetPowerAction | CommissionAction | AddMethodAction | SetMethodStateAction,
+    Field(discriminator="type"),
 ]
 
 
@@ -75,4 +102,8 @@ class CommandResultMessage(ProtocolModel):
     type: Literal["command.result"] = "command.result"
     command_id: UUID
     error: DeviceErrorCode | None = None
+    # Set by `commission`. The cursor follows the events that the device recorded before it.
     hardware_id: HardwareId | None = None
+    event_cursor: str | None = Field(default=None, max_length=1000, pattern=r"^[ -~]*$")
+    # Set by `add_method`.
+    slot: Slot | None = None

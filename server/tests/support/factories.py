@@ -11,7 +11,7 @@ from porchlight.gateways.service import find_home_gateway, register_gateway
 from porchlight.homes.models import Home
 from porchlight.members.models import Membership
 from porchlight.rooms.models import Room
-from porchlight.unlock_methods.models import UnlockMethod
+from porchlight.unlock_methods.models import LIVE_STATUSES, UnlockMethod
 
 
 class Factory:
@@ -69,6 +69,8 @@ class Factory:
 
     def create_method(self, lock, holder=None, **fields):
         defaults = {"kind": "password", "label": "Door code", "slot": 1, "status": "active"}
+        status = fields.get("status", "active")
+        defaults |= {"is_confirmed": status in ("active", "deleted"), "is_on_lock": status in LIVE_STATUSES}
         holder_user_id = holder.id if holder else None
         return self.save_row(
             UnlockMethod(device_id=lock.id, holder_user_id=holder_user_id, **defaults | fields)

@@ -1,0 +1,42 @@
+"""Decides whether and when a method opens the door."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
+from porchlight.permissions import can_manage_home
+from porchlight.unlock_methods.models import LIVE_STATUSES, UnlockMethod
+from porchlight_gateway.protocol.credentials import AccessWindow
+
+
+def compute_expected_window(method: UnlockMethod, holder: Membership | None) -> AccessWindow | None:
+    """Return the method's access window, or None if it must be absent from the lock.
+
+    `holder` is the holder's current membership, if there is one.
+    """
+    if method.status not in LIVE_STATUSES:
+        return None
+    window = AccessWindow()
+    if method.holder_user_id is not None:
+        if holder is None or not can_hold_method(holder, method.device_id):
+            return None
+        if not can_manage_home(holder):
+            window = AccessWindow(start=holder.access_start, end=holder.access_end)
+    if method.status == "pending":
+        # A method whose confirmation never reaches the server then stops working without a command.
+        window.end = min(window.end or method.confirmation_deadline, method.confirmation_deadline)
+    return window
+
+
+def can_hold_method(membership: Membership, lock_id: UUID) -> bool:
+    has_grant = can_manage_home(membership) or lock_id in membership.granted_lock_ids
+    return membership.status == "active" and has_grant
+
+
+def load_memberships(session: Session, home_id: UUID) -> dict[UUID | None, Membership]:
+    """Return the home's active memberships by user id, as they are now rather than as first loaded."""
+    query = select(Membership).where(Membership.home_id == home_id, IS_ACTIVE_MEMBERSHIP)
+    memberships = session.scalars(query.execution_options(populate_existing=True))
+    return {membership.user_id: membership for membership in memberships}

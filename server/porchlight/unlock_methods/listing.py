@@ -1,0 +1,101 @@
+"""Builds the responses that show a lock's methods to one member."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, func, literal_column, select
+from sqlalchemy.orm import Session
+
+from porchlight.auth.models import User
+from porchlight.devices.models import Device
+from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
+from porchlight.permissions import can_add_method, can_delete_method, can_manage_home
+from porchlight.unlock_events.models import UnlockEvent
+from porchlight.unlock_methods.expected_state import can_hold_method, load_memberships
+from porchlight.unlock_methods.limits import compute_limits
+from porchlight.unlock_methods.models import IS_LISTED_METHOD, LIVE_STATUSES, MethodStatus, UnlockMethod
+from porchlight.unlock_methods.schemas import (
+    EnrollmentResponse,
+    MethodHolderResponse,
+    MethodListResponse,
+    MethodResponse,
+)
+
+# The literal lets a prepared statement read one entry of the partial index for each method.
+_LAST_USE_QUERY = select(func.max(UnlockEvent.at)).where(
+    UnlockEvent.method_id == UnlockMethod.id, UnlockEvent.result == literal_column("'success'")
+)
+_METHODS_QUERY = (
+    select(UnlockMethod, User.display_name, _LAST_USE_QUERY.scalar_subquery())
+    .outerjoin(User, User.id == UnlockMethod.holder_user_id)
+    .order_by(UnlockMethod.created_at, UnlockMethod.id)
+)
+
+
+def list_methods(
+    session: Session, lock: Device, actor: Membership, statuses: Sequence[MethodStatus]
+) -> MethodListResponse:
+    is_locks_method = UnlockMethod.device_id == lock.id
+    has_status = UnlockMethod.status.in_(set(statuses)) if statuses else IS_LISTED_METHOD
+    methods_on_lock = session.scalars(
+        select(UnlockMethod).where(is_locks_method, UnlockMethod.is_on_lock)
+    ).all()
+    return MethodListResponse(
+        items=_serialize_methods(session, actor, is_locks_method & has_status),
+        limits=compute_limits(lock, methods_on_lock),
+        holders=_list_holders(session, lock, actor),
+    )
+
+
+def serialize_method(session: Session, method: UnlockMethod, actor: Membership) -> MethodResponse:
+    return _serialize_methods(session, actor, UnlockMethod.id == method.id)[0]
+
+
+def _serialize_methods(
+    session: Session, actor: Membership, condition: ColumnElement[bool]
+) -> list[MethodResponse]:
+    if not can_manage_home(actor):
+        condition &= UnlockMethod.holder_user_id == actor.user_id
+    memberships = load_memberships(session, actor.home_id)
+    return [
+        MethodResponse(
+            id=method.id,
+            device_id=method.device_id,
+            kind=method.kind,
+            label=method.label,
+            holder_user_id=method.holder_user_id,
+            holder_name=holder_name,
+            slot=method.slot,
+            status=method.status,
+            created_at=method.created_at,
+            last_used_at=last_used_at,
+            is_external=method.is_external,
+            is_removal_pending=method.is_on_lock and method.status not in LIVE_STATUSES,
+            failure_reason=method.failure_reason,
+            enrollment=_serialize_enrollment(method) if method.status == "pending" else None,
+            can_delete=method.status != "deleted"
+            and can_delete_method(actor, memberships.get(method.holder_user_id)),
+        )
+        for method, holder_name, last_used_at in session.execute(_METHODS_QUERY.where(condition))
+    ]
+
+
+def _serialize_enrollment(method: UnlockMethod) -> EnrollmentResponse:
+    return EnrollmentResponse(
+        expires_at=method.confirmation_deadline,
+        completed_scan_count=method.completed_scan_count,
+        required_scan_count=method.required_scan_count,
+    )
+
+
+def _list_holders(session: Session, lock: Device, actor: Membership) -> list[MethodHolderResponse]:
+    rows = session.execute(
+        select(Membership, User.display_name)
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.home_id == lock.home_id, IS_ACTIVE_MEMBERSHIP)
+        .order_by(Membership.created_at, Membership.id)
+    )
+    return [
+        MethodHolderResponse(user_id=membership.user_id, display_name=display_name)
+        for membership, display_name in rows
+        if can_hold_method(membership, lock.id) and can_add_method(actor, membership)
+    ]
