@@ -1,9 +1,16 @@
 """Changes to a user's own account."""
 
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from porchlight.auth.models import User
+from porchlight.auth.models import SignInCode, User
+from porchlight.auth.sessions import end_all_sessions
+from porchlight.clock import get_current_time
+from porchlight.errors import ConflictError
+from porchlight.homes.models import Home
 from porchlight.homes.service import list_homes
+from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
+from porchlight.members.revocation import revoke_membership
 from porchlight.phone_messages import publish_home_change
 
 
@@ -12,3 +19,26 @@ def rename_user(session: Session, user: User, display_name: str) -> None:
     user.needs_name = False
     for home in list_homes(session, user.id):
         publish_home_change(session, home.id, "members", "methods")
+
+
+def delete_account(session: Session, user: User) -> None:
+    """Leave every home, end every session and erase the e-mail address. The name stays for the log."""
+    memberships = _lock_homes_and_list_memberships(session, user)
+    if any(membership.role == "owner" for membership in memberships):
+        raise ConflictError("owns_home", "First hand over or delete each home that you own")
+    for membership in memberships:
+        revoke_membership(session, membership)
+    session.execute(delete(SignInCode).filter_by(email=user.email))
+    end_all_sessions(session, user.id)
+    user.email = None
+    user.deleted_at = get_current_time()
+
+
+def _lock_homes_and_list_memberships(session: Session, user: User) -> list[Membership]:
+    query = select(Membership).where(Membership.user_id == user.id, IS_ACTIVE_MEMBERSHIP)
+    home_ids = query.with_only_columns(Membership.home_id)
+    session.execute(
+        select(Home.id).where(Home.id.in_(home_ids)).order_by(Home.id).with_for_update(key_share=True)
+    )
+    # Only a separate statement sees an ownership transfer that committed during the wait for a lock.
+    return list(session.scalars(query.order_by(Membership.home_id)))

@@ -9,6 +9,7 @@ from porchlight.api.request import (
 from porchlight.auth import accounts, sessions, sign_in
 from porchlight.auth.schemas import (
     CodeSentResponse,
+    EndedSessionsResponse,
     RequestCodeBody,
     SessionResponse,
     UpdateUserBody,
@@ -43,6 +44,13 @@ def end_session() -> NoContent:
     return NO_CONTENT
 
 
+@account_blueprint.post("/auth/sign-out-others", responses={200: EndedSessionsResponse})
+def end_other_sessions() -> EndedSessionsResponse:
+    """End the user's other session tokens and close their sockets."""
+    session_count = sessions.end_other_sessions(get_session(), get_current_user().id, get_bearer_token())
+    return EndedSessionsResponse(ended_session_count=session_count)
+
+
 @account_blueprint.get("/me", responses={200: UserResponse})
 def get_user() -> UserResponse:
     """Get the signed-in user."""
@@ -55,3 +63,10 @@ def update_user(body: UpdateUserBody) -> UserResponse:
     user = get_current_user()
     accounts.rename_user(get_session(), user, body.display_name)
     return UserResponse.model_validate(user)
+
+
+@account_blueprint.delete("/me", responses={204: None})
+def delete_account() -> NoContent:
+    """Delete the signed-in user, who must own no home. Past unlock events keep the name."""
+    accounts.delete_account(get_session(), get_current_user())
+    return NO_CONTENT

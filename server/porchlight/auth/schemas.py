@@ -48,6 +48,10 @@ class CodeSentResponse(ResponseModel):
     expires_in_seconds: int
 
 
+class EndedSessionsResponse(ResponseModel):
+    ended_session_count: int
+
+
 class UserResponse(ResponseModel):
     id: UUID
     email: str

@@ -47,11 +47,24 @@ def end_session(session: Session, token: str) -> None:
     _end_sessions(session, AuthSession.token_hash == hash_token(token))
 
 
+def end_other_sessions(session: Session, user_id: UUID, current_token: str) -> int:
+    """Return the number of sessions that ended."""
+    is_other_session = AuthSession.token_hash != hash_token(current_token)
+    return _end_sessions(session, (AuthSession.user_id == user_id) & is_other_session)
+
+
+def end_all_sessions(session: Session, user_id: UUID) -> None:
+    _end_sessions(session, AuthSession.user_id == user_id)
+
+
 def delete_expired_sessions(session: Session) -> None:
     _end_sessions(session, AuthSession.last_used_at <= get_current_time() - SESSION_IDLE_LIFETIME)
 
 
-def _end_sessions(session: Session, condition: ColumnElement[bool]) -> None:
-    """Delete the matching sessions and close their sockets."""
-    token_hashes = session.scalars(delete(AuthSession).where(condition).returning(AuthSession.token_hash))
+def _end_sessions(session: Session, condition: ColumnElement[bool]) -> int:
+    """Delete the matching sessions, close their sockets and return their number."""
+    token_hashes = session.scalars(
+        delete(AuthSession).where(condition).returning(AuthSession.token_hash)
+    ).all()
     publish_notifications(session, Channel.SESSION_ENDED, [(token_hash, "") for token_hash in token_hashes])
+    return len(token_hashes)

@@ -37,3 +37,12 @@ def test_setting_the_name_clears_needs_name(factory):
 
     user = client.get("/me").json
     assert (user["displayName"], user["needsName"]) == ("Zoë 🌻", False)
+
+
+def test_signing_out_other_phones_ends_only_that_users_other_sessions(factory, owner, owner_client):
+    clients = [owner_client, factory.create_client(owner), factory.create_client(factory.create_user())]
+
+    response = owner_client.post("/auth/sign-out-others")
+
+    assert response.json == {"endedSessionCount": 1}
+    assert [client.get("/me").status_code for client in clients] == [200, 401, 200]
