@@ -10,18 +10,22 @@ from porchlight.api.server import ApiServer
 from porchlight.app import create_app
 from porchlight.config import Settings, SmtpSettings, load_settings
 from porchlight.context import ServerContext
+from porchlight.database import create_session_factory
 from porchlight.gateways.cli import gateway_cli
 from porchlight.gateways.service import find_home_gateway
 from porchlight.mail import SmtpMailSender
 from porchlight.migration import migrate_database
+from porchlight.notifications.push import SocketPushSender
 from porchlight.realtime.server import run_realtime
 from porchlight.scheduler import run_scheduler
 
 
 def create_production_context() -> ServerContext:
+    settings = load_settings(Settings)
     return ServerContext(
-        settings=load_settings(Settings),
+        settings=settings,
         mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+        push_sender=SocketPushSender(create_session_factory(settings.database_url)),
         find_gateway=find_home_gateway,
     )
 

@@ -11,6 +11,7 @@ from porchlight.config import Settings
 from porchlight.crypto import Keyring
 from porchlight.gateways.models import Gateway
 from porchlight.mail import MailSender
+from porchlight.notifications.push import PushSender
 
 # Returns the gateway through which a home, given by its id, binds new devices.
 GatewayLookup = Callable[[Session, UUID], Gateway | None]
@@ -20,6 +21,7 @@ GatewayLookup = Callable[[Session, UUID], Gateway | None]
 class ServerContext:
     settings: Settings
     mail_sender: MailSender
+    push_sender: PushSender
     find_gateway: GatewayLookup
 
     @cached_property

@@ -3,6 +3,7 @@ from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.fake_mail import FakeMailSender
+from dev.fake_push import FakePushSender
 from porchlight.api.request import database
 from porchlight.app import create_app
 from porchlight.config import Settings
@@ -47,13 +48,20 @@ def mail_sender(tmp_path):
 
 
 @pytest.fixture
-def context(settings, mail_sender):
-    return ServerContext(settings=settings, mail_sender=mail_sender, find_gateway=find_home_gateway)
+def push_sender(tmp_path):
+    return FakePushSender(tmp_path)
+
+
+@pytest.fixture
+def context(settings, mail_sender, push_sender):
+    return ServerContext(
+        settings=settings, mail_sender=mail_sender, push_sender=push_sender, find_gateway=find_home_gateway
+    )
 
 
 @pytest.fixture(scope="session")
 def shared_app(settings):
-    app = create_app(ServerContext(settings=settings, mail_sender=None, find_gateway=None))
+    app = create_app(ServerContext(settings=settings, mail_sender=None, push_sender=None, find_gateway=None))
     yield app
     app.extensions["waiter_registry"].close()
     with app.app_context():

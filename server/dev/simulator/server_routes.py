@@ -1,4 +1,4 @@
-"""The control API's routes for readiness, fake mail and demo accounts."""
+"""The control API's routes for readiness, fake mail, fake push notifications and demo accounts."""
 
 from flask import Blueprint, abort, request
 from pydantic import Field
@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from dev.context import find_simulator_gateway
 from dev.fake_mail import FakeMailSender
+from dev.fake_push import FakePushSender
 from dev.seed.seeder import DemoSeeder
 from dev.settings import DevSettings
 from dev.simulator.device_routes import JsonObject
@@ -39,6 +40,10 @@ def create_server_blueprint(
     @blueprint.get("/mail")
     def list_mail() -> JsonObject:
         return {"items": FakeMailSender(settings.dev_state_directory).list_messages(request.args.get("to"))}
+
+    @blueprint.get("/push-notifications")
+    def list_push_notifications() -> JsonObject:
+        return {"items": FakePushSender(settings.dev_state_directory).list_notifications()}
 
     @blueprint.post("/sessions")
     def create_session() -> tuple[JsonObject, int]:

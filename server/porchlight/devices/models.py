@@ -2,9 +2,9 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from porchlight.clock import get_current_time
 from porchlight.database import Entity
@@ -32,6 +32,11 @@ class Device(Entity):
     name: Mapped[str]
     hardware_id: Mapped[str]
     removed_at: Mapped[datetime | None]
+    home_time_zone: Mapped[str] = column_property(
+        select(Home.time_zone).where(Home.id == home_id).correlate_except(Home).scalar_subquery(),
+        deferred=True,
+        expire_on_flush=False,
+    )
 
     # The remaining columns are written only by devices/state.py.
     online: Mapped[bool] = mapped_column(default=False)

@@ -5,8 +5,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import any_, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
+from porchlight import signals
 from porchlight.clock import get_current_time
 from porchlight.devices.models import Device
 from porchlight.devices.schemas import DeviceMessageType, DeviceStateMessage
@@ -22,7 +23,7 @@ _DEVICES_QUERY = (
 )
 _REPORTED_DEVICES_QUERY = _DEVICES_QUERY.where(
     Device.gateway_id == bindparam("gateway_id"), Device.id == any_(bindparam("device_ids"))
-)
+).options(undefer(Device.home_time_zone))
 
 
 def apply_reports(session: Session, gateway_id: UUID, reports: Sequence[DeviceReport]) -> None:
@@ -30,10 +31,15 @@ def apply_reports(session: Session, gateway_id: UUID, reports: Sequence[DeviceRe
     now = get_current_time()
     devices = _lock_devices(session, gateway_id, [report.device_id for report in reports])
     messages = []
+    changes = []
     for report in reports:
         if device := devices.get(report.device_id):
-            messages += _apply_state(device, report.state, now)
+            change = signals.DeviceStateChange(device, device.battery, device.jammed)
+            if device_messages := _apply_state(device, report.state, now):
+                messages += device_messages
+                changes.append(change)
     publish_to_members(session, messages)
+    signals.device_states_changed.send(session, changes)
 
 
 def apply_heartbeat(session: Session, gateway_id: UUID, reachable_device_ids: list[UUID]) -> None:

@@ -7,6 +7,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from porchlight import signals
 from porchlight.phone_messages import publish_home_change, publish_to_members
 from porchlight.unlock_events.models import BUCKET_DURATION, BUCKETS_PER_DAY
 from porchlight.unlock_events.schemas import UnlockEventMessage, UnlockEventResponse
@@ -71,6 +72,7 @@ def record_events(session: Session, events: list[NewUnlockEvent]) -> None:
     inserted_ids = set(session.scalars(_INSERT_STATEMENT, {"events": events_json}))
     new_events = [event for event in events if event.id in inserted_ids]
     _publish_events(session, new_events)
+    signals.events_recorded.send(session, new_events)
 
 
 def _publish_events(session: Session, events: Sequence[UnlockEventResponse]) -> None:
