@@ -7,8 +7,8 @@ from porchlight.auth.models import SignInCode, User
 from porchlight.auth.sessions import end_all_sessions
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError
-from porchlight.homes.models import Home
 from porchlight.homes.service import list_homes
+from porchlight.members.locking import lock_home_access
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight.members.revocation import revoke_membership
 from porchlight.phone_messages import publish_home_change
@@ -35,10 +35,12 @@ def delete_account(session: Session, user: User) -> None:
 
 
 def _lock_homes_and_list_memberships(session: Session, user: User) -> list[Membership]:
-    query = select(Membership).where(Membership.user_id == user.id, IS_ACTIVE_MEMBERSHIP)
-    home_ids = query.with_only_columns(Membership.home_id)
-    session.execute(
-        select(Home.id).where(Home.id.in_(home_ids)).order_by(Home.id).with_for_update(key_share=True)
+    query = (
+        select(Membership)
+        .where(Membership.user_id == user.id, IS_ACTIVE_MEMBERSHIP)
+        .order_by(Membership.home_id)
     )
+    for home_id in session.scalars(query.with_only_columns(Membership.home_id)).all():
+        lock_home_access(session, home_id)
     # Only a separate statement sees an ownership transfer that committed during the wait for a lock.
-    return list(session.scalars(query.order_by(Membership.home_id)))
+    return list(session.scalars(query))
