@@ -9,6 +9,7 @@ import { darkTheme, ThemeContext } from '@/theme/theme';
 
 import { DemoSignIn } from './DemoSignIn';
 import { DeviceControls } from './DeviceControls';
+import { EnrollmentControl } from './EnrollmentControl';
 import { NotificationControls } from './NotificationControls';
 import { ScanningControls } from './ScanningControls';
 
@@ -27,6 +28,7 @@ export function DevMenu() {
               trailingIcon={isExpanded ? 'chevron-down' : 'chevron-up'}
               onPress={() => setIsExpanded(!isExpanded)}
             />
+            <EnrollmentControl />
           </ChipRow>
         ) : (
           <DemoSignIn />

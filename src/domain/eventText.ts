@@ -60,7 +60,7 @@ export function formatEventDetail(event: UnlockEvent, timeZone: string, showsLoc
     showsLockName && event.deviceName,
     isInvalidCredential && method === 'password' ? t('events.keypad') : t(`events.methods.${method}`),
     reason && !isInvalidCredential && t(`events.reasons.${reason}`),
-    !reason && !showsLockName && event.actorName && event.methodLabel,
+    !reason && !showsLockName && !syncTime && event.actorName && event.methodLabel,
     syncTime && t('events.syncedAt', { time: syncTime }),
   );
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LogFilters } from '@/domain/logFilters';
+import type { MethodKind } from '@/domain/unlockMethods';
 
 export type TabParamList = {
   Home: undefined;
@@ -28,7 +29,7 @@ export type StackParamList = {
   MemberEditor: { membershipId: string };
   LockAccess: { deviceId: string };
   UnlockMethods: { deviceId: string };
-  AddMethod: { deviceId: string; kind: 'fingerprint' | 'password' | 'card' };
+  AddMethod: { deviceId: string; kind: MethodKind; failedMethodId?: string };
   TimerEditor: { deviceId: string; timerId?: string };
   Alerts: undefined;
   NotificationSettings: undefined;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { normalizeCode } from '@/domain/text';
 import { createStyles, radii } from '@/theme';
 
 import { FieldMessage } from './FieldMessage';
@@ -50,11 +51,6 @@ export function CodeField({ label, length, value, onChangeText, error, ...inputP
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
-  function handleChangeText(text: string): void {
-    const characters = text.normalize('NFKC').replace(/[\s\u2010-\u2015-]/g, '');
-    onChangeText(characters.toUpperCase().slice(0, length));
-  }
-
   return (
     <Stack gap="sm">
       <View>
@@ -70,7 +66,7 @@ export function CodeField({ label, length, value, onChangeText, error, ...inputP
           aria-label={label}
           value={value}
           caretHidden
-          onChangeText={handleChangeText}
+          onChangeText={(text) => onChangeText(normalizeCode(text).slice(0, length))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

@@ -1,5 +1,23 @@
-import type { Device } from '@/api/types';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function UnlockMethodsRow(_props: { lock: Device }) {
-  return null;
+import type { Device } from '@/api/types';
+import { Badge, ListRow } from '@/components/ui';
+import { getMethodState } from '@/domain/unlockMethods';
+import { useUnlockMethods } from '@/hooks/useUnlockMethods';
+
+export function UnlockMethodsRow({ lock }: { lock: Device }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const states = useUnlockMethods(lock).data?.items.map(getMethodState);
+
+  return (
+    <ListRow
+      icon="finger-print"
+      title={t('methods.title')}
+      badge={states?.includes('removing') && <Badge tone="amber" label={t('methods.states.removing')} />}
+      value={states?.filter((state) => state === 'active').length.toString()}
+      onPress={() => navigation.navigate('UnlockMethods', { deviceId: lock.id })}
+    />
+  );
 }

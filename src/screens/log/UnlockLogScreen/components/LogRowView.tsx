@@ -22,7 +22,7 @@ export function LogRowView({ row, timeZone, today, showsLockName, onOpenEvent }:
   const styles = useStyles();
 
   if (row.type === 'day') {
-    const detail = row.eventCount === null ? undefined : t('log.eventCount', { count: row.eventCount });
+    const detail = row.eventCount ? t('log.eventCount', { count: row.eventCount }) : undefined;
     return (
       <View style={styles.heading}>
         <SectionHeader title={formatRelativeDate(row.date, today, 'long')} detail={detail} />

@@ -1,0 +1,53 @@
+import { getHeading, openAppAs, pressButton } from '../support/actions';
+import { captureScreen } from '../support/capture';
+import { simulator } from '../support/clients';
+import { expect, test } from '../support/fixtures';
+import { deleteMethod, fillMethodForm, openUnlockMethods } from '../support/methods';
+
+test('method list and details', async ({ page, demo }) => {
+  await openAppAs(page, demo.users.Alex);
+  await openUnlockMethods(page);
+  await captureScreen(page, 'methods');
+  await simulator.updateDevice(demo.devices['Front door'], { online: false });
+  await deleteMethod(page, 'Cleaner');
+  await captureScreen(page, 'methods-removal-pending');
+  await pressButton(page, /^Blue fob/);
+  await captureScreen(page, 'methods-details');
+});
+
+test('adding a password', async ({ page, demo }) => {
+  await openAppAs(page, demo.users.Alex);
+  await openUnlockMethods(page);
+  await fillMethodForm(page, 'Password', 'Dog walker', '246810');
+  await pressButton(page, 'Add password');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'methods-password-duplicate');
+  await pressButton(page, 'Make one up for me');
+  await pressButton(page, 'Add password');
+  await expect(getHeading(page, 'Password added')).toBeVisible();
+  await captureScreen(page, 'methods-password-added');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Add a method');
+  await captureScreen(page, 'methods-kinds');
+});
+
+test('adding a fingerprint', async ({ page, demo }) => {
+  const scanFinger = () =>
+    simulator.post(`/devices/${demo.devices['Front door'].hardwareId}/enrollment-scans`);
+  await openAppAs(page, demo.users.Alex);
+  await openUnlockMethods(page);
+  await fillMethodForm(page, 'Fingerprint', 'Left thumb');
+  await captureScreen(page, 'methods-fingerprint-form');
+  await pressButton(page, 'Start at the lock');
+  await expect(getHeading(page, 'Touch the sensor')).toBeVisible();
+  await scanFinger().then(scanFinger);
+  await expect(page.getByText('2 of 4 touches')).toBeVisible();
+  await captureScreen(page, 'methods-fingerprint-touch');
+});
+
+test('no methods', async ({ page, demo }) => {
+  await openAppAs(page, demo.users.Maya);
+  await openUnlockMethods(page, 'Garden gate');
+  await expect(getHeading(page, 'No unlock methods yet')).toBeVisible();
+  await captureScreen(page, 'methods-empty');
+});
