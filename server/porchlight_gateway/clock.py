@@ -21,10 +21,13 @@ class ServerClock:
     """
 
     def __init__(self) -> None:
-        self.synchronize(datetime.now(UTC), Stopwatch())
+        self.is_synchronized = False
+        self._server_time = datetime.now(UTC)
+        self._stopwatch = Stopwatch()
 
     def synchronize(self, server_time: datetime, request_stopwatch: Stopwatch) -> None:
         """`request_stopwatch` was started before the request whose reply carried `server_time`."""
+        self.is_synchronized = True
         self._server_time = server_time
         self._stopwatch = request_stopwatch
 

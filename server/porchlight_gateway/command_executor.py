@@ -7,21 +7,22 @@ from uuid import UUID
 
 from porchlight_gateway.clock import ServerClock
 from porchlight_gateway.commissioner import Commissioner
+from porchlight_gateway.credentials.editor import CredentialEditor
 from porchlight_gateway.driver import DeviceDriver, DeviceError
 from porchlight_gateway.protocol.commands import (
+    AddMethodAction,
     CommandMessage,
     CommandResultMessage,
     CommissionAction,
     LockAction,
+    SetMethodStateAction,
     SetPowerAction,
     UnlockAction,
 )
 from porchlight_gateway.protocol.messages import GatewayMessage
 from porchlight_gateway.protocol.state import DeviceState
-from porchlight_gateway.storage.binding_table import BindingTable
-
-# A command id is kept this long after its deadline, in case a synchronization moves the clock back.
-DEDUPLICATION_MARGIN_SECONDS = 300
+from porchlight_gateway.storage.binding_table import Binding
+from porchlight_gateway.storage.database import GatewayDatabase
 
 logger = logging.getLogger(__name__)
 
@@ -30,24 +31,25 @@ class CommandExecutor:
     def __init__(
         self,
         driver: DeviceDriver,
-        bindings: BindingTable,
+        database: GatewayDatabase,
         commissioner: Commissioner,
+        credential_editor: CredentialEditor,
         clock: ServerClock,
         send_message: Callable[[GatewayMessage], None],
     ) -> None:
         self._driver = driver
-        self._bindings = bindings
+        self._bindings = database.bindings
+        self._commands = database.commands
         self._commissioner = commissioner
+        self._credential_editor = credential_editor
         self._clock = clock
         self._send_message = send_message
-        self._received_command_ids: set[UUID] = set()
 
     async def execute_command(self, command: CommandMessage) -> None:
-        if command.id in self._received_command_ids:
+        if not self._commands.claim_command(command.id, command.deadline, self._clock.get_time()):
             return
         try:
             remaining_seconds = self._require_remaining_seconds(command)
-            self._remember_command(command.id, remaining_seconds)
             async with asyncio.timeout(remaining_seconds):
                 result = await self._execute_action(command)
         except TimeoutError:
@@ -68,7 +70,8 @@ class CommandExecutor:
                 command_id=command.id, hardware_id=hardware_id, event_cursor=event_cursor
             )
 
-        hardware_id = self._require_hardware_id(action.device_id)
+        binding = self._require_binding(action.device_id)
+        hardware_id = binding.hardware_id
         match action:
             case UnlockAction():
                 state = await self._probe_lock(action.device_id)
@@ -82,28 +85,27 @@ class CommandExecutor:
                 await self._driver.lock_bolt(hardware_id, self._require_remaining_seconds(command))
             case SetPowerAction():
                 await self._driver.set_power(hardware_id, action.power)
+            case AddMethodAction():
+                slot = await self._credential_editor.add_method(binding, action)
+                return CommandResultMessage(command_id=command.id, slot=slot)
+            case SetMethodStateAction():
+                await self._credential_editor.set_method_state(binding, action)
         return CommandResultMessage(command_id=command.id)
 
     async def _probe_lock(self, device_id: UUID) -> DeviceState:
         """Return the lock's state. A probe can take seconds, so the binding is checked again afterwards."""
-        state = await self._driver.probe_device(self._require_hardware_id(device_id))
-        self._require_hardware_id(device_id)
+        state = await self._driver.probe_device(self._require_binding(device_id).hardware_id)
+        self._require_binding(device_id)
         return state
 
-    def _require_hardware_id(self, device_id: UUID) -> str:
+    def _require_binding(self, device_id: UUID) -> Binding:
         binding = self._bindings.find_by_device_id(device_id)
         if binding is None or binding.is_removed:
             raise DeviceError("offline")
-        return binding.hardware_id
+        return binding
 
     def _require_remaining_seconds(self, command: CommandMessage) -> float:
         remaining_seconds = self._clock.get_remaining_seconds(command.deadline)
         if remaining_seconds <= 0:
             raise TimeoutError
         return remaining_seconds
-
-    def _remember_command(self, command_id: UUID, remaining_seconds: float) -> None:
-        self._received_command_ids.add(command_id)
-        asyncio.get_running_loop().call_later(
-            remaining_seconds + DEDUPLICATION_MARGIN_SECONDS, self._received_command_ids.discard, command_id
-        )

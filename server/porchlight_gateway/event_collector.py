@@ -31,7 +31,11 @@ class EventCollector:
                 page = await self._driver.read_events(binding.hardware_id, binding.event_cursor)
             if not page.records and page.cursor == binding.event_cursor:
                 return
-            method_ids = self._database.slots.get_method_ids(device_id)
+            method_ids = {
+                entry.slot: entry.method_id
+                for entry in self._database.slots.list_entries(device_id)
+                if entry.slot
+            }
             entries = [
                 OutboxEntry(
                     device_id=device_id,

@@ -6,6 +6,11 @@ from uuid import UUID
 from porchlight_gateway.client import ServerClient
 from porchlight_gateway.command_executor import CommandExecutor
 from porchlight_gateway.commissioner import Commissioner
+from porchlight_gateway.credentials.editor import CredentialEditor
+from porchlight_gateway.credentials.monitor import CredentialMonitor
+from porchlight_gateway.credentials.reconciler import CredentialReconciler
+from porchlight_gateway.credentials.reporter import CredentialReporter
+from porchlight_gateway.credentials.window_clock import WindowClock
 from porchlight_gateway.driver import DeviceDriver
 from porchlight_gateway.event_collector import EventCollector
 from porchlight_gateway.protocol.bindings import BindingsMessage
@@ -29,9 +34,17 @@ class Gateway:
         self._online_device_ids: set[UUID] = set()
         self._client = ServerClient(server_url, token, database.outbox, self)
         self._collector = EventCollector(driver, database, self._client.request_upload)
-        self._commissioner = Commissioner(driver, database, self._collector, self._client.send_message)
+        slots, send_message = database.slots, self._client.send_message
+        self._commissioner = Commissioner(driver, database, self._collector, send_message)
+        window_clock = WindowClock(self._client.clock, database.clock)
+        self._reporter = CredentialReporter(slots, send_message)
+        self._reconciler = CredentialReconciler(driver, slots, self._collector, self._reporter, window_clock)
+        self._editor = CredentialEditor(
+            driver, slots, self._collector, self._reconciler, window_clock, send_message
+        )
+        self._monitor = CredentialMonitor(driver, database, self._reconciler, window_clock, self._tasks)
         self._executor = CommandExecutor(
-            driver, database.bindings, self._commissioner, self._client.clock, self._client.send_message
+            driver, database, self._commissioner, self._editor, self._client.clock, send_message
         )
 
     async def run(self) -> None:
@@ -40,6 +53,7 @@ class Gateway:
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(self._driver.run(self))
                 tasks.create_task(self._client.run())
+                tasks.create_task(self._monitor.run())
                 tasks.create_task(self._synchronize_periodically())
         finally:
             await self._tasks.cancel_tasks()
@@ -53,6 +67,7 @@ class Gateway:
                 bindings = self._bindings.list_bindings()
                 self._report_states(bindings)
                 for binding in bindings:
+                    self._reporter.report_credentials(binding.device_id)
                     self._synchronize_device(binding)
 
     def list_reachable_device_ids(self) -> list[UUID]:
@@ -89,14 +104,21 @@ class Gateway:
 
     def _synchronize_device(self, binding: Binding) -> None:
         """Start the work that may have been missed while the device was unreachable."""
-        if not self._driver.get_state(binding.hardware_id).online:
+        state = self._driver.get_state(binding.hardware_id)
+        if not state.online:
             self._online_device_ids.discard(binding.device_id)
             return
         self._online_device_ids.add(binding.device_id)
         if binding.is_removed:
-            self._tasks.start_task(self._commissioner.decommission_device(binding.device_id))
-        else:
-            self._tasks.start_task(self._collector.collect_events(binding.device_id))
+            self._tasks.start_task(self._remove_device(binding))
+            return
+        self._tasks.start_task(self._collector.collect_events(binding.device_id))
+        if state.capabilities and state.capabilities.method_kinds:
+            self._tasks.start_task(self._reconciler.reconcile_lock(binding))
+
+    async def _remove_device(self, binding: Binding) -> None:
+        await self._editor.remove_all_methods(binding)
+        await self._commissioner.decommission_device(binding.device_id)
 
     async def _synchronize_periodically(self) -> None:
         while True:

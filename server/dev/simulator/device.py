@@ -93,6 +93,12 @@ class SimulatedDevice(ProtocolModel):
     def record_command(self, command_type: str) -> None:
         self.commands = [*self.commands, ReceivedCommand(type=command_type)][-COMMAND_HISTORY_SIZE:]
 
+    def add_local_credential(self, credential: Credential) -> int:
+        """Store a credential in a slot of the lock's choice, which is the last free one."""
+        slot = max(set(range(1, self.capabilities.method_capacity + 1)) - set(self.credentials))
+        self.credentials[slot] = credential
+        return slot
+
     def attempt_unlock(
         self,
         method: EventMethod,

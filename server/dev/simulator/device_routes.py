@@ -5,7 +5,7 @@ from typing import Any
 from flask import Blueprint, abort, request
 from pydantic import Field
 
-from dev.simulator.device import PRODUCT_IDS, SimulatedDevice
+from dev.simulator.device import PRODUCT_IDS, Credential, SimulatedDevice
 from dev.simulator.driver import SimulatedDriver
 from dev.simulator.registry import DeviceRegistry
 from dev.simulator.setup_codes import TEST_VENDOR_ID
@@ -98,6 +98,20 @@ def create_device_blueprint(registry: DeviceRegistry, driver: SimulatedDriver) -
         if not driver.is_enrolling(hardware_id):
             raise ConflictError("not_enrolling", f"Device {hardware_id} has no enrollment in progress")
         driver.scan_credential(hardware_id)
+        return serialize_device(device)
+
+    @blueprint.put("/devices/<hardware_id>/credentials/<int(min=1, max=65535):slot>")
+    def set_credential(hardware_id: str, slot: int) -> JsonObject:
+        device = require_device(hardware_id)
+        device.credentials[slot] = Credential.model_validate(request.json)
+        driver.report_credentials_change(device)
+        return serialize_device(device)
+
+    @blueprint.delete("/devices/<hardware_id>/credentials/<int:slot>")
+    def delete_credential(hardware_id: str, slot: int) -> JsonObject:
+        device = require_device(hardware_id)
+        device.credentials.pop(slot, None)
+        driver.report_credentials_change(device)
         return serialize_device(device)
 
     return blueprint

@@ -87,14 +87,19 @@ class SimulatedDriver:
         async with self._execute_command(hardware_id, "enroll_credential") as device:
             if slot in device.credentials:
                 raise DeviceError("slot_occupied")
+            is_local = kind in device.capabilities.local_enrollment_kinds
             scans = self._scan_queues[hardware_id] = asyncio.Queue()
             try:
                 for scan_count in range(REQUIRED_SCAN_COUNTS[kind]):
-                    report_progress(scan_count, REQUIRED_SCAN_COUNTS[kind])
+                    if not is_local:
+                        report_progress(scan_count, REQUIRED_SCAN_COUNTS[kind])
                     await scans.get()
             finally:
                 del self._scan_queues[hardware_id]
-            device.credentials[slot] = Credential(kind=kind)
+            if is_local:
+                slot = device.add_local_credential(Credential(kind=kind))
+            else:
+                device.credentials[slot] = Credential(kind=kind)
         return slot
 
     async def set_credential_enabled(self, hardware_id: str, slot: int, *, enabled: bool) -> None:
@@ -113,6 +118,12 @@ class SimulatedDriver:
     def scan_credential(self, hardware_id: str) -> None:
         """Simulate one touch of the sensor or card reader during an enrollment."""
         self._scan_queues[hardware_id].put_nowait(None)
+
+    def report_credentials_change(self, device: SimulatedDevice) -> None:
+        """Save and report a change that a person made at the lock, or with the vendor's app."""
+        self._registry.save_device(device)
+        if self._registry.listener is not None:
+            self._registry.listener.handle_credentials_change(device.hardware_id)
 
     def _get_reachable_device(self, hardware_id: str) -> SimulatedDevice:
         if not self.get_state(hardware_id).online:

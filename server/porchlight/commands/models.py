@@ -23,6 +23,8 @@ CommandError = Literal[
     "server_busy",
 ]
 
+METHOD_COMMAND_TYPES = ("add_method", "set_method_state")
+
 
 class Command(Entity):
     __tablename__ = "commands"

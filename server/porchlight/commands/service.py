@@ -87,15 +87,16 @@ def withdraw_command(session: Session, command_id: UUID | None) -> None:
         finish_command(session, command, "expired")
 
 
-def apply_command_result(session: Session, gateway_id: UUID, result: CommandResultMessage) -> None:
-    """End the command. A result for a finished command or another gateway's command is ignored."""
+def apply_command_result(session: Session, gateway_id: UUID, result: CommandResultMessage) -> Command | None:
+    """End and return the command. A result for a finished command or another gateway's is ignored."""
     command = session.get(Command, result.command_id, with_for_update={"key_share": True})
     if command is None or command.gateway_id != gateway_id or command.status != "pending":
-        return
+        return None
     if result.error is not None:
         finish_command(session, command, "failed", result.error, result)
     elif command.type != "unlock":  # Only the lock's event confirms an unlock.
         finish_command(session, command, "succeeded", result=result)
+    return command
 
 
 def refresh_command(session: Session, command: Command) -> None:

@@ -8,6 +8,7 @@ from websockets.asyncio.server import ServerConnection
 from websockets.frames import CloseCode
 
 from porchlight.clock import get_current_time
+from porchlight.commands.models import METHOD_COMMAND_TYPES
 from porchlight.commands.service import list_pending_commands
 from porchlight.crypto import Keyring
 from porchlight.gateways import connections
@@ -75,8 +76,12 @@ class GatewayHub:
             gateway.refresh_requested.set()
 
     async def wait_for_pending_commands(self) -> None:
+        """Method commands are not awaited: no request is blocked on one, and an enrollment takes long."""
         gateway_ids = [gateway.connection.gateway_id for gateway in self._gateways.values()]
-        while await self._transactions.run(list_pending_commands, gateway_ids):  # noqa: ASYNC110
+        while True:
+            commands = await self._transactions.run(list_pending_commands, gateway_ids)
+            if all(command.type in METHOD_COMMAND_TYPES for command in commands):
+                return
             await asyncio.sleep(DRAIN_POLL_INTERVAL_SECONDS)
 
     async def _receive_messages(self, socket: ServerConnection, gateway: ConnectedGateway) -> None:
@@ -86,7 +91,9 @@ class GatewayHub:
                 # The buffered reports of a superseded socket are older than its successor's snapshot.
                 if gateway.peer.is_closing:
                     continue
-                replies = await self._transactions.run(handle_gateway_messages, gateway.connection, messages)
+                replies = await self._transactions.run(
+                    handle_gateway_messages, self._keyring, gateway.connection, messages
+                )
                 for reply in replies:
                     gateway.peer.send_text(reply.model_dump_json())
 

@@ -19,13 +19,15 @@ WIDEST_CAPABILITIES = LockCapabilities(
 def compute_limits(lock: Device, methods: Sequence[UnlockMethod]) -> MethodLimitsResponse:
     """`methods` includes every method that is on the lock."""
     capabilities = LockCapabilities.model_validate(lock.capabilities or WIDEST_CAPABILITIES)
+    min_length = max(capabilities.min_password_length, WIDEST_CAPABILITIES.min_password_length)
+    max_length = min(capabilities.max_password_length, WIDEST_CAPABILITIES.max_password_length)
     return MethodLimitsResponse(
-        kinds=capabilities.method_kinds,
+        kinds=[kind for kind in capabilities.method_kinds if kind != "password" or min_length <= max_length],
         local_enrollment_kinds=capabilities.local_enrollment_kinds,
         capacity=min(capabilities.method_capacity, WIDEST_CAPABILITIES.method_capacity),
         used_count=sum(has_reservation(method) for method in methods),
-        min_password_length=max(capabilities.min_password_length, WIDEST_CAPABILITIES.min_password_length),
-        max_password_length=min(capabilities.max_password_length, WIDEST_CAPABILITIES.max_password_length),
+        min_password_length=min_length,
+        max_password_length=max_length,
     )
 
 

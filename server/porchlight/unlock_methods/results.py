@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
-from porchlight.commands.models import Command
+from porchlight.commands.models import METHOD_COMMAND_TYPES, Command
 from porchlight.devices.models import Device
 from porchlight.phone_messages import publish_to_members
 from porchlight.unlock_methods.models import (
@@ -29,7 +29,7 @@ from porchlight_gateway.protocol.credentials import EnrollmentProgressMessage
 
 def apply_method_result(session: Session, command: Command, result: CommandResultMessage | None) -> None:
     """A command that ends without a `result` is left to the synchronization job."""
-    if result is None or command.type not in ("add_method", "set_method_state"):
+    if result is None or command.type not in METHOD_COMMAND_TYPES:
         return
     query = METHODS_FOR_UPDATE_QUERY.where(UnlockMethod.device_id == command.device_id)
     if command.type == "add_method":
@@ -61,7 +61,6 @@ def _finish_addition(session: Session, method: UnlockMethod, result: CommandResu
     if result.error is not None:
         reason = result.error if result.error in get_args(FailureReason) else "refused"
         fail_method(session, method, cast(FailureReason, reason))
-        confirm_removal(session, method)
     elif get_current_time() >= method.confirmation_deadline:
         fail_method(session, method, "timeout")
     else:

@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
+from porchlight.commands.models import Command
 from porchlight.commands.service import build_command, issue_commands, withdraw_command
 from porchlight.crypto import Keyring
 from porchlight.devices.models import Device
@@ -25,22 +26,34 @@ SYNC_COMMAND_TIMEOUT = timedelta(seconds=30)
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (10, 30, 30, 60, 300, 3600)]
 MAX_METHODS_PER_RUN = 200
 
-_JOB_QUERY = METHODS_FOR_UPDATE_QUERY.with_for_update(
-    of=UnlockMethod, key_share=True, skip_locked=True
-).limit(MAX_METHODS_PER_RUN)
+# The job never waits for a row, so it needs no lock order and can follow the partial indexes.
+_JOB_QUERY = (
+    METHODS_FOR_UPDATE_QUERY.order_by(None)
+    .with_for_update(of=UnlockMethod, key_share=True, skip_locked=True)
+    .limit(MAX_METHODS_PER_RUN)
+)
 
 
 def synchronize_methods(session: Session, keyring: Keyring) -> None:
     """Fail the methods that missed their confirmation deadline, and send the commands that are due."""
     is_overdue = IS_PENDING_METHOD & (UnlockMethod.created_at <= get_current_time() - CONFIRMATION_TIMEOUT)
-    for method in session.scalars(_JOB_QUERY.where(is_overdue)).all():
+    for method in session.scalars(_JOB_QUERY.where(is_overdue).order_by(UnlockMethod.created_at)).all():
         fail_method(session, method, "timeout")
     due_methods_query = _JOB_QUERY.join(Gateway, Gateway.id == Device.gateway_id).where(
         UnlockMethod.next_sync_at <= get_current_time(),
         Gateway.connection_id.is_not(None),
         Device.removed_at.is_(None),
     )
-    send_expected_states(session, keyring, session.scalars(due_methods_query).all())
+    due_methods = session.scalars(due_methods_query.order_by(UnlockMethod.next_sync_at)).all()
+    send_expected_states(session, keyring, due_methods)
+
+
+def send_state_after_addition(session: Session, keyring: Keyring, command: Command) -> None:
+    """Replace the window of the finished `add_method` command, which ends at its deadline, without delay."""
+    query = METHODS_FOR_UPDATE_QUERY.where(
+        UnlockMethod.device_id == command.device_id, UnlockMethod.add_command_id == command.id
+    )
+    send_expected_states(session, keyring, session.scalars(query).all())
 
 
 def send_expected_states(session: Session, keyring: Keyring, methods: Sequence[UnlockMethod]) -> None:

@@ -7,11 +7,18 @@ from pydantic import Field, TypeAdapter
 from porchlight_gateway.protocol.bindings import BindingsMessage, CommissioningProgressMessage
 from porchlight_gateway.protocol.commands import CommandMessage, CommandResultMessage
 from porchlight_gateway.protocol.connection import HeartbeatAckMessage, HeartbeatMessage
+from porchlight_gateway.protocol.credentials import CredentialsMessage, EnrollmentProgressMessage
 from porchlight_gateway.protocol.events import EventAckMessage, EventBatchMessage
 from porchlight_gateway.protocol.state import StateMessage
 
 GatewayMessage = (
-    StateMessage | HeartbeatMessage | EventBatchMessage | CommandResultMessage | CommissioningProgressMessage
+    StateMessage
+    | HeartbeatMessage
+    | EventBatchMessage
+    | CommandResultMessage
+    | CommissioningProgressMessage
+    | CredentialsMessage
+    | EnrollmentProgressMessage
 )
 ServerMessage = BindingsMessage | CommandMessage | HeartbeatAckMessage | EventAckMessage
 

@@ -1,1 +1,1 @@
-"""The gateway's SQLite database: bindings, the outbox and the slot table."""
+"""The gateway's SQLite database: bindings, the outbox, the slot table, command ids and the clock."""

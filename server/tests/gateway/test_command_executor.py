@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import closing
 from datetime import timedelta
 from uuid import uuid4
 
@@ -43,9 +44,22 @@ def bindings(tmp_path, lock):
 
 
 @pytest.fixture
-def execute_command(bindings, clock, driver):
-    executor = CommandExecutor(driver, bindings, commissioner=None, clock=clock, send_message=lambda _: None)
-    return lambda command: asyncio.run(executor.execute_command(command))
+def execute_command(tmp_path, bindings, clock, driver):
+    """Each call opens the state directory again, as a restarted gateway does."""
+
+    def execute_command(command):
+        with closing(GatewayDatabase(tmp_path)) as database:
+            executor = CommandExecutor(
+                driver,
+                database,
+                commissioner=None,
+                credential_editor=None,
+                clock=clock,
+                send_message=lambda _: None,
+            )
+            asyncio.run(executor.execute_command(command))
+
+    return execute_command
 
 
 def create_unlock_command(timeout_seconds=10):
@@ -53,7 +67,7 @@ def create_unlock_command(timeout_seconds=10):
     return CommandMessage(id=uuid4(), deadline=deadline, action=UnlockAction(device_id=DEVICE_ID))
 
 
-def test_command_delivered_twice_executes_once(execute_command, lock):
+def test_command_delivered_again_after_a_restart_executes_once(execute_command, lock):
     command = create_unlock_command()
 
     execute_command(command)

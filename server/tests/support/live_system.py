@@ -9,8 +9,8 @@ from websockets.sync.client import connect
 from dev.simulator.device import SimulatedDevice
 from dev.simulator.driver import SimulatedDriver
 from dev.simulator.registry import DeviceRegistry
-from porchlight.gateways.service import publish_gateway_change
-from porchlight.realtime.server import RealtimeServer
+from porchlight.gateways.service import publish_gateway_change, register_gateway
+from porchlight.realtime.server import GATEWAY_PATH, RealtimeServer
 from porchlight_gateway.gateway import Gateway
 from porchlight_gateway.protocol.base import PROTOCOL_VERSION
 from porchlight_gateway.storage.database import GatewayDatabase
@@ -33,7 +33,8 @@ class LiveSystem:
         with self._exit_stack as stack:
             self._portal = stack.enter_context(start_blocking_portal())
             serving = self._portal.wrap_async_context_manager(self._realtime_server.serve_sockets())
-            self.url = f"ws://127.0.0.1:{stack.enter_context(serving).sockets[0].getsockname()[1]}"
+            self._socket_server = stack.enter_context(serving)
+            self.url = f"ws://127.0.0.1:{self._socket_server.sockets[0].getsockname()[1]}"
             self.gateway_database = self.call_on_loop(GatewayDatabase, self._state_directory)
             stack.callback(self.call_on_loop, self.gateway_database.close)
             self.start_gateway()
@@ -52,6 +53,17 @@ class LiveSystem:
     def stop_gateway(self):
         self.call_on_loop(self._gateway_task.cancel)
         self.call_on_loop(asyncio.wait, [self._gateway_task])
+
+    def restart_gateway(self, *, is_connected=True):
+        self.stop_gateway()
+        self.start_gateway(None if is_connected else f"{self.url}/unknown-path")
+
+    def disconnect_gateway(self):
+        """Keep the gateway running, but end its connection and refuse its attempts to reconnect."""
+        session = self._factory.session
+        self._factory.gateway_tokens[self._home.id] = register_gateway(session, self._home.id)
+        session.commit()
+        wait_until(lambda: not self.call_on_loop(self._has_gateway_socket))
 
     def add_lock(self, **simulated_fields):
         """Bind a simulated lock and return its device row once it is online."""
@@ -85,6 +97,12 @@ class LiveSystem:
         self.call_on_loop(self.registry.save_and_report, simulated_lock)
         return result
 
+    def set_credentials(self, lock, credentials):
+        """Replace the lock's credentials, as a person at the lock or the vendor's app would."""
+        simulated_lock = self.get_simulated_device(lock)
+        self.call_on_loop(setattr, simulated_lock, "credentials", credentials)
+        self.call_on_loop(self.driver.report_credentials_change, simulated_lock)
+
     def open_socket(self, path):
         return JsonSocket(self._exit_stack.enter_context(connect(self.url + path)))
 
@@ -101,6 +119,9 @@ class LiveSystem:
         socket.send_message({"type": "hello", "protocolVersion": PROTOCOL_VERSION, "token": token})
         socket.receive_message("bindings")
         return socket
+
+    def _has_gateway_socket(self):
+        return any(socket.request.path == GATEWAY_PATH for socket in self._socket_server.connections)
 
     def _add_device(self, create_row, simulated_device):
         simulated_device.commissioned = True

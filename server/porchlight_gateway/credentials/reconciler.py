@@ -1,0 +1,146 @@
+"""Compares a lock's credentials with the slot table, and corrects whichever is out of date."""
+
+import asyncio
+import logging
+from collections import defaultdict
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from porchlight_gateway.credentials.reporter import CredentialReporter
+from porchlight_gateway.credentials.window_clock import WindowClock
+from porchlight_gateway.driver import DeviceDriver, DeviceError
+from porchlight_gateway.event_collector import EventCollector
+from porchlight_gateway.protocol.base import MethodKind
+from porchlight_gateway.storage.binding_table import Binding
+from porchlight_gateway.storage.slot_table import SlotEntry, SlotTable
+
+LIST_TIMEOUT_SECONDS = 60
+CHANGE_TIMEOUT_SECONDS = 20
+EARLY_COLLECTION_TIMEOUT_SECONDS = 5
+
+Inventory = dict[int, MethodKind]
+
+logger = logging.getLogger(__name__)
+
+
+class CredentialReconciler:
+    """A reconciliation can be cancelled or crash at any step, and the next one completes it."""
+
+    def __init__(
+        self,
+        driver: DeviceDriver,
+        slots: SlotTable,
+        collector: EventCollector,
+        reporter: CredentialReporter,
+        clock: WindowClock,
+    ) -> None:
+        # By device id. Held by a reconciliation, and by an addition while it changes its slot.
+        self.mutexes: defaultdict[UUID, asyncio.Lock] = defaultdict(asyncio.Lock)
+        # By device id and method id. Any other entry in the state `adding` was interrupted.
+        self.running_additions: defaultdict[UUID, dict[UUID, asyncio.Task[int]]] = defaultdict(dict)
+        self._driver = driver
+        self._slots = slots
+        self._collector = collector
+        self._reporter = reporter
+        self._clock = clock
+
+    async def reconcile_lock(self, binding: Binding) -> None:
+        """A change that the lock does not confirm raises nothing: its entry remains unsynchronized."""
+        device_id = binding.device_id
+        async with self.mutexes[device_id]:
+            # An addition that ends during the read may be missing from its result.
+            running_ids = set(self.running_additions[device_id])
+            entries = [
+                entry for entry in self._slots.list_entries(device_id) if entry.method_id not in running_ids
+            ]
+            async with asyncio.timeout(LIST_TIMEOUT_SECONDS):
+                inventory = dict(await self._driver.list_credentials(binding.hardware_id))
+            for entry in entries:
+                if entry.state == "adding":
+                    self._slots.begin_removal(
+                        entry.method_id, self._find_added_slot(device_id, entry, inventory)
+                    )
+                elif entry.state == "present" and binding.is_removed:
+                    self._slots.begin_removal(entry.method_id, entry.slot)
+            await self._clear_credentials(binding, inventory)
+            await self._apply_windows(binding, inventory)
+            await self._update_table(binding, inventory)
+            self._reporter.report_changes(device_id)
+
+    def _find_added_slot(self, device_id: UUID, entry: SlotEntry, inventory: Inventory) -> int | None:
+        """Return the slot that an interrupted addition filled, if it filled one."""
+        if entry.slot is None or _is_on_lock(entry, inventory):
+            return entry.slot
+        known_slots = {other.slot for other in self._slots.list_entries(device_id)}
+        new_slots = [
+            slot for slot, kind in inventory.items() if kind == entry.kind and slot not in known_slots
+        ]
+        # Only an enrollment lets the lock choose the slot.
+        return new_slots[0] if entry.kind != "password" and len(new_slots) == 1 else None
+
+    async def _clear_credentials(self, binding: Binding, inventory: Inventory) -> None:
+        slots = [
+            entry.slot
+            for entry in self._slots.list_entries(binding.device_id)
+            if entry.slot and entry.state == "removing" and _is_on_lock(entry, inventory)
+        ]
+        if not slots:
+            return
+        # An unreadable log must not keep a credential working. Its entry outlives its last event either way.
+        async with _tolerate_failure(binding, "Reading events", EARLY_COLLECTION_TIMEOUT_SECONDS):
+            await self._collector.collect_events(binding.device_id)
+        for slot in slots:
+            async with _tolerate_failure(binding, f"Clearing slot {slot}", CHANGE_TIMEOUT_SECONDS):
+                await self._driver.clear_credential(binding.hardware_id, slot)
+                del inventory[slot]
+
+    async def _apply_windows(self, binding: Binding, inventory: Inventory) -> None:
+        for method_id, device_id in self._slots.find_unsynchronized_methods(self._clock.get_time()).items():
+            # A command may have changed the entry while the lock handled the previous one.
+            entry = self._slots.find_entry(method_id) if device_id == binding.device_id else None
+            if not (entry and entry.slot and entry.state == "present" and _is_on_lock(entry, inventory)):
+                continue
+            is_enabled = entry.window.contains_time(self._clock.get_time())
+            self._clock.save_reading()
+            self._slots.set_enabled(method_id, is_enabled=None)
+            async with _tolerate_failure(binding, f"Updating slot {entry.slot}", CHANGE_TIMEOUT_SECONDS):
+                await self._driver.set_credential_enabled(binding.hardware_id, entry.slot, enabled=is_enabled)
+                self._slots.set_enabled(method_id, is_enabled=is_enabled)
+
+    async def _update_table(self, binding: Binding, inventory: Inventory) -> None:
+        """Delete the entries that left the lock and add its unknown credentials, after collecting events."""
+        device_id = binding.device_id
+        entries = self._slots.list_entries(device_id)
+        absent_entries = [
+            entry for entry in entries if entry.state != "adding" and not _is_on_lock(entry, inventory)
+        ]
+        known_credentials = {(entry.slot, entry.kind) for entry in entries}
+        # A new credential of such a kind may be the result of the running enrollment.
+        enrolling_kinds = {entry.kind for entry in entries if entry.state == "adding" and entry.slot} - {
+            "password"
+        }
+        new_credentials = {
+            slot: kind
+            for slot, kind in inventory.items()
+            if (slot, kind) not in known_credentials and kind not in enrolling_kinds
+        }
+        if absent_entries or new_credentials:
+            await self._collector.collect_events(device_id)
+        for entry in absent_entries:
+            self._slots.delete_entry(entry.method_id)
+        if not binding.is_removed and (new_credentials or not self._slots.has_inventory(device_id)):
+            self._slots.record_inventory(device_id, new_credentials)
+
+
+def _is_on_lock(entry: SlotEntry, inventory: Inventory) -> bool:
+    return entry.slot in inventory and entry.kind in (None, inventory[entry.slot])
+
+
+@asynccontextmanager
+async def _tolerate_failure(binding: Binding, operation: str, timeout_seconds: float) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            yield
+    except (DeviceError, TimeoutError) as error:
+        logger.warning("%s of lock %s failed: %r", operation, binding.device_id, error)
