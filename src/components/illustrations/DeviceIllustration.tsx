@@ -1,0 +1,65 @@
+import { useId } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import type { Device } from '@/api/types';
+import { useTheme } from '@/theme';
+
+const KEYPAD_POINTS = [32, 41, 50].flatMap((cy) => [46, 55, 64].map((cx) => ({ cx, cy })));
+
+export function DeviceIllustration({ type, size }: { type: Device['type']; size: number }) {
+  const { tones } = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 120 120">
+        <Circle cx={60} cy={60} r={60} fill={tones.accent.tint} />
+        {type === 'lock' ? <LockShapes /> : <SwitchShapes />}
+      </Svg>
+    </View>
+  );
+}
+
+function LockShapes() {
+  const { isDark } = useTheme();
+  return (
+    <>
+      <Rect x={39} y={16} width={38} height={90} rx={15} fill={isDark ? '#4338CA' : '#3730A3'} />
+      <Rect x={36} y={15} width={38} height={90} rx={15} fill={isDark ? '#6366F1' : '#4F46E5'} />
+      {KEYPAD_POINTS.map((point, index) => (
+        <Circle key={index} {...point} r={2.3} fill="#E0E7FF" />
+      ))}
+      <Rect x={49} y={59} width={12} height={3} rx={1.5} fill="#34D399" />
+      <Circle cx={55} cy={82} r={12} fill="#312E81" />
+      <Rect x={50} y={77} width={48} height={10} rx={5} fill="#A5B4FC" />
+      <Circle cx={55} cy={82} r={9} fill="#FFFFFF" />
+      <Circle cx={55} cy={82} r={4.5} fill="none" stroke="#A5B4FC" strokeWidth={2} />
+    </>
+  );
+}
+
+function SwitchShapes() {
+  const { isDark } = useTheme();
+  const glowId = useId();
+  const bodyColor = isDark ? '#6366F1' : '#4F46E5';
+  const ironColor = isDark ? '#A5B4FC' : '#312E81';
+
+  return (
+    <>
+      <Defs>
+        <RadialGradient id={glowId}>
+          <Stop offset="0" stopColor="#FBBF24" stopOpacity={0.75} />
+          <Stop offset="1" stopColor="#FBBF24" stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={85} cy={48} r={32} fill={`url(#${glowId})`} />
+      <Path d="M85 6v22" stroke={ironColor} strokeWidth={2} />
+      <Circle cx={85} cy={43} r={7} fill="#FBBF24" />
+      <Path d="M70 42a15 15 0 0 1 30 0z" fill={ironColor} />
+      <Rect x={23} y={39} width={44} height={58} rx={11} fill="#C7D2FE" />
+      <Rect x={20} y={37} width={44} height={58} rx={11} fill="#FFFFFF" />
+      <Rect x={31} y={47} width={22} height={38} rx={6} fill={bodyColor} />
+      <Path d="M31 66h22v13a6 6 0 0 1-6 6H37a6 6 0 0 1-6-6z" fill="#3730A3" />
+      <Rect x={38} y={53} width={8} height={3} rx={1.5} fill="#FDE68A" />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, TextButton, TextField } from '@/components/ui';
+
+import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
+import { useCodeCheck } from '../hooks/useCodeCheck';
+import { FindScreen } from './FindScreen';
+import { NearbyDeviceRow } from './NearbyDeviceRow';
+import { SampleLabel } from './SampleLabel';
+
+export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
+  const { t } = useTranslation();
+  const { checkCode, isChecking, error, setError } = useCodeCheck(flow);
+  const { typedCode, nearbyDevice } = flow.state;
+
+  function submitCode(): void {
+    if (typedCode.trim()) checkCode(typedCode);
+    else setError(t('addDevice.code.required'));
+  }
+
+  function editCode(text: string): void {
+    setError(undefined);
+    flow.dispatch({ type: 'editCode', typedCode: text });
+  }
+
+  return (
+    <FindScreen flow={flow} action={{ label: t('addDevice.continue'), loading: isChecking, onPress: submitCode }}>
+      {nearbyDevice ? (
+        <ListGroup>
+          <NearbyDeviceRow
+            device={nearbyDevice}
+            trailing={
+              <TextButton
+                label={t('addDevice.bluetooth.change')}
+                onPress={() => flow.dispatch({ type: 'selectNearbyDevice', nearbyDevice: null })}
+              />
+            }
+          />
+        </ListGroup>
+      ) : (
+        <SampleLabel />
+      )}
+      <TextField
+        label={t('addDevice.code.label')}
+        hint={t(nearbyDevice ? 'addDevice.code.nearbyHint' : 'addDevice.code.hint')}
+        error={error}
+        value={typedCode}
+        onChangeText={editCode}
+        keyboardType="number-pad"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitCode}
+      />
+    </FindScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, type IconName, Intro } from '@/components/ui';
+import { spacing, type Tone } from '@/theme';
+
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import type { StepAction } from './StepFooter';
+
+interface StatusPanelProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: StepAction;
+  children: ReactNode;
+}
+
+/** Replaces the viewfinder or the list of nearby devices. */
+export function StatusPanel({ icon, tone = 'amber', action, children, ...texts }: StatusPanelProps) {
+  const isShortScreen = useIsShortScreen();
+  return (
+    <Card aria-live="polite" style={styles.panel}>
+      <Intro compact {...texts} icon={isShortScreen ? undefined : icon} tone={tone} />
+      {action && <Button {...action} />}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg } });
