@@ -16,7 +16,12 @@ export function ScanningControls() {
     <>
       <MenuSection title="Devices to add">
         {['lock', 'switch'].map((type) => (
-          <Chip key={type} icon="add" label={`New ${type}`} onPress={() => changeSimulator('POST', '/devices', { type })} />
+          <Chip
+            key={type}
+            icon="add"
+            label={`New ${type}`}
+            onPress={() => changeSimulator('POST', '/devices', { type })}
+          />
         ))}
         {devices.map((device) => (
           <Chip

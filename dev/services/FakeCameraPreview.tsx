@@ -13,7 +13,10 @@ export function FakeCameraPreview({ isTorchOn, onScan }: CameraPreviewProps) {
   const devices = selectUnboundDevices(useSimulatedDevices());
 
   return (
-    <ScrollView style={[StyleSheet.absoluteFill, isTorchOn && styles.lit]} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={[StyleSheet.absoluteFill, isTorchOn && styles.lit]}
+      contentContainerStyle={styles.content}
+    >
       {devices.map((device) => (
         <Touchable
           key={device.hardwareId}
@@ -36,7 +39,13 @@ export function FakeCameraPreview({ isTorchOn, onScan }: CameraPreviewProps) {
 
 const styles = StyleSheet.create({
   lit: { backgroundColor: darkColors.border },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   label: {
     width: 148,
     flexDirection: 'row',

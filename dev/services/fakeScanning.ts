@@ -35,7 +35,10 @@ function startBluetoothScan({ onDevice, onStatusChange }: BluetoothScanListener)
 
   reportStatus();
   const unsubscribe = useScanningFaults.subscribe(reportStatus);
-  const intervalId = setInterval(() => reportDevices().catch(() => onStatusChange('failed')), ADVERTISING_INTERVAL_MS);
+  const intervalId = setInterval(
+    () => reportDevices().catch(() => onStatusChange('failed')),
+    ADVERTISING_INTERVAL_MS,
+  );
   return () => {
     unsubscribe();
     clearInterval(intervalId);
@@ -43,8 +46,12 @@ function startBluetoothScan({ onDevice, onStatusChange }: BluetoothScanListener)
 }
 
 export const fakeScanning: DeviceScanning = {
-  permissions: { camera: createPermission('isCameraDenied'), bluetooth: createPermission('isBluetoothDenied') },
+  permissions: {
+    camera: createPermission('isCameraDenied'),
+    bluetooth: createPermission('isBluetoothDenied'),
+  },
   CameraPreview: FakeCameraPreview,
   startBluetoothScan,
-  openSettings: async (page) => showToast('info', `A phone opens its ${page} settings. Use the Simulator menu.`),
+  openSettings: async (page) =>
+    showToast('info', `A phone opens its ${page} settings. Use the Simulator menu.`),
 };

@@ -31,7 +31,10 @@ async function createOnlyNearbyDevices(page: Page) {
 }
 
 function setScanningFaults(page: Page, faults: object) {
-  return page.addInitScript((value) => Object.assign(globalThis, { porchlightScanningFaults: value }), faults);
+  return page.addInitScript(
+    (value) => Object.assign(globalThis, { porchlightScanningFaults: value }),
+    faults,
+  );
 }
 
 test('the four steps', async ({ page, demo }) => {
@@ -83,12 +86,22 @@ test('progress and failures', async ({ page, demo }) => {
   await submitWifi(page);
   await captureState(page, 'This is not a lock', 'wrong-type');
 
-  const binding = { id: crypto.randomUUID(), status: 'pending', stage: 'connecting', deviceId: null, error: null };
+  const binding = {
+    id: crypto.randomUUID(),
+    status: 'pending',
+    stage: 'connecting',
+    deviceId: null,
+    error: null,
+  };
   await replaceResponse(page, `${API_URL}/homes/*/bindings`, binding);
   await replaceResponse(page, `${API_URL}/bindings/*`, binding);
   await pressButton(page, 'Add as a switch');
   await captureState(page, 'Done', 'progress');
-  await replaceResponse(page, `${API_URL}/bindings/*`, { ...binding, status: 'failed', error: { code: 'timeout' } });
+  await replaceResponse(page, `${API_URL}/bindings/*`, {
+    ...binding,
+    status: 'failed',
+    error: { code: 'timeout' },
+  });
   await captureState(page, 'It didn’t respond in time', 'timeout');
 });
 

@@ -29,7 +29,9 @@ test('acceptance 2: a lock added by its QR code appears under the new room Offic
   await pressButton(page, 'Done');
 
   const office = page.getByRole('group', { name: 'Office' });
-  await expect(office.getByRole('button', { name: 'Office door, Locked, Battery 100%, Online' })).toBeVisible();
+  await expect(
+    office.getByRole('button', { name: 'Office door, Locked, Battery 100%, Online' }),
+  ).toBeVisible();
 });
 
 test('Wi-Fi entries corrected after a wrong password reach the device byte for byte', async ({ page }) => {

@@ -3,7 +3,12 @@ import { t } from 'i18next';
 import type { Device, Schemas } from '@/api/types';
 import type { DeviceScanning, NearbyDevice } from '@/services/scanning/types';
 
-import { type BindingErrorCode, type BindingFailure, isWifiFailure, WIFI_FAILURE_FIELDS } from './bindingFailures';
+import {
+  type BindingErrorCode,
+  type BindingFailure,
+  isWifiFailure,
+  WIFI_FAILURE_FIELDS,
+} from './bindingFailures';
 
 type BindingRequest = Schemas['CreateBindingBody'];
 type BindingStage = Schemas['BindingResponse']['stage'];
@@ -91,7 +96,14 @@ export function reduceFlow(state: FlowState, action: FlowAction): FlowState {
     case 'rejectWifi':
       return { ...state, step: 'wifi', wifiErrors: action.wifiErrors };
     case 'startBinding':
-      return { ...state, ...action.options, step: 'progress', stage: 'discovering', failure: null, wifiErrors: {} };
+      return {
+        ...state,
+        ...action.options,
+        step: 'progress',
+        stage: 'discovering',
+        failure: null,
+        wifiErrors: {},
+      };
     case 'updateBinding':
       return isBindingRunning(state) ? applyBinding(state, action.binding) : state;
     case 'failBinding':
@@ -101,7 +113,12 @@ export function reduceFlow(state: FlowState, action: FlowAction): FlowState {
     case 'goBack':
       return getPreviousState(state) ?? state;
     case 'restartFlow':
-      return { ...INITIAL_FLOW_STATE, findMethod: state.findMethod, permissions: state.permissions, wifi: state.wifi };
+      return {
+        ...INITIAL_FLOW_STATE,
+        findMethod: state.findMethod,
+        permissions: state.permissions,
+        wifi: state.wifi,
+      };
   }
 }
 
@@ -120,9 +137,16 @@ export function hasUnsentEntries(state: FlowState): boolean {
 }
 
 /** Wi-Fi entries are sent exactly as typed. An empty password means an open network. */
-export function createBindingRequest({ deviceType, setupCode, wifi, isWifiSkipped }: FlowState): BindingRequest {
+export function createBindingRequest({
+  deviceType,
+  setupCode,
+  wifi,
+  isWifiSkipped,
+}: FlowState): BindingRequest {
   const request = { type: deviceType, setupCode };
-  return isWifiSkipped ? request : { ...request, wifiSsid: wifi.wifiSsid, wifiPassword: wifi.wifiPassword || null };
+  return isWifiSkipped
+    ? request
+    : { ...request, wifiSsid: wifi.wifiSsid, wifiPassword: wifi.wifiPassword || null };
 }
 
 function isBindingRunning({ step, failure }: FlowState): boolean {
@@ -146,7 +170,10 @@ function applyPermission(state: FlowState, name: PermissionName, isGranted: bool
   return reduceFlow(nextState, { type: 'selectFindMethod', findMethod });
 }
 
-function applyBinding(state: FlowState, { id, stage, deviceId, error }: Schemas['BindingResponse']): FlowState {
+function applyBinding(
+  state: FlowState,
+  { id, stage, deviceId, error }: Schemas['BindingResponse'],
+): FlowState {
   const finishedState = { ...state, stage, pendingBindingId: null };
   if (error) return applyFailure(finishedState, error.code);
   if (deviceId) return { ...finishedState, step: 'name', deviceId };

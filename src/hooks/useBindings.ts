@@ -26,7 +26,10 @@ export function useValidateSetupCode(homeId: string) {
     meta: { handledErrors: 'all' },
     mutationFn: (setupCode: string) =>
       unwrapResponse(
-        api.POST('/homes/{id}/setup-codes/validate', { params: { path: { id: homeId } }, body: { setupCode } }),
+        api.POST('/homes/{id}/setup-codes/validate', {
+          params: { path: { id: homeId } },
+          body: { setupCode },
+        }),
       ),
   });
 }
@@ -46,7 +49,8 @@ export function useBinding(bindingId: string | null) {
   return useQuery({
     queryKey: ['bindings', bindingId],
     queryFn: bindingId
-      ? ({ signal }) => unwrapResponse(api.GET('/bindings/{id}', { params: { path: { id: bindingId } }, signal }))
+      ? ({ signal }) =>
+          unwrapResponse(api.GET('/bindings/{id}', { params: { path: { id: bindingId } }, signal }))
       : skipToken,
     refetchInterval: BINDING_POLL_INTERVAL_MS,
     retry: false,

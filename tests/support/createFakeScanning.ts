@@ -8,7 +8,10 @@ function createPermission(isGranted: boolean) {
 /** Fire `scan` or `error` on the view `camera-preview`, and call `bluetoothListener` while a scan runs. */
 export function createFakeScanning({ isCameraGranted = true, isBluetoothGranted = true } = {}) {
   const scanning = {
-    permissions: { camera: createPermission(isCameraGranted), bluetooth: createPermission(isBluetoothGranted) },
+    permissions: {
+      camera: createPermission(isCameraGranted),
+      bluetooth: createPermission(isBluetoothGranted),
+    },
     CameraPreview: (props) => createElement(View, { ...props, testID: 'camera-preview' }),
     bluetoothListener: null,
     startBluetoothScan(listener) {

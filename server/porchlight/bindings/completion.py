@@ -23,6 +23,7 @@ def finish_binding(session: Session, command: Command, result: CommandResultMess
         return
     binding = session.get_one(Binding, command.id)
     if command.status == "succeeded" and result is not None and result.hardware_id is not None:
+        binding.event_cursor = result.event_cursor
         binding.error = _create_device(session, binding, command, result.hardware_id)
     else:
         # A device that a concurrent binding took is no longer discoverable, which hides the real cause.

@@ -54,7 +54,10 @@ export const addDevice = {
     unnamedDevice: 'New device',
     signals: { strong: 'Very close', medium: 'Close by', weak: 'Further away' },
     change: 'Change',
-    finished: { title: 'Nothing found nearby', message: 'Put the device in pairing mode, as its manual shows.' },
+    finished: {
+      title: 'Nothing found nearby',
+      message: 'Put the device in pairing mode, as its manual shows.',
+    },
     poweredOff: { title: 'Bluetooth is off', message: 'Turn it on, and the search starts by itself.' },
     locationOff: { title: 'Location is off', message: 'This phone needs it on to search with Bluetooth.' },
     unsupported: { title: 'This phone can’t search nearby', message: 'Use the device’s code instead.' },

@@ -16,7 +16,12 @@ export function BindingRing({ state }: { state: FlowState }) {
   const progress = useDerivedValue(() => withTiming(fraction, { duration: TRANSITION_DURATION_MS }));
 
   return (
-    <ProgressRing progress={progress} size={size} strokeWidth={STROKE_WIDTH} tone={state.failure ? 'red' : 'accent'}>
+    <ProgressRing
+      progress={progress}
+      size={size}
+      strokeWidth={STROKE_WIDTH}
+      tone={state.failure ? 'red' : 'accent'}
+    >
       <DeviceIllustration type={state.deviceType} size={size - 4 * STROKE_WIDTH} />
     </ProgressRing>
   );

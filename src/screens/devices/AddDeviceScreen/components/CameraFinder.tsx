@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/ui';
 import { useServices } from '@/services/services';
 
-import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 import { FindScreen } from './FindScreen';
 import { OtherFindMethods } from './OtherFindMethods';
 import { QrScanner } from './QrScanner';
 import { StatusPanel } from './StatusPanel';
+import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 
 export function CameraFinder({ flow }: { flow: AddDeviceFlow }) {
   const { t } = useTranslation();
@@ -26,7 +26,10 @@ export function CameraFinder({ flow }: { flow: AddDeviceFlow }) {
           title={t('addDevice.camera.scanned.title')}
           message={t('addDevice.camera.scanned.message')}
         >
-          <TextButton label={t('addDevice.camera.scanAgain')} onPress={() => flow.dispatch({ type: 'discardCode' })} />
+          <TextButton
+            label={t('addDevice.camera.scanAgain')}
+            onPress={() => flow.dispatch({ type: 'discardCode' })}
+          />
         </StatusPanel>
       </FindScreen>
     );

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, TextButton, TextField } from '@/components/ui';
 
-import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
-import { useCodeCheck } from '../hooks/useCodeCheck';
 import { FindScreen } from './FindScreen';
 import { NearbyDeviceRow } from './NearbyDeviceRow';
 import { SampleLabel } from './SampleLabel';
+import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
+import { useCodeCheck } from '../hooks/useCodeCheck';
 
 export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
   const { t } = useTranslation();
@@ -24,7 +24,10 @@ export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
   }
 
   return (
-    <FindScreen flow={flow} action={{ label: t('addDevice.continue'), loading: isChecking, onPress: submitCode }}>
+    <FindScreen
+      flow={flow}
+      action={{ label: t('addDevice.continue'), loading: isChecking, onPress: submitCode }}
+    >
       {nearbyDevice ? (
         <ListGroup>
           <NearbyDeviceRow

@@ -5,9 +5,9 @@ import { Notice, SegmentedControl } from '@/components/ui';
 import { listFindMethods } from '@/domain/addDeviceFlow';
 import { useServices } from '@/services/services';
 
-import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 import { type StepAction, StepFooter } from './StepFooter';
 import { StepScreen } from './StepScreen';
+import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 
 interface FindScreenProps {
   flow: AddDeviceFlow;
@@ -30,7 +30,10 @@ export function FindScreen({ flow, action, children }: FindScreenProps) {
     >
       <SegmentedControl
         label={t('addDevice.find.methodsLabel')}
-        options={listFindMethods(state).map((value) => ({ value, label: t(`addDevice.find.methods.${value}`) }))}
+        options={listFindMethods(state).map((value) => ({
+          value,
+          label: t(`addDevice.find.methods.${value}`),
+        }))}
         value={state.findMethod}
         onChange={(findMethod) => dispatch({ type: 'selectFindMethod', findMethod })}
       />

@@ -6,11 +6,11 @@ import type { SettingsPage } from '@/services/scanning/types';
 import { useServices } from '@/services/services';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
-import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
-import { useNearbyDevices } from '../hooks/useNearbyDevices';
 import { NearbyDeviceRow } from './NearbyDeviceRow';
 import { OtherFindMethods } from './OtherFindMethods';
 import { StatusPanel } from './StatusPanel';
+import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
+import { useNearbyDevices } from '../hooks/useNearbyDevices';
 
 export function NearbySearch({ flow }: { flow: AddDeviceFlow }) {
   const { t } = useTranslation();

@@ -9,7 +9,8 @@ import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 export function OtherFindMethods({ flow: { state, dispatch } }: { flow: AddDeviceFlow }) {
   const { t } = useTranslation();
   const findMethods = listFindMethods(state).filter(
-    (method) => method !== state.findMethod && (method === 'manual' || state.permissions[method] !== 'denied'),
+    (method) =>
+      method !== state.findMethod && (method === 'manual' || state.permissions[method] !== 'denied'),
   );
 
   return (

@@ -6,9 +6,9 @@ import { Notice } from '@/components/ui';
 import { useServices } from '@/services/services';
 import { useIsOnline } from '@/stores/connectionStore';
 
+import { Viewfinder } from './Viewfinder';
 import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 import { useCodeCheck } from '../hooks/useCodeCheck';
-import { Viewfinder } from './Viewfinder';
 
 export function QrScanner({ flow, onCameraError }: { flow: AddDeviceFlow; onCameraError: () => void }) {
   const { t } = useTranslation();
@@ -45,7 +45,11 @@ export function QrScanner({ flow, onCameraError }: { flow: AddDeviceFlow; onCame
           />
         </View>
       )}
-      <Viewfinder isChecking={isChecking} isTorchOn={isTorchOn} onToggleTorch={() => setIsTorchOn(!isTorchOn)}>
+      <Viewfinder
+        isChecking={isChecking}
+        isTorchOn={isTorchOn}
+        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+      >
         {flow.state.permissions.camera === 'granted' && (
           <CameraPreview isTorchOn={isTorchOn} onScan={handleScan} onError={onCameraError} />
         )}

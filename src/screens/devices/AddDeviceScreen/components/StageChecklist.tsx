@@ -19,8 +19,11 @@ export function StageChecklist({ state }: { state: FlowState }) {
   return (
     <Card aria-live="polite">
       {BINDING_STAGES.map((stage, index) => {
-        const status = state.failure && index === currentIndex ? 'failed' : getStepStatus(index, currentIndex);
-        const title = t(`addDevice.progress.stages.${stage}`, { noun: t(`addDevice.nouns.${state.deviceType}`) });
+        const status =
+          state.failure && index === currentIndex ? 'failed' : getStepStatus(index, currentIndex);
+        const title = t(`addDevice.progress.stages.${stage}`, {
+          noun: t(`addDevice.nouns.${state.deviceType}`),
+        });
         const statusText = t(`addDevice.progress.statuses.${status}`);
         return (
           <Fragment key={stage}>

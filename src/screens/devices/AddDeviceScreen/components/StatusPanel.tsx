@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, type IconName, Intro } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
 
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { StepAction } from './StepFooter';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 interface StatusPanelProps {
   icon: IconName;

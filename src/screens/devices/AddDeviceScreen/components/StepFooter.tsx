@@ -19,7 +19,11 @@ export function StepFooter({ flow, action }: { flow: AddDeviceFlow; action?: Ste
   return (
     <Row gap="md">
       <Stack fill>
-        <Button variant="secondary" label={t('common.back')} onPress={() => flow.dispatch({ type: 'goBack' })} />
+        <Button
+          variant="secondary"
+          label={t('common.back')}
+          onPress={() => flow.dispatch({ type: 'goBack' })}
+        />
       </Stack>
       {action && (
         <Stack style={{ flex: 2 }}>

@@ -24,7 +24,11 @@ export function StepMarker({ icon, status }: { icon: IconName; status: StepStatu
   const { name, color, ring, fill } = appearances[status];
 
   return (
-    <Stack align="center" justify="center" style={[styles.circle, { borderColor: ring, backgroundColor: fill }]}>
+    <Stack
+      align="center"
+      justify="center"
+      style={[styles.circle, { borderColor: ring, backgroundColor: fill }]}
+    >
       <Icon name={name} color={color} />
     </Stack>
   );

@@ -8,8 +8,8 @@ import { type IconName, Intro, Stack, StackHeader } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { spacing } from '@/theme';
 
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { type StepName, Stepper } from './Stepper';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 interface StepScreenProps {
   step: StepName;

@@ -30,7 +30,9 @@ export function Stepper({ currentStep }: { currentStep: StepName }) {
     <Row accessible role="img" aria-label={label} align="flex-start" gap="xs">
       {STEPS.map(({ name, icon }, index) => (
         <Fragment key={name}>
-          {index > 0 && <View style={[styles.connector, index <= currentIndex && styles.completeConnector]} />}
+          {index > 0 && (
+            <View style={[styles.connector, index <= currentIndex && styles.completeConnector]} />
+          )}
           <Stack align="center" gap="xs">
             <StepMarker icon={icon} status={getStepStatus(index, currentIndex)} />
             <Text

@@ -28,7 +28,13 @@ export function Viewfinder({ isChecking, isTorchOn, onToggleTorch, children }: V
         {children}
         <View aria-hidden style={styles.target}>
           <Svg width="100%" height="100%" viewBox="0 0 100 100">
-            <Path d={CORNERS_PATH} fill="none" stroke={foregroundColor} strokeWidth={1.8} strokeLinecap="round" />
+            <Path
+              d={CORNERS_PATH}
+              fill="none"
+              stroke={foregroundColor}
+              strokeWidth={1.8}
+              strokeLinecap="round"
+            />
           </Svg>
         </View>
         {isChecking && (

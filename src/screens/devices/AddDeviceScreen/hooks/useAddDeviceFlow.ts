@@ -62,7 +62,8 @@ export function useAddDeviceFlow(homeId: string): AddDeviceFlow {
 
   function handleRequestError(error: Error): void {
     const apiError = error instanceof ApiError ? error : undefined;
-    if (apiError && isBindingFailure(apiError.code)) return dispatch({ type: 'failBinding', code: apiError.code });
+    if (apiError && isBindingFailure(apiError.code))
+      return dispatch({ type: 'failBinding', code: apiError.code });
     const { wifiSsid, wifiPassword } = apiError?.fields ?? {};
     dispatch({ type: 'rejectWifi', wifiErrors: { wifiSsid, wifiPassword } });
     if (!wifiSsid && !wifiPassword) showToast('error', getErrorMessage(error));

@@ -18,7 +18,9 @@ export function useNearbyDevices(isPermitted: boolean) {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     const stopScan = scanning.startBluetoothScan({
       onDevice: (device) =>
-        setDevicesById((devices) => (devices.has(device.id) ? devices : new Map(devices).set(device.id, device))),
+        setDevicesById((devices) =>
+          devices.has(device.id) ? devices : new Map(devices).set(device.id, device),
+        ),
       onStatusChange(nextStatus) {
         setStatus(nextStatus);
         clearTimeout(timeoutId);

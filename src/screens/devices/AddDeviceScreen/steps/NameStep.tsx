@@ -14,7 +14,10 @@ import { useIsOnline } from '@/stores/connectionStore';
 import { StepScreen } from '../components/StepScreen';
 import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 
-const schema = z.object({ name: createNameSchema(limits.UpdateDeviceBody.name), roomId: z.string().nullable() });
+const schema = z.object({
+  name: createNameSchema(limits.UpdateDeviceBody.name),
+  roomId: z.string().nullable(),
+});
 
 export function NameStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId: string }) {
   const { t } = useTranslation();
@@ -38,7 +41,12 @@ export function NameStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId: st
       title={t('addDevice.name.title', { noun: t(`addDevice.nouns.${deviceType}`) })}
       hint={t('addDevice.name.hint')}
       footer={
-        <Button label={t('addDevice.name.submit')} disabled={!isOnline} loading={form.isSubmitting} onPress={form.submit} />
+        <Button
+          label={t('addDevice.name.submit')}
+          disabled={!isOnline}
+          loading={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <FormTextField

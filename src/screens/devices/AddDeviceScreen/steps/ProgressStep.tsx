@@ -45,7 +45,10 @@ function RecoveryFooter({ flow, failure }: { flow: AddDeviceFlow; failure: Bindi
       label: t('addDevice.recovery.addAs', { noun: t(`addDevice.nouns.${otherType}`) }),
       onPress: () => flow.startBinding({ deviceType: otherType }),
     },
-    changeCode: { label: t('addDevice.recovery.useOtherCode'), onPress: () => flow.dispatch({ type: 'discardCode' }) },
+    changeCode: {
+      label: t('addDevice.recovery.useOtherCode'),
+      onPress: () => flow.dispatch({ type: 'discardCode' }),
+    },
     exit: { label: t('addDevice.goHome'), onPress: exitFlow },
   };
   return <StepFooter flow={flow} action={actions[FAILURE_RECOVERIES[failure]]} />;

@@ -1,9 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { BatteryIcon, WifiIcon } from '@/components/devices/StatusIcons';
+import type { Device } from '@/api/types';
 import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
+import { BatteryIcon, WifiIcon } from '@/components/devices/StatusIcons';
 import { DeviceIllustration } from '@/components/illustrations/DeviceIllustration';
 import { Screen } from '@/components/Screen';
 import { Button, Icon, Intro, ListGroup, Row, Stack, StackHeader, Text, ValueRow } from '@/components/ui';
@@ -11,8 +13,6 @@ import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { useDevice } from '@/hooks/useDevices';
 import { useRooms } from '@/hooks/useHomes';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
-import type { Device } from '@/api/types';
-import type { ReactNode } from 'react';
 
 import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 import { useExitFlow } from '../hooks/useExitFlow';
@@ -29,7 +29,11 @@ export function SuccessStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId:
 
   const footer = (
     <>
-      <Button variant="text" label={t('addDevice.success.addAnother')} onPress={() => flow.dispatch({ type: 'restartFlow' })} />
+      <Button
+        variant="text"
+        label={t('addDevice.success.addAnother')}
+        onPress={() => flow.dispatch({ type: 'restartFlow' })}
+      />
       <Button label={t('common.done')} onPress={exitFlow} />
     </>
   );

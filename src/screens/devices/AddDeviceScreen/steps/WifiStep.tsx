@@ -47,7 +47,10 @@ export function WifiStep({ flow }: { flow: AddDeviceFlow }) {
       />
       {isOnline && (
         <Stack style={{ paddingVertical: spacing.md }}>
-          <TextButton label={t('addDevice.wifi.skip')} onPress={() => flow.startBinding({ isWifiSkipped: true })} />
+          <TextButton
+            label={t('addDevice.wifi.skip')}
+            onPress={() => flow.startBinding({ isWifiSkipped: true })}
+          />
         </Stack>
       )}
     </StepScreen>
