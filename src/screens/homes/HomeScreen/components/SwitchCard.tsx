@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '@/api/types';
 import { WifiIcon } from '@/components/devices/StatusIcons';
 import { Text, Toggle } from '@/components/ui';
+import { joinDetails } from '@/domain/text';
 import { useSwitchPower } from '@/hooks/useDeviceCommands';
+import { useNextRunText } from '@/hooks/useTimers';
 
 import { DeviceCard } from './DeviceCard';
 
@@ -14,7 +16,8 @@ export const SwitchCard = memo(function SwitchCard({ device }: { device: Device 
   const navigation = useNavigation();
   const { status, canToggle, setPower } = useSwitchPower(device);
   const isOn = status === 'on';
-  const statusText = t(`device.${status}`);
+  const nextRunText = useNextRunText(device, 'short');
+  const statusText = joinDetails(t(`device.${status}`), device.online && nextRunText);
 
   return (
     <DeviceCard

@@ -5,10 +5,13 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { Device } from '@/api/types';
 import { Card, GradientFill, Icon, Row, Stack, Text, Toggle, Touchable } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
+import { joinDetails } from '@/domain/text';
 import { formatTimestamp } from '@/domain/time';
+import { differsFromPhoneTime, getTimeZoneCity } from '@/domain/timeZones';
 import { useSwitchPower } from '@/hooks/useDeviceCommands';
 import { useCurrentHome } from '@/hooks/useHomes';
 import { useNow } from '@/hooks/useNow';
+import { useNextRunText } from '@/hooks/useTimers';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
 const LAMP_SIZE = 172;
@@ -24,9 +27,14 @@ export function PowerControl({ device }: { device: Device }) {
   const glowStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOn ? 1 : 0, { duration: TRANSITION_DURATION_MS }),
   }));
-  const detail = device.online
-    ? t('device.since', { time: formatTimestamp(device.switchState?.updatedAt ?? now, timeZone, now) })
-    : t('device.lastSeen', { time: formatTimestamp(device.lastSeenAt, timeZone, now) });
+  const nextRunText = useNextRunText(device, 'long');
+  const changeTime = formatTimestamp(device.switchState?.updatedAt ?? now, timeZone, now);
+  const detail = joinDetails(
+    device.online
+      ? (nextRunText ?? t('device.since', { time: changeTime }))
+      : t('device.lastSeen', { time: formatTimestamp(device.lastSeenAt, timeZone, now) }),
+    differsFromPhoneTime(timeZone, now) && t('common.timeZone.cityTime', { city: getTimeZoneCity(timeZone) }),
+  );
 
   return (
     <>

@@ -1,0 +1,76 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from '@/api/ApiProvider';
+import { unwrapResponse } from '@/api/client';
+import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
+import type { Device } from '@/api/types';
+import type { TimerValues } from '@/domain/timerForm';
+import { findNextSwitchRun } from '@/domain/timerRuns';
+import { formatNextRun } from '@/domain/timerText';
+
+import { useCurrentHome } from './useHomes';
+import { useNow } from './useNow';
+
+/** All switches of a home share one request. */
+export function useSwitchTimers(device: Device) {
+  const api = useApi();
+  return useQuery({
+    queryKey: getHomeQueryKey(device.homeId, 'timers'),
+    queryFn: () => unwrapResponse(api.GET('/homes/{id}/timers', { params: { path: { id: device.homeId } } })),
+    select({ items, maxTimersPerSwitch }) {
+      const timers = items.filter((timer) => timer.deviceId === device.id);
+      return { timers, maxTimerCount: maxTimersPerSwitch };
+    },
+    meta: { isPersisted: true },
+  });
+}
+
+/** Describes the switch's next run in the home's time zone. */
+export function useNextRunText(device: Device, length: 'short' | 'long'): string | undefined {
+  const now = useNow();
+  const { timeZone } = useCurrentHome();
+  const run = findNextSwitchRun(useSwitchTimers(device).data?.timers ?? [], now);
+  return run && formatNextRun(run, timeZone, now, length);
+}
+
+function useRefetchTimers(device: Device): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => refetchQueries(queryClient, getHomeQueryKey(device.homeId, 'timers'));
+}
+
+/** Creates a timer unless `timerId` is set. Saving also enables it, so the runs in the preview happen. */
+export function useSaveTimer(device: Device, timerId?: string) {
+  const api = useApi();
+  return useMutation({
+    meta: { handledErrors: 'fields' },
+    mutationFn(values: TimerValues) {
+      const body = { ...values, enabled: true };
+      return unwrapResponse(
+        timerId
+          ? api.PATCH('/timers/{id}', { params: { path: { id: timerId } }, body })
+          : api.POST('/switches/{id}/timers', { params: { path: { id: device.id } }, body }),
+      );
+    },
+    onSuccess: useRefetchTimers(device),
+  });
+}
+
+export function useSetTimerEnabled(device: Device, timerId: string) {
+  const api = useApi();
+  const params = { path: { id: timerId } };
+  return useMutation({
+    mutationFn: (enabled: boolean) =>
+      unwrapResponse(api.PATCH('/timers/{id}', { params, body: { enabled } })),
+    // Sends quick successive presses in order.
+    scope: { id: timerId },
+    onSuccess: useRefetchTimers(device),
+  });
+}
+
+export function useDeleteTimer(device: Device, timerId: string) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/timers/{id}', { params: { path: { id: timerId } } })),
+    onSuccess: useRefetchTimers(device),
+  });
+}

@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl, receiveSocketMessage } from '@tests/support/renderApp';
+import { createTimer, createTimerServer, openSwitchDetail, setTimers } from '@tests/support/timers';
+
+const CREATE_ROUTE = 'POST /switches/switch-1/timers';
+
+async function openNewTimer() {
+  const server = await openSwitchDetail(createTimerServer().setReply(CREATE_ROUTE, createTimer()));
+  await pressButton('Add Timer');
+  return server;
+}
+
+async function openExistingTimer(fields = {}) {
+  const server = await openSwitchDetail(createTimerServer([createTimer(fields)]));
+  await pressButton(/^Turn on at/);
+  return server;
+}
+
+test('a new timer starts today in the home’s time zone', async () => {
+  const server = await openNewTimer();
+
+  await pressButton('Save timer');
+
+  expect(server.getRequests(CREATE_ROUTE)).toMatchObject([
+    { body: { startDate: '2027-01-08', endDate: null, timeZone: 'Europe/Berlin' } },
+  ]);
+});
+
+test('a weekly timer needs a weekday', async () => {
+  const server = await openNewTimer();
+  await pressControl('radio', 'Weekly');
+
+  await pressButton('Save timer');
+
+  expect(screen.getAllByText('Pick at least one day')).not.toHaveLength(0);
+  expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
+});
+
+test('day 31 shows the note, and the preview skips February', async () => {
+  await openNewTimer();
+  await pressControl('radio', 'Monthly');
+
+  await pressControl('checkbox', '31st');
+
+  expect(screen.getByText(/The 31st is skipped/)).toBeOnTheScreen();
+  expect(screen.getByText(/31 March/)).toBeOnTheScreen();
+  expect(screen.queryByText(/February/)).toBeNull();
+});
+
+test('a change that leaves no run in the date range shows the error at once', async () => {
+  await openExistingTimer({ endDate: '2027-01-10' });
+  await pressControl('radio', 'Weekly');
+
+  await pressControl('checkbox', 'Monday');
+
+  expect(screen.getByText(/would never run/)).toBeOnTheScreen();
+});
+
+test('the preview explains a run that a DST gap moves', async () => {
+  await openExistingTimer({ timeOfDay: '02:30', startDate: '2027-03-27' });
+
+  expect(screen.getByText('03:00')).toBeOnTheScreen();
+  expect(screen.getByText(/Moved from 02:30/)).toBeOnTheScreen();
+});
+
+test('saving a paused timer resumes it', async () => {
+  const server = await openExistingTimer({ enabled: false });
+  server.setReply('PATCH /timers/timer-1', createTimer());
+
+  await pressButton('Save and resume');
+
+  expect(server.getRequests('PATCH /timers/timer-1')).toMatchObject([{ body: { enabled: true } }]);
+});
+
+test('input survives another phone’s change and a failed save', async () => {
+  const server = await openExistingTimer();
+  await pressButton('Later hour');
+  setTimers(server, [createTimer({ timeOfDay: '22:00' })]);
+  await receiveSocketMessage(server, 'home.changed', { resource: 'timers' });
+  server.isReachable = false;
+
+  await pressButton('Save timer');
+
+  expect(await screen.findByText(/Can’t reach Porchlight/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Hour')).toHaveDisplayValue('08');
+});
+
+test('closing with changes asks first', async () => {
+  await openNewTimer();
+  await pressControl('radio', 'Turn off');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

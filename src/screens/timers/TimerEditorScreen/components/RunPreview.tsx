@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row, Stack, Text } from '@/components/ui';
+import { joinDetails } from '@/domain/text';
+import { formatCalendarDate, formatInstant, getDateKey } from '@/domain/time';
+import { formatTimeOfDay } from '@/domain/timeOfDay';
+import { computeNextRuns, findEmptyDayField, type TimerSchedule } from '@/domain/timerRuns';
+import { getTimeZoneCity } from '@/domain/timeZones';
+import { useNow } from '@/hooks/useNow';
+import { createStyles, radii, spacing } from '@/theme';
+
+const PREVIEW_RUN_COUNT = 3;
+
+export function RunPreview({ schedule }: { schedule: TimerSchedule }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // A run that is seconds away must leave the list as soon as it is too late to save it.
+  const now = useNow(1000);
+  const { timeZone } = schedule;
+  const runs = computeNextRuns(schedule, now, PREVIEW_RUN_COUNT);
+  const scheduledTime = formatTimeOfDay(schedule.timeOfDay);
+  const emptyMessage = t(findEmptyDayField(schedule) ? 'timers.preview.noDays' : 'timers.preview.empty');
+
+  return (
+    <Stack role="group" aria-label={t('timers.preview.label')} gap="xxs" style={styles.preview}>
+      <Text variant="labelStrong" tone="accent">
+        {joinDetails(
+          t('timers.preview.title', { count: runs.length }),
+          t('common.timeZone.cityTime', { city: getTimeZoneCity(timeZone) }),
+        )}
+      </Text>
+      {runs.map((runAt) => {
+        const time = formatInstant(runAt, timeZone, 'time');
+        return (
+          <Stack key={runAt} accessible>
+            <Row gap="md" justify="space-between">
+              <Text>
+                {formatCalendarDate(getDateKey(runAt, timeZone), getDateKey(now, timeZone), 'long')}
+              </Text>
+              <Text variant="bodyStrong" tabular>
+                {time}
+              </Text>
+            </Row>
+            {time !== scheduledTime && (
+              <Text variant="caption">{t('timers.preview.clockChange', { time: scheduledTime })}</Text>
+            )}
+          </Stack>
+        );
+      })}
+      {runs.length < PREVIEW_RUN_COUNT && (
+        <Text variant="secondary">{runs.length > 0 ? t('timers.preview.thenEnds') : emptyMessage}</Text>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  preview: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: tones.accent.tint,
+  },
+}));
