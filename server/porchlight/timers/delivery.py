@@ -23,7 +23,8 @@ from porchlight.timers.recurrence import find_next_run
 from porchlight_gateway.protocol.commands import SetPowerAction
 
 DELIVERY_WINDOW = timedelta(minutes=5)
-ATTEMPT_TIMEOUT = timedelta(seconds=30)
+# Long enough for the realtime process to store thousands of results that arrive at once.
+ATTEMPT_TIMEOUT = timedelta(minutes=1)
 SWITCH_BATCH_SIZE = 500
 
 # A pending run of an offline switch is selected again only when the switch returns or the window ends.

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import UTC, date, datetime, time, timedelta
+from functools import cache
 
 import pendulum
 
@@ -10,10 +11,13 @@ from porchlight.timers.models import Timer
 ONE_DAY = timedelta(days=1)
 ONE_MINUTE = timedelta(minutes=1)
 
+# pendulum reads a zone's file again once the last reference to the zone is gone.
+load_time_zone = cache(pendulum.Timezone)
+
 
 def iterate_runs(timer: Timer, after: datetime) -> Iterator[datetime]:
     """Yield the occurrences later than `after` in UTC, regardless of `timer.enabled`."""
-    time_zone = pendulum.Timezone(timer.time_zone)
+    time_zone = load_time_zone(timer.time_zone)
     time_of_day = time.fromisoformat(timer.time_of_day)
     # A DST gap that ends at midnight moves the previous day's run into the day of `after`.
     day = max(timer.start_date, time_zone.convert(after).date() - ONE_DAY)

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-import pendulum
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
@@ -13,7 +12,7 @@ from porchlight.errors import ConflictError, InvalidFieldError, NotFoundError
 from porchlight.homes.models import Home
 from porchlight.phone_messages import publish_home_change
 from porchlight.timers.models import Timer
-from porchlight.timers.recurrence import find_next_run
+from porchlight.timers.recurrence import find_next_run, load_time_zone
 from porchlight.timers.schemas import CreateTimerBody, UpdateTimerBody
 
 MAX_TIMERS_PER_SWITCH = 30
@@ -42,7 +41,7 @@ def lock_timer(session: Session, timer_id: UUID) -> Timer:
 
 def create_timer(session: Session, switch: Device, body: CreateTimerBody) -> Timer:
     time_zone = body.time_zone or session.get_one(Home, switch.home_id).time_zone
-    start_date = body.start_date or pendulum.Timezone(time_zone).convert(get_current_time()).date()
+    start_date = body.start_date or load_time_zone(time_zone).convert(get_current_time()).date()
     fields = dict(body) | {"time_zone": time_zone, "start_date": start_date}
     timer = Timer(device_id=switch.id, **fields)
     _schedule_timer(timer)

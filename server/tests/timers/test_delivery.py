@@ -126,7 +126,7 @@ def test_run_is_missed_when_the_switch_stays_offline(timers):
 def test_unanswered_attempts_are_repeated_until_the_window_ends(timers):
     timer = timers.create_timer()
 
-    times = ["07:00", "07:00:29", "07:00:30", "07:04:59", "07:05"]
+    times = ["07:00", "07:00:59", "07:01", "07:04:59", "07:05"]
 
     assert [len(timers.run_scheduler(time)) for time in times] == [1, 0, 1, 1, 0]
     assert timers.get_status(timer) == "missed"
