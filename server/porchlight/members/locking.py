@@ -1,7 +1,7 @@
 """Serializes the changes to a home's memberships and invites.
 
 Rows are locked in the order home, devices, memberships. Unlock requests, new unlock methods and device
-removal lock only their device, so each of them runs entirely before or after a membership change.
+removal lock their device, so each of them runs entirely before or after a membership change.
 """
 
 from uuid import UUID
@@ -10,26 +10,29 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from porchlight.devices.models import Device
-from porchlight.homes.models import Home
+from porchlight.homes.locking import lock_home, require_locked_home
 from porchlight.members.models import Membership
-from porchlight.permissions import require_membership
 
 
 def lock_home_access(session: Session, home_id: UUID) -> None:
     """Lock the rows of the home and of its door locks, FOR NO KEY UPDATE."""
-    session.execute(select(Home.id).filter_by(id=home_id).with_for_update(key_share=True))
+    lock_home(session, home_id)
+    _lock_device_rows(session, home_id)
+
+
+def require_membership_for_update(
+    session: Session, user_id: UUID, home_id: UUID, resource_name: str = "home"
+) -> Membership:
+    """Take the locks of `lock_home_access`, and return the user's membership as it is then."""
+    _, membership = require_locked_home(session, user_id, home_id, resource_name)
+    _lock_device_rows(session, home_id)
+    return membership
+
+
+def _lock_device_rows(session: Session, home_id: UUID) -> None:
     session.execute(
         select(Device.id)
         .filter_by(home_id=home_id, type="lock", removed_at=None)
         .order_by(Device.id)
         .with_for_update(key_share=True)
     )
-
-
-def require_membership_for_update(
-    session: Session, user_id: UUID, home_id: UUID, resource_name: str = "home"
-) -> Membership:
-    """Call `lock_home_access`, and return the user's membership as it is after the wait for the lock."""
-    session.expire(require_membership(session, user_id, home_id, resource_name))
-    lock_home_access(session, home_id)
-    return require_membership(session, user_id, home_id, resource_name)

@@ -57,5 +57,4 @@ def _build_response(actor: Membership, target: Membership, user: User) -> Member
         can_edit=permissions.can_edit_membership(actor, target),
         can_revoke=permissions.can_revoke_membership(actor, target),
         can_transfer_ownership=permissions.can_transfer_ownership(actor, target),
-        can_add_method=permissions.can_add_method(actor, target),
     )

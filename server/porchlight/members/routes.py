@@ -3,12 +3,14 @@ from uuid import UUID
 from porchlight import permissions
 from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
 from porchlight.api.request import get_current_user, get_session
-from porchlight.members import queries, revocation, service
+from porchlight.members import methods, queries, revocation, service
 from porchlight.members.models import Membership
 from porchlight.members.schemas import (
     GrantPath,
+    MemberMethodListResponse,
     MembershipListResponse,
     MembershipResponse,
+    RevokeMembershipBody,
     UpdateMembershipBody,
 )
 from porchlight.schemas import IdPath
@@ -54,11 +56,21 @@ def transfer_ownership(path: IdPath) -> MembershipResponse:
     return queries.serialize_membership(get_session(), actor, target)
 
 
+@blueprint.get("/memberships/<uuid:id>/methods", responses={200: MemberMethodListResponse})
+def list_member_methods(path: IdPath) -> MemberMethodListResponse:
+    """List the pending and active unlock methods that are relevant to revoking this membership."""
+    session = get_session()
+    actor, target = queries.require_actor_and_target(session, get_current_user().id, path.id)
+    permissions.require_membership_revoker(actor, target)
+    return methods.list_member_methods(session, actor, target)
+
+
 @blueprint.delete("/memberships/<uuid:id>", responses={204: None})
-def revoke_membership(path: IdPath) -> NoContent:
-    """Revoke a membership and delete its unlock methods. Revoking one's own leaves the home."""
+def revoke_membership(path: IdPath, body: RevokeMembershipBody) -> NoContent:
+    """Revoke a membership, or leave the home, and delete its unlock methods. The body is optional."""
     actor, target = _lock_actor_and_target(path.id)
     permissions.require_membership_revoker(actor, target)
+    methods.delete_created_passwords(get_session(), actor, target, body.delete_method_ids)
     revocation.revoke_membership(get_session(), target)
     return NO_CONTENT
 

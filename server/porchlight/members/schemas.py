@@ -7,6 +7,7 @@ from pydantic.config import JsonDict
 
 from porchlight.members.models import AssignableRole, MembershipStatus, Role
 from porchlight.schemas import IdPath, RequestBody, ResponseModel
+from porchlight_gateway.protocol.base import MethodKind
 
 MIN_ACCESS_YEAR = 2000
 MAX_ACCESS_YEAR = 2100
@@ -39,6 +40,12 @@ class UpdateMembershipBody(RequestBody):
     access_end: AccessTime | None = None
 
 
+class RevokeMembershipBody(RequestBody):
+    delete_method_ids: list[UUID] = Field(
+        default_factory=list, description="Which of the member's `createdPasswords` to delete as well."
+    )
+
+
 class MembershipResponse(ResponseModel):
     """The `can...` fields say what the requesting user may do to this membership."""
 
@@ -55,8 +62,25 @@ class MembershipResponse(ResponseModel):
     can_edit: bool
     can_revoke: bool
     can_transfer_ownership: bool
-    can_add_method: bool
 
 
 class MembershipListResponse(ResponseModel):
     items: list[MembershipResponse]
+
+
+class MemberMethodResponse(ResponseModel):
+    id: UUID
+    device_id: UUID
+    device_name: str
+    kind: MethodKind
+    label: str
+    holder_user_id: UUID | None
+    holder_name: str | None
+    can_delete: bool
+
+
+class MemberMethodListResponse(ResponseModel):
+    held_methods: list[MemberMethodResponse]
+    created_passwords: list[MemberMethodResponse] = Field(
+        description="Created by the member for another holder or for none. Empty if a member requests it."
+    )

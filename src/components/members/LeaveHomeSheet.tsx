@@ -1,26 +1,53 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Home } from '@/api/types';
-import { ConfirmSheet } from '@/components/ui';
-import { useLeaveHome, useMembers } from '@/hooks/useMembers';
+import { QueryView } from '@/components/QueryView';
+import { Button, ListSkeleton, Sheet, showToast } from '@/components/ui';
+import { useMembers } from '@/hooks/useMembers';
 import { useCurrentUser } from '@/hooks/useSession';
 import type { SheetControlProps } from '@/hooks/useSheet';
 
+import { RevocationForm } from './RevocationForm';
+
 export function LeaveHomeSheet({ home, ...sheetProps }: SheetControlProps & { home: Home }) {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const member = useMembers(home.id).data?.find(({ userId }) => userId === user.id);
-  const leaveHome = useLeaveHome();
+  const isOwner = home.role === 'owner';
 
   return (
-    <ConfirmSheet
+    <Sheet
       {...sheetProps}
       icon="exit-outline"
+      tone="red"
       title={t('members.leave.title', { home: home.name })}
-      message={t('members.leave.message')}
-      confirmLabel={t('members.leave.confirm')}
-      loading={!member || leaveHome.isPending}
-      onConfirm={() => member && leaveHome.mutate(member, { onSuccess: sheetProps.onClose })}
-    />
+      message={t(isOwner ? 'members.leave.ownerMessage' : 'members.leave.message')}
+    >
+      {isOwner ? (
+        <Button variant="secondary" label={t('common.close')} onPress={sheetProps.onClose} />
+      ) : (
+        <LeaveHomeForm home={home} onClose={sheetProps.onClose} />
+      )}
+    </Sheet>
+  );
+}
+
+function LeaveHomeForm({ home, onClose }: { home: Home; onClose: () => void }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const membersQuery = useMembers(home.id);
+  const member = membersQuery.data?.find(({ userId }) => userId === user.id);
+
+  function handleRevoked(): void {
+    onClose();
+    showToast('success', t('members.leave.done', { home: home.name }));
+  }
+
+  return (
+    <QueryView inline query={membersQuery} skeleton={<ListSkeleton rowCount={1} />}>
+      {() =>
+        member && (
+          <RevocationForm member={member} variant="leave" onCancel={onClose} onRevoked={handleRevoked} />
+        )
+      }
+    </QueryView>
   );
 }

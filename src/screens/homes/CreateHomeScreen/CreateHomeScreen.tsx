@@ -46,7 +46,16 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
     <Screen
       layout="form"
       header={isFirstHome ? <OnboardingHeader /> : <StackHeader />}
-      footer={<Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <>
+          <Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />
+          <Button
+            variant="text"
+            label={t('members.join.entry')}
+            onPress={() => navigation.navigate('JoinHome')}
+          />
+        </>
+      }
     >
       <Stack gap="xl">
         <Intro icon="home" title={t('home.create.title')} message={t('home.create.message')} />

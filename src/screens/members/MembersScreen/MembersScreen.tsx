@@ -1,3 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Home } from '@/api/types';
+import { LeaveHomeSheet } from '@/components/members/LeaveHomeSheet';
+import { UnavailableState } from '@/components/members/UnavailableState';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ListGroup, ListRow, Notice, StackHeader } from '@/components/ui';
+import { useCurrentHome, useHomes } from '@/hooks/useHomes';
+import { useMembers } from '@/hooks/useMembers';
+import { useSheet } from '@/hooks/useSheet';
+
+import { InviteButton } from './components/InviteButton';
+import { MemberList } from './components/MemberList';
+import { PendingInvites } from './components/PendingInvites';
+
 export function MembersScreen() {
-  return null;
+  const { t } = useTranslation();
+  // Fixed at mount, so that losing this home does not show the members of the next one.
+  const [homeId] = useState(useCurrentHome().id);
+  const home = useHomes().find(({ id }) => id === homeId);
+
+  return (
+    <Screen
+      refreshable
+      header={<StackHeader title={t('members.title')} />}
+      footer={home?.canManage && <InviteButton home={home} />}
+    >
+      {home ? <MembersContent home={home} /> : <UnavailableState reason="lostHome" />}
+    </Screen>
+  );
+}
+
+function MembersContent({ home }: { home: Home }) {
+  const { t } = useTranslation();
+  const leaveSheet = useSheet();
+
+  return (
+    <QueryView query={useMembers(home.id)}>
+      {(members) => (
+        <>
+          <MemberList home={home} members={members} />
+          {home.canManage ? (
+            <PendingInvites home={home} members={members} />
+          ) : (
+            <Notice message={t('members.managersOnly')} />
+          )}
+          {home.role !== 'owner' && (
+            <ListGroup>
+              <ListRow
+                icon="exit-outline"
+                iconTone="red"
+                titleTone="red"
+                title={t('members.leave.action')}
+                onPress={leaveSheet.open}
+              />
+            </ListGroup>
+          )}
+          <LeaveHomeSheet {...leaveSheet.props} home={home} />
+        </>
+      )}
+    </QueryView>
+  );
 }

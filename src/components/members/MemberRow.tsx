@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, ListRow } from '@/components/ui';
+import type { ListRowProps } from '@/components/ui/ListRow';
+import type { Member } from '@/domain/access';
+import { useCurrentUser } from '@/hooks/useSession';
+
+import { RoleBadge } from './RoleBadge';
+
+interface MemberRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing' | 'onPress'> {
+  member: Member;
+}
+
+/** `trailing` replaces the role badge. */
+export function MemberRow({ member, ...rowProps }: MemberRowProps) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const name = member.displayName;
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={member.userId === user.id ? t('members.you', { name }) : name}
+      trailing={<RoleBadge role={member.role} />}
+      {...rowProps}
+    />
+  );
+}
