@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { joinDetails } from '@/domain/text';
-import { formatUtcOffset, getPhoneTimeZone, getTimeZoneCity, searchTimeZones } from '@/domain/timeZones';
+import { formatInstant } from '@/domain/time';
+import { formatUtcOffset, getPhoneTimeZone, getTimeZoneCity } from '@/domain/timeZones';
+import { searchTimeZones, type TimeZoneOption } from '@/domain/timeZoneSearch';
 import { useNow } from '@/hooks/useNow';
 import type { SheetControlProps } from '@/hooks/useSheet';
 import { spacing } from '@/theme';
@@ -36,10 +38,7 @@ function TimeZoneList({ value, onSelect }: TimeZoneListProps) {
   const insets = useSafeAreaInsets();
   const now = useNow();
   const [query, setQuery] = useState('');
-  const timeZones = useMemo(() => {
-    const suggestions = query.trim() ? [] : [value, getPhoneTimeZone()];
-    return [...new Set([...suggestions, ...searchTimeZones(query)])];
-  }, [query, value]);
+  const options = useMemo(() => searchTimeZones(query, [value, getPhoneTimeZone()]), [query, value]);
 
   return (
     <Stack fill role="dialog" aria-modal aria-label={t('common.timeZone.label')}>
@@ -48,22 +47,29 @@ function TimeZoneList({ value, onSelect }: TimeZoneListProps) {
         <TextField
           label={t('common.timeZone.search')}
           icon="search"
+          placeholder={t('homeSettings.timeZonePlaceholder')}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}
           returnKeyType="search"
         />
-        {timeZones.length === 0 && <Text variant="secondary">{t('common.timeZone.noMatches')}</Text>}
+        {options.length === 0 && <Text variant="secondary">{t('common.timeZone.noMatches')}</Text>}
       </Stack>
-      <BottomSheetFlatList<string>
-        data={timeZones}
-        keyExtractor={(timeZone: string) => timeZone}
+      <BottomSheetFlatList<TimeZoneOption>
+        data={options}
+        keyExtractor={({ timeZone }: TimeZoneOption) => timeZone}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: insets.bottom }}
-        renderItem={({ item: timeZone }: { item: string }) => (
+        renderItem={({ item: { timeZone, name, country } }: { item: TimeZoneOption }) => (
           <OptionRow
-            title={getTimeZoneCity(timeZone)}
-            subtitle={joinDetails(timeZone.split('/')[0], formatUtcOffset(timeZone, now))}
+            title={name}
+            subtitle={joinDetails(
+              country,
+              name === getTimeZoneCity(timeZone)
+                ? formatUtcOffset(timeZone, now)
+                : t('common.timeZone.cityTime', { city: getTimeZoneCity(timeZone) }),
+            )}
+            value={formatInstant(now, timeZone, 'time')}
             selected={timeZone === value}
             onPress={() => onSelect(timeZone)}
           />

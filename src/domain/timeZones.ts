@@ -25,25 +25,3 @@ export function formatUtcOffset(timeZone: string, now: number): string {
 export function formatTimeZone(timeZone: string, now: number): string {
   return `${getTimeZoneCity(timeZone)} (${formatUtcOffset(timeZone, now)})`;
 }
-
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s_.'’-]/g, '');
-}
-
-/** Returns the zones of inhabited places whose name contains `query`, ignoring case and accents. */
-export function searchTimeZones(query: string): string[] {
-  const normalizedQuery = normalizeSearchText(query);
-  const timeZones = new Set([
-    'UTC',
-    ...moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code)),
-  ]);
-  const getRank = (timeZone: string) =>
-    normalizeSearchText(getTimeZoneCity(timeZone)).startsWith(normalizedQuery) ? 0 : 1;
-
-  return [...timeZones]
-    .filter((timeZone) => normalizeSearchText(timeZone).includes(normalizedQuery))
-    .sort((a, b) => getRank(a) - getRank(b) || (getTimeZoneCity(a) < getTimeZoneCity(b) ? -1 : 1));
-}

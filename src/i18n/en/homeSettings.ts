@@ -1,1 +1,30 @@
-export const homeSettings = {};
+export const homeSettings = {
+  list: {
+    title: 'Homes',
+    current: 'Current',
+    switchTo: 'Switch to {{name}}',
+    addTitle: 'Add a home',
+    createHint: 'For a second place that you look after',
+    join: 'Join a home',
+    joinHint: 'With an invite code from someone else',
+  },
+  title: 'Home Settings',
+  role: { owner: 'You own this home', admin: 'You are an admin here', member: 'You are a member here' },
+  name: 'Name',
+  rename: 'Rename home',
+  timeZonePlaceholder: 'City or country',
+  timeZoneHint: 'The Unlock Log and new timers use this time zone. Existing timers keep their own.',
+  timeZoneSaved: '{{name}} now uses {{city}} time',
+  readOnly: 'Only the owner or an admin can change these.',
+  leave: 'Leave home',
+  delete: {
+    action: 'Delete home',
+    title: 'Delete {{name}}?',
+    message:
+      'Everyone loses access, and its devices are removed along with their unlock methods and timers. This can’t be undone.',
+    exportTitle: 'Export the log first',
+    exportHint: 'You can’t open it afterwards',
+    confirm: 'Delete',
+    success: '{{name}} was deleted',
+  },
+};
