@@ -2,7 +2,9 @@ import { getHeading, openAppAs, openTab, pressButton, signInWithCode } from '../
 import { createUniqueEmail } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 
-test('a new account is asked its name and creates a home', async ({ page }) => {
+test('acceptance 1: a new account creates a home and sees the empty state with one hint', async ({
+  page,
+}) => {
   await signInWithCode(page, createUniqueEmail());
 
   await page.getByLabel('Your name').fill('Ana');
@@ -11,6 +13,8 @@ test('a new account is asked its name and creates a home', async ({ page }) => {
   await pressButton(page, 'Create home');
 
   await expect(getHeading(page, 'No devices yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add a device' })).toBeEnabled();
+  await expect(page.getByRole('note')).toHaveText([/Tap \+ to add your first lock or switch/]);
 });
 
 test('an existing account goes straight to its home', async ({ page, demo }) => {

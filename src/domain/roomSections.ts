@@ -25,3 +25,15 @@ export function groupDevicesByRoom(rooms: Room[], devices: Device[]): RoomSectio
     },
   ];
 }
+
+export interface RoomMove {
+  roomId: string;
+  sortOrder: number;
+}
+
+/** Applying a move that `rooms` already reflects changes nothing. */
+export function applyRoomMove(rooms: Room[], { roomId, sortOrder }: RoomMove): Room[] {
+  const otherRooms = rooms.filter(({ id }) => id !== roomId);
+  const movedRooms = rooms.filter(({ id }) => id === roomId);
+  return [...otherRooms.slice(0, sortOrder), ...movedRooms, ...otherRooms.slice(sortOrder)];
+}

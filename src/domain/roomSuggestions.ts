@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type { Room } from '@/api/types';
+import type { IconName } from '@/components/ui';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -23,4 +24,12 @@ export function suggestRoomNames(rooms: Room[]): string[] {
   return ROOM_KINDS.map(({ key }) => t(`rooms.suggestions.${key}`))
     .filter((name) => !existingNames.has(name.toLowerCase()))
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** "Master bedroom" gets the icon of Bedroom. */
+export function getRoomIcon(name: string): IconName {
+  const kind = ROOM_KINDS.find(({ key }) =>
+    name.toLowerCase().includes(t(`rooms.suggestions.${key}`).toLowerCase()),
+  );
+  return kind?.icon ?? 'grid';
 }

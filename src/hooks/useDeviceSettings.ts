@@ -15,3 +15,16 @@ export function useUpdateDevice() {
     onSuccess: useRefreshSnapshot(),
   });
 }
+
+/** `onRemoved` runs before the device leaves the snapshot, so that its screens can close first. */
+export function useRemoveDevice(deviceId: string, onRemoved: () => void) {
+  const api = useApi();
+  const refreshSnapshot = useRefreshSnapshot();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/devices/{id}', { params: { path: { id: deviceId } } })),
+    onSuccess() {
+      onRemoved();
+      return refreshSnapshot();
+    },
+  });
+}

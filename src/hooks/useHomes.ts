@@ -1,14 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApi } from '@/api/ApiProvider';
 import { unwrapResponse } from '@/api/client';
 import { getErrorMessage } from '@/api/errors';
+import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
 import { refreshSnapshot } from '@/api/snapshot';
 import type { Home, Room, Schemas } from '@/api/types';
 import { showToast } from '@/components/ui/Toast';
-import { useHomeStore } from '@/stores/homeStore';
+import { removeHome, useHomeStore } from '@/stores/homeStore';
 import { selectHome, usePreferencesStore } from '@/stores/preferencesStore';
 
 export function useHomes(): Home[] {
@@ -45,6 +47,34 @@ export function useCreateHome() {
     async onSuccess(home) {
       await refreshSnapshot();
       selectHome(home.id);
+    },
+  });
+}
+
+/** Pass `handledErrors` from a form, which shows the error of a field under it. */
+export function useUpdateHome(homeId: string, handledErrors?: 'fields') {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const refreshSnapshot = useRefreshSnapshot();
+  return useMutation({
+    meta: { handledErrors },
+    mutationFn: (body: Schemas['UpdateHomeBody']) =>
+      unwrapResponse(api.PATCH('/homes/{id}', { params: { path: { id: homeId } }, body })),
+    onSuccess() {
+      // The days of the log depend on the time zone.
+      void refetchQueries(queryClient, getHomeQueryKey(homeId));
+      return refreshSnapshot();
+    },
+  });
+}
+
+export function useDeleteHome({ id, name }: Home) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/homes/{id}', { params: { path: { id } } })),
+    onSuccess() {
+      removeHome(id);
+      showToast('success', t('homeSettings.delete.success', { name }));
     },
   });
 }

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, Stack, Text } from '@/components/ui';
+import { Chip, Row, Stack } from '@/components/ui';
 import { useRooms } from '@/hooks/useHomes';
+import { useSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
 import { spacing } from '@/theme';
 
-import { AddRoomChips } from './AddRoomChips';
+import { NewRoomSheet } from './NewRoomSheet';
+import { RoomSuggestions } from './RoomSuggestions';
 
 interface RoomPickerProps {
   homeId: string;
@@ -19,6 +21,12 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
   const { t } = useTranslation();
   const rooms = useRooms(homeId);
   const isOnline = useIsOnline();
+  const newRoomSheet = useSheet();
+
+  function handleCreate(roomId: string): void {
+    newRoomSheet.close();
+    onChange(roomId);
+  }
 
   return (
     <Stack gap="md">
@@ -37,10 +45,16 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
           ))}
         </Row>
       )}
-      <Stack gap="xxs">
-        <Text variant="secondary">{t('rooms.addTitle')}</Text>
-        <AddRoomChips homeId={homeId} onCreate={({ id }) => onChange(id)} />
-      </Stack>
+      <RoomSuggestions homeId={homeId} title={t('rooms.addTitle')} onCreate={onChange}>
+        <Chip
+          icon="pencil"
+          iconTone="accent"
+          label={t('rooms.newRoom')}
+          disabled={!isOnline}
+          onPress={newRoomSheet.open}
+        />
+      </RoomSuggestions>
+      <NewRoomSheet {...newRoomSheet.props} homeId={homeId} onCreate={handleCreate} />
     </Stack>
   );
 }

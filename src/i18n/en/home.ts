@@ -2,13 +2,19 @@ export const home = {
   welcome: 'Welcome home',
   addDevice: 'Add device',
   unassigned: 'Unassigned',
+  chooseRooms: 'Choose rooms',
   lockCount_one: '{{count}} lock',
   lockCount_other: '{{count}} locks',
   lightCount_one: '{{count}} light',
   lightCount_other: '{{count}} lights',
   deviceCount_one: '{{count}} device',
   deviceCount_other: '{{count}} devices',
-  switcher: { label: '{{name}}, switch home', title: 'Your homes', create: 'Create another home' },
+  switcher: {
+    label: '{{name}}, switch home',
+    title: 'Your homes',
+    create: 'Create another home',
+    manage: 'Manage homes',
+  },
   summary: {
     locked_one: '{{name}} is locked',
     locked_other: 'All doors are locked',
@@ -27,6 +33,7 @@ export const home = {
   },
   empty: {
     title: 'No devices yet',
+    action: 'Add a device',
     managerMessage: 'Have the device and your Wi-Fi password ready. It takes four steps.',
     memberMessage: 'Locks and lights appear here once the owner or an admin adds them.',
   },

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AlertBell } from '@/components/alerts/AlertBell';
+import { GuideHint } from '@/components/guides/GuideHint';
 import { Screen } from '@/components/Screen';
 import { IconButton, TabHeader } from '@/components/ui';
+import { useDevices } from '@/hooks/useDevices';
 import { useCurrentHome } from '@/hooks/useHomes';
 import { useIsOnline } from '@/stores/connectionStore';
 
@@ -14,6 +16,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const home = useCurrentHome();
+  const hasDevices = useDevices(home.id).length > 0;
   const isOnline = useIsOnline();
   const actions = (
     <>
@@ -32,6 +35,11 @@ export function HomeScreen() {
 
   return (
     <Screen refreshable header={<TabHeader title={<HomeSwitcher home={home} />} action={actions} />}>
+      <GuideHint
+        guide="bind"
+        message={t(hasDevices ? 'guides.nextDevice' : 'guides.firstDevice')}
+        hasPointer
+      />
       <HomeContent home={home} />
     </Screen>
   );

@@ -1,3 +1,56 @@
-export function HomeSettingsScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
+import { LeaveHomeSheet } from '@/components/members/LeaveHomeSheet';
+import { Screen } from '@/components/Screen';
+import { Button, Intro, Stack, StackHeader } from '@/components/ui';
+import { useHomes } from '@/hooks/useHomes';
+import { useSheet } from '@/hooks/useSheet';
+import type { ScreenProps } from '@/navigation/types';
+import { useIsOnline } from '@/stores/connectionStore';
+
+import { DeleteHomeSheet } from './components/DeleteHomeSheet';
+import { HomeFields } from './components/HomeFields';
+
+/** Closes itself when the home is deleted or the user is no longer its member. */
+export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSettings'>) {
+  const { t } = useTranslation();
+  const home = useHomes().find(({ id }) => id === route.params.homeId);
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const confirmSheet = useSheet();
+
+  useEffect(() => {
+    if (!home && isFocused) navigation.goBack();
+  }, [home, isFocused, navigation]);
+
+  if (!home) return null;
+  const isOwner = home.role === 'owner';
+
+  return (
+    <Screen refreshable header={<StackHeader title={t('homeSettings.title')} />}>
+      <Stack gap="xl">
+        <Stack gap="sm">
+          <Stack align="center">
+            <PorchIllustration width={168} />
+          </Stack>
+          <Intro title={home.name} message={t(`homeSettings.role.${home.role}`)} />
+        </Stack>
+        <HomeFields home={home} />
+        <Button
+          variant="dangerOutline"
+          label={t(isOwner ? 'homeSettings.delete.action' : 'homeSettings.leave')}
+          disabled={!isOnline}
+          onPress={confirmSheet.open}
+        />
+      </Stack>
+      {isOwner ? (
+        <DeleteHomeSheet {...confirmSheet.props} home={home} />
+      ) : (
+        <LeaveHomeSheet {...confirmSheet.props} home={home} />
+      )}
+    </Screen>
+  );
 }

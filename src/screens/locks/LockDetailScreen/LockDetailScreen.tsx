@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BatteryReading, WifiReading } from '@/components/devices/DeviceReadings';
+import { DeviceSettings } from '@/components/devices/DeviceSettings';
 import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
 import { Screen } from '@/components/Screen';
-import { Card, ListGroup, Row, Stack, StackHeader } from '@/components/ui';
+import { Card, ListGroup, Row, Section, Stack, StackHeader } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevices';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -13,6 +15,7 @@ import { UnlockLogRow } from './components/UnlockLogRow';
 import { UnlockMethodsRow } from './components/UnlockMethodsRow';
 
 export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
+  const { t } = useTranslation();
   const lock = useDevice(route.params.deviceId);
   if (!lock) return <MissingDeviceScreen />;
 
@@ -34,6 +37,9 @@ export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
           <LockAccessRow lock={lock} />
         </ListGroup>
       </Stack>
+      <Section title={t('device.settings.title')}>
+        <DeviceSettings device={lock} />
+      </Section>
     </Screen>
   );
 }

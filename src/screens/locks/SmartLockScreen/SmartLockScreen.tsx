@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AddDeviceButton } from '@/components/devices/AddDeviceButton';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
 import { Screen } from '@/components/Screen';
 import { EmptyState, IconButton, TabHeader } from '@/components/ui';
@@ -29,6 +30,7 @@ export function SmartLockScreen() {
           illustration={<PorchIllustration badgeIcon="lock-closed" />}
           title={t('lock.empty.title')}
           message={t('lock.empty.message')}
+          action={home.canManage && <AddDeviceButton />}
         />
       </Screen>
     );

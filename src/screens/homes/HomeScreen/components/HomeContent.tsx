@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Home } from '@/api/types';
+import { AddDeviceButton } from '@/components/devices/AddDeviceButton';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
-import { EmptyState, Section, Stack } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 import { groupDevicesByRoom } from '@/domain/roomSections';
 import { useDevices } from '@/hooks/useDevices';
 import { useRooms } from '@/hooks/useHomes';
 
-import { LockCard } from './LockCard';
+import { RoomSectionView } from './RoomSectionView';
 import { SummaryCard } from './SummaryCard';
-import { SwitchCard } from './SwitchCard';
 
 export function HomeContent({ home }: { home: Home }) {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ export function HomeContent({ home }: { home: Home }) {
         illustration={<PorchIllustration />}
         title={t('home.empty.title')}
         message={t(home.canManage ? 'home.empty.managerMessage' : 'home.empty.memberMessage')}
+        action={home.canManage && <AddDeviceButton />}
       />
     );
   }
@@ -30,22 +31,13 @@ export function HomeContent({ home }: { home: Home }) {
   return (
     <>
       <SummaryCard devices={devices} />
-      {sections.map((section) => (
-        <Section
+      {sections.map((section, index) => (
+        <RoomSectionView
           key={section.roomId}
-          title={section.title}
-          detail={t('home.deviceCount', { count: section.devices.length })}
-        >
-          <Stack role="group" aria-label={section.title} style={{ gap: 10 }}>
-            {section.devices.map((device) =>
-              device.type === 'lock' ? (
-                <LockCard key={device.id} lock={device} />
-              ) : (
-                <SwitchCard key={device.id} device={device} />
-              ),
-            )}
-          </Stack>
-        </Section>
+          section={section}
+          canManage={home.canManage}
+          isFirst={index === 0}
+        />
       ))}
     </>
   );

@@ -2,7 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Home } from '@/api/types';
-import { Button, Icon, IconTile, ListGroup, OptionRow, Row, Sheet, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Icon,
+  IconTile,
+  ListGroup,
+  OptionRow,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { formatDeviceCounts } from '@/domain/homeSummary';
 import { useDevices } from '@/hooks/useDevices';
 import { useHomes } from '@/hooks/useHomes';
@@ -21,9 +32,9 @@ export function HomeSwitcher({ home }: { home: Home }) {
     selectHome(homeId);
   }
 
-  function handleCreate(): void {
+  function openScreen(name: 'CreateHome' | 'Homes'): void {
     sheet.close();
-    navigation.navigate('CreateHome');
+    navigation.navigate(name);
   }
 
   return (
@@ -52,7 +63,14 @@ export function HomeSwitcher({ home }: { home: Home }) {
             />
           ))}
         </ListGroup>
-        <Button variant="secondary" label={t('home.switcher.create')} onPress={handleCreate} />
+        <Stack gap="xs">
+          <Button
+            variant="secondary"
+            label={t('home.switcher.create')}
+            onPress={() => openScreen('CreateHome')}
+          />
+          <Button variant="text" label={t('home.switcher.manage')} onPress={() => openScreen('Homes')} />
+        </Stack>
       </Sheet>
     </>
   );

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/types';
+import { ConfirmSheet, showToast } from '@/components/ui';
+import { useRemoveDevice } from '@/hooks/useDeviceSettings';
+import type { SheetControlProps } from '@/hooks/useSheet';
+
+import { OfflineLocksNotice } from './OfflineLocksNotice';
+
+export function RemoveDeviceSheet({ device, ...sheetProps }: SheetControlProps & { device: Device }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOfflineLock = device.type === 'lock' && !device.online;
+  const removeDevice = useRemoveDevice(device.id, () => {
+    sheetProps.onClose();
+    navigation.navigate('Tabs', undefined, { pop: true });
+    showToast('success', t('device.remove.success', { name: device.name }));
+  });
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      icon="trash-outline"
+      title={t('device.remove.title', { name: device.name })}
+      message={t(`device.remove.message.${isOfflineLock ? 'offlineLock' : device.type}`)}
+      confirmLabel={t('device.remove.confirm')}
+      loading={removeDevice.isPending}
+      onConfirm={removeDevice.mutate}
+    >
+      <OfflineLocksNotice devices={[device]} />
+    </ConfirmSheet>
+  );
+}
