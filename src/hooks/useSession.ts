@@ -1,8 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiProvider';
 import { unwrapResponse } from '@/api/client';
 import type { Schemas, User } from '@/api/types';
+import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/services/services';
 import { clearSession, startSession } from '@/stores/sessionLifecycle';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -50,5 +52,25 @@ export function useSignOut() {
     meta: { handledErrors: 'all' },
     mutationFn: () => unwrapResponse(api.POST('/auth/sign-out')),
     onSettled: () => clearSession(services, queryClient),
+  });
+}
+
+export function useSignOutOtherPhones() {
+  const api = useApi();
+  return useMutation({ mutationFn: () => unwrapResponse(api.POST('/auth/sign-out-others')) });
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/me')),
+    // The closed socket can unmount the caller first, which would drop a callback given to `mutate`.
+    async onSuccess() {
+      await clearSession(services, queryClient);
+      showToast('success', t('me.deleteAccount.done'));
+    },
   });
 }

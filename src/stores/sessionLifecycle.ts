@@ -21,6 +21,7 @@ export async function clearSession(services: Services, queryClient: QueryClient)
   queryClient.clear();
   await Promise.all([services.tokenStore.deleteToken(), persistOptions.persister.removeClient()]);
   services.fileSharing.deleteFiles();
+  await services.notifications.dismissNotifications();
 }
 
 export async function restoreSession(services: Services, queryClient: QueryClient): Promise<void> {

@@ -1,3 +1,26 @@
-export function createFakeNotifications() {
-  return {};
+/** `answer` is the permission after the system's prompt. */
+export function createFakeNotifications({
+  permission = 'granted',
+  answer = 'granted',
+  deviceToken = null,
+} = {}) {
+  let permissionListener;
+
+  return {
+    getPermission: async () => permission,
+    requestPermission: jest.fn(async () => (permission = answer)),
+    openSettings: jest.fn(async () => {}),
+    subscribeToPermission(listener) {
+      permissionListener = listener;
+      return () => (permissionListener = undefined);
+    },
+    getDeviceToken: async () => deviceToken,
+    showNotification: jest.fn(async () => {}),
+    dismissNotifications: jest.fn(async () => {}),
+    subscribeToTaps: () => () => {},
+    changePermission(nextPermission) {
+      permission = nextPermission;
+      permissionListener();
+    },
+  };
 }

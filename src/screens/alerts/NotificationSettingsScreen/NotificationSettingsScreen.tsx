@@ -1,3 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { PermissionHint } from '@/components/alerts/PermissionHint';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ListGroup, ListSkeleton, Notice, Section, StackHeader, Text } from '@/components/ui';
+import { useNotificationPermission } from '@/hooks/useNotifications';
+import { useNotificationSettings } from '@/hooks/useNotificationSettings';
+import { spacing } from '@/theme';
+
+import { SettingRow } from './components/SettingRow';
+
+const SETTINGS = [
+  { name: 'lowBattery', kind: 'low_battery' },
+  { name: 'deniedAttempts', kind: 'denied_attempt' },
+  { name: 'lockProblems', kind: 'lock_jammed' },
+  { name: 'unlocksByOthers', kind: 'unlocked' },
+] as const;
+
 export function NotificationSettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const permission = useNotificationPermission();
+  const query = useNotificationSettings();
+
+  return (
+    <Screen refreshable header={<StackHeader title={t('alerts.settings.title')} />}>
+      <PermissionHint />
+      {permission === 'granted' && (
+        <Notice tone="green" icon="checkmark-circle" message={t('alerts.permission.granted')} />
+      )}
+      <Section title={t('alerts.settings.section')}>
+        <QueryView query={query} skeleton={<ListSkeleton rowCount={SETTINGS.length} />} inline>
+          {(settings) => (
+            <ListGroup>
+              {SETTINGS.map(({ name, kind }) => (
+                <SettingRow key={name} name={name} kind={kind} isEnabled={settings[name]} />
+              ))}
+            </ListGroup>
+          )}
+        </QueryView>
+        <Text variant="secondary" style={{ paddingHorizontal: spacing.xs }}>
+          {t('alerts.settings.reach')}
+        </Text>
+      </Section>
+    </Screen>
+  );
 }

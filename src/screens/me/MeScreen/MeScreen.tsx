@@ -1,32 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import limits from '@/api/limits.json';
+import { PermissionHint } from '@/components/alerts/PermissionHint';
 import { Screen } from '@/components/Screen';
 import { SignOutSheet } from '@/components/SignOutSheet';
-import { Avatar, ListGroup, ListRow, NameSheet, TabHeader } from '@/components/ui';
-import { useCurrentUser, useUpdateUser } from '@/hooks/useSession';
+import { Avatar, ListGroup, ListRow, TabHeader } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 
+import { AppSection } from './components/AppSection';
 import { HomeSection } from './components/HomeSection';
 
 export function MeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
-  const updateUser = useUpdateUser();
-  const nameSheet = useSheet();
   const signOutSheet = useSheet();
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.me')} />}>
+    <Screen refreshable header={<TabHeader title={t('common.tabs.me')} />}>
       <ListGroup>
         <ListRow
           leading={<Avatar name={user.displayName} size={56} />}
           title={user.displayName}
           subtitle={user.email}
-          onPress={nameSheet.open}
+          onPress={() => navigation.navigate('Profile')}
         />
       </ListGroup>
+      <PermissionHint />
       <HomeSection />
+      <AppSection />
       <ListGroup>
         <ListRow
           icon="log-out-outline"
@@ -36,15 +39,6 @@ export function MeScreen() {
           onPress={signOutSheet.open}
         />
       </ListGroup>
-      <NameSheet
-        {...nameSheet.props}
-        title={t('me.editName')}
-        label={t('auth.name.label')}
-        field="displayName"
-        limits={limits.UpdateUserBody.displayName}
-        initialName={user.displayName}
-        onSave={(displayName) => updateUser.mutateAsync({ displayName })}
-      />
       <SignOutSheet {...signOutSheet.props} />
     </Screen>
   );
