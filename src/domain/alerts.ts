@@ -11,10 +11,10 @@ export type AlertRow = { id: string } & ({ type: 'day'; date: DateKey } | { type
 
 export const ALERT_APPEARANCES: Record<Alert['kind'], { icon: IconName; tone: Tone }> = {
   low_battery: { icon: 'battery-dead', tone: 'red' },
-  denied_attempt: { icon: 'hand-left', tone: 'orange' },
+  denied_attempt: { icon: 'hand-left', tone: 'red' },
   lock_offline: { icon: 'cloud-offline', tone: 'neutral' },
   lock_jammed: { icon: 'warning', tone: 'amber' },
-  unlocked: { icon: 'lock-open', tone: 'accent' },
+  unlocked: { icon: 'lock-open', tone: 'orange' },
 };
 
 /** Puts a heading before the first alert of each day. `alerts` is newest first. */

@@ -87,3 +87,13 @@ def test_deletion_that_waits_for_an_ownership_transfer_is_refused(
         session.commit()
 
     assert deletion.result().status_code == 409
+
+
+def test_deletion_deletes_the_unlock_methods_that_the_user_holds(session, factory, home):
+    admin = factory.create_member(home, "admin")
+    method = factory.create_method(factory.create_lock(home), admin)
+
+    factory.create_client(admin).delete("/me")
+
+    session.refresh(method)
+    assert method.status == "deleted"

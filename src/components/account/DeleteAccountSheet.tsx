@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, ConfirmSheet, Icon, Row, Stack, Text } from '@/components/ui';
+import { IconList } from '@/components/IconList';
+import { ConfirmSheet } from '@/components/ui';
 import { useDeleteAccount } from '@/hooks/useSession';
 import type { SheetControlProps } from '@/hooks/useSheet';
-
-const EFFECTS = [
-  { name: 'homes', icon: 'home-outline' },
-  { name: 'methods', icon: 'finger-print' },
-  { name: 'email', icon: 'mail-outline' },
-  { name: 'log', icon: 'time-outline' },
-] as const;
 
 export function DeleteAccountSheet(props: SheetControlProps) {
   const { t } = useTranslation();
@@ -25,18 +19,14 @@ export function DeleteAccountSheet(props: SheetControlProps) {
       loading={deleteAccount.isPending}
       onConfirm={() => deleteAccount.mutate()}
     >
-      <Card>
-        <Stack gap="md">
-          {EFFECTS.map(({ name, icon }) => (
-            <Row key={name} gap="md">
-              <Icon name={icon} />
-              <Text variant="secondary" color="text">
-                {t(`me.deleteAccount.effects.${name}`)}
-              </Text>
-            </Row>
-          ))}
-        </Stack>
-      </Card>
+      <IconList
+        items={[
+          { icon: 'home-outline', text: t('me.deleteAccount.effects.homes') },
+          { icon: 'finger-print', text: t('me.deleteAccount.effects.methods') },
+          { icon: 'mail-outline', text: t('me.deleteAccount.effects.email') },
+          { icon: 'time-outline', text: t('me.deleteAccount.effects.log') },
+        ]}
+      />
     </ConfirmSheet>
   );
 }

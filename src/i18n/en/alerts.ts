@@ -24,15 +24,20 @@ export const alerts = {
     section: 'Tell me about',
     lowBattery: {
       title: 'Low battery',
-      detail: 'Below 20%, once a day, also by e-mail. For owners and admins.',
+      detail: 'Once a day, below 20%',
     },
     deniedAttempts: {
       title: 'Denied attempts',
-      detail: 'Such as a wrong password. Several in a row are one alert.',
+      detail: 'Such as a wrong password',
     },
-    lockProblems: { title: 'Lock problems', detail: 'A lock is jammed, or offline for 5 minutes.' },
-    unlocksByOthers: { title: 'Unlocks by others', detail: 'Each time someone else opens a door.' },
-    reach:
-      'These apply to all your homes. Notifications arrive while Porchlight is open; anything you miss waits under the bell on Home.',
+    lockProblems: { title: 'Lock problems', detail: 'Jammed, or offline 5 min' },
+    unlocksByOthers: { title: 'Unlocks by others', detail: 'Each time a door opens' },
+    scope: 'These apply to all your homes. Battery alerts go only to owners and admins.',
+    delivery: {
+      title: 'How alerts reach you',
+      notification: 'As a notification, while Porchlight is open.',
+      inbox: 'Under the bell on Home, even if you were away.',
+      email: 'By e-mail too, when a battery is low.',
+    },
   },
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PermissionHint } from '@/components/alerts/PermissionHint';
+import { IconList } from '@/components/IconList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListGroup, ListSkeleton, Notice, Section, StackHeader, Text } from '@/components/ui';
@@ -39,8 +40,17 @@ export function NotificationSettingsScreen() {
           )}
         </QueryView>
         <Text variant="secondary" style={{ paddingHorizontal: spacing.xs }}>
-          {t('alerts.settings.reach')}
+          {t('alerts.settings.scope')}
         </Text>
+      </Section>
+      <Section title={t('alerts.settings.delivery.title')}>
+        <IconList
+          items={[
+            { icon: 'notifications-outline', text: t('alerts.settings.delivery.inbox') },
+            { icon: 'phone-portrait-outline', text: t('alerts.settings.delivery.notification') },
+            { icon: 'mail-outline', text: t('alerts.settings.delivery.email') },
+          ]}
+        />
       </Section>
     </Screen>
   );

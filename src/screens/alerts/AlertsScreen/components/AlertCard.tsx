@@ -45,5 +45,5 @@ export function AlertCard({ alert, timeZone, onPress }: AlertCardProps) {
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   // As tall as the badge, so that reading an alert does not move the list.
-  details: { minHeight: 20 },
+  details: { minHeight: 20, marginTop: spacing.xxs },
 });
