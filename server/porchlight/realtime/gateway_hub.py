@@ -107,7 +107,8 @@ class GatewayHub:
             bindings = await self._transactions.run(
                 connections.create_bindings_message, connection.gateway_id
             )
+            commands = await self._transactions.run(list_pending_commands, [connection.gateway_id])
             gateway.peer.send_text(bindings.model_dump_json())
-            for command in await self._transactions.run(list_pending_commands, [connection.gateway_id]):
+            for command in commands:
                 if command.encrypted_message and command.id not in connection.earlier_command_ids:
                     gateway.peer.send_text(self._keyring.decrypt_text(command.encrypted_message))
