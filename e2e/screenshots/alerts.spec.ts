@@ -22,7 +22,7 @@ test('bell, inbox and settings', async ({ page, demo }) => {
   await page.reload();
   await openInbox(page);
   await pressButton(page, 'Mark all as read');
-  await expect(page.getByText('You’re all caught up')).toBeVisible();
+  await expect(page.getByText('No unread alerts')).toBeVisible();
   await captureScreen(page, 'alerts-all-read');
   await pressButton(page, 'Notification settings');
   await expect(page.getByRole('switch', { name: 'Low battery' })).toBeVisible();

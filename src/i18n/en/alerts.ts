@@ -4,7 +4,7 @@ export const alerts = {
   cappedCount: '{{count}}+',
   unread: 'New',
   unreadCount: '{{count}} unread',
-  allRead: 'You’re all caught up',
+  allRead: 'No unread alerts',
   markAllRead: 'Mark all as read',
   retention: 'Alerts are kept for 90 days.\nThe unlock log keeps every event.',
   empty: {
