@@ -18,9 +18,6 @@ UNREAD_ALERT_COUNT = 2
 
 
 def seed_alerts(demo: DemoHome) -> None:
-    """Does nothing for a home that already has alerts."""
-    if demo.session.scalar(select(Alert.id).filter_by(user_id=demo.users["Alex"].id).limit(1)):
-        return
     now = get_current_time()
     gate = demo.devices["Garden gate"]
     outage_time = now - timedelta(hours=26, minutes=13)

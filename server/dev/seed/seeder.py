@@ -57,10 +57,6 @@ class DemoSeeder:
         with self._session_factory.begin() as session:
             demo = self._seed_home(session, email_suffix=f".{secrets.token_hex(3)}")
             seed_extra_switches(demo, extra_switch_count)
-            seed_bindings(demo)
-        seed_guides(demo)
-        seed_timers(demo)
-        seed_alerts(demo)
         return demo
 
     def _seed_home(self, session: Session, email_suffix: str) -> DemoHome:
