@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  MutationCache,
+  QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { showToast } from '@/components/ui/Toast';
@@ -25,6 +31,12 @@ export function getHomeQueryKey(homeId: string, resource?: HomeResource): string
 export async function refetchQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Waits for a running refetch first. `fetchNextPage` alone would cancel it and lose its new items. */
+export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
 }
 
 export function createQueryClient(): QueryClient {

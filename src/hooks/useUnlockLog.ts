@@ -46,13 +46,7 @@ export function useUnlockLog(home: Home, filters: LogFilters) {
     return query.data ? buildLogRows(query.data.pages, matchingEvents, home.timeZone) : [];
   }, [query.data, liveEvents, filters, home.timeZone]);
 
-  async function loadNextPage(): Promise<void> {
-    // Fetching a page would cancel a running refetch, and with it the events that it is catching up on.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  return { query, rows, loadNextPage };
+  return { query, rows };
 }
 
 export type UnlockLogQuery = ReturnType<typeof useUnlockLog>['query'];

@@ -1,4 +1,5 @@
 export const auth = {
+  account: 'Account',
   tagline: 'Your doors and lights, in one place.',
   email: {
     label: 'E-mail',

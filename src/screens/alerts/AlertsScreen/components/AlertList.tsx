@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { loadNextPage } from '@/api/queryClient';
 import { SectionHeader } from '@/components/ui';
 import { type Alert, type AlertRow, buildAlertRows } from '@/domain/alerts';
 import { formatRelativeDate } from '@/domain/time';
@@ -27,12 +28,6 @@ export function AlertList({ onOpenAlert }: { onOpenAlert: (alert: Alert) => void
     [pages, timeZone],
   );
 
-  async function loadNextPage(): Promise<void> {
-    // Fetching a page would cancel a running refetch, and with it a new alert.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   function renderRow({ item: row }: { item: AlertRow }) {
     return row.type === 'day' ? (
       <View style={styles.heading}>
@@ -53,7 +48,7 @@ export function AlertList({ onOpenAlert }: { onOpenAlert: (alert: Alert) => void
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refreshProps} />}
       ListHeaderComponent={<InboxHeader firstPage={pages?.[0]} />}

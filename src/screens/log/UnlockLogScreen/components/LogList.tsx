@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { loadNextPage } from '@/api/queryClient';
 import type { Home, UnlockEvent } from '@/api/types';
 import { Stack } from '@/components/ui';
 import type { LogFilters } from '@/domain/logFilters';
@@ -26,7 +27,7 @@ interface LogListProps {
 }
 
 export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: LogListProps) {
-  const { query, rows, loadNextPage } = useUnlockLog(home, filters);
+  const { query, rows } = useUnlockLog(home, filters);
   const today = useToday(home.timeZone);
   const refreshProps = usePullToRefresh();
   const listRef = useRef<FlashListRef<LogRow>>(null);
@@ -65,7 +66,7 @@ export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: 
         stickyHeaderIndices={headingIndices}
         maintainVisibleContentPosition={{ disabled: !isScrolled }}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1.5}
         refreshControl={<RefreshControl {...refreshProps} />}
         ListHeaderComponent={header}
