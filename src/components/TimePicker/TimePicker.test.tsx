@@ -49,6 +49,15 @@ test('a minute out of range is rejected with its cause', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/no minute 75/);
 });
 
+test('a whole time pasted into the hour does not set a wrong hour', async () => {
+  const getValue = await renderPicker('07:00');
+
+  fireEvent.changeText(screen.getByLabelText('Hour'), '19:15');
+
+  expect(getValue()).toBe('07:00');
+  expect(screen.getByRole('alert')).toHaveTextContent(/no hour 1915/);
+});
+
 test.each([
   ['23:00', 'Later hour', '00:00'],
   ['00:00', 'Earlier hour', '23:00'],

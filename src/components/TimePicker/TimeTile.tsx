@@ -35,7 +35,7 @@ export function TimeTile({ unit, text, onType, onStep, onComplete, onErrorChange
     : TextInput;
 
   function handleChangeText(typedText: string): void {
-    const digits = typedText.normalize('NFKC').replace(/\D/g, '').slice(-2);
+    const digits = typedText.normalize('NFKC').replace(/\D/g, '');
     const isInRange = Number(digits) <= MAX_VALUES[unit];
     onErrorChange(isInRange ? undefined : t(`timers.picker.${unit}.outOfRange`, { digits }));
     if (!isInRange) return;

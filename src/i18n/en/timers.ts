@@ -6,12 +6,13 @@ export const timers = {
   guide: 'Tap Add Timer to have this light turn on or off by itself.',
   readOnly: 'Only the owner or an admin can set timers.',
   limitReached: 'This switch has room for {{maxTimerCount}} timers. Delete one to add another.',
-  switchOffline: 'This switch is offline. A timer waits 5 minutes for it, then counts that run as missed.',
+  switchOffline: 'Check the switch’s power and Wi-Fi. A timer waits up to 5 minutes for it.',
   empty: {
     title: 'No timers yet',
     message: 'Timers switch this light for you, even while your phone is off.',
   },
   actions: { on: 'Turn on', off: 'Turn off' },
+  badges: { on: 'Turns on', off: 'Turns off' },
   repeats: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly' },
   names: { on: 'Turn on at {{time}}', off: 'Turn off at {{time}}' },
   schedule: {
@@ -39,8 +40,8 @@ export const timers = {
     skipped: 'Skipped {{day}}',
   },
   lastRunDetails: {
-    missed: 'Last run missed ({{time}}). Porchlight couldn’t reach the switch within 5 minutes.',
-    skipped: 'Last run skipped ({{time}}). Another timer or a later change took its place.',
+    missed: 'Missed {{day}} at {{time}}: the switch couldn’t be reached for 5 minutes.',
+    skipped: 'Skipped {{day}} at {{time}}: another timer or a later change took its place.',
   },
   editor: {
     newTitle: 'New Timer',
@@ -49,8 +50,8 @@ export const timers = {
     repeat: 'Repeat',
     weekdays: 'Days of the week',
     monthDays: 'Days of the month',
-    shortMonths_one: 'The {{days}} is skipped in months that don’t have it.',
-    shortMonths_other: 'The {{days}} are skipped in months that don’t have them.',
+    shortMonths_one: 'Not every month has a {{days}}. In those months, that run is skipped.',
+    shortMonths_other: 'Not every month has a {{days}}. Days that a month lacks are skipped.',
     starts: 'Starts',
     ends: 'Ends',
     never: 'Never',

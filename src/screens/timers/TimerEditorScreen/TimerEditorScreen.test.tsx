@@ -43,7 +43,7 @@ test('day 31 shows the note, and the preview skips February', async () => {
 
   await pressControl('checkbox', '31st');
 
-  expect(screen.getByText(/The 31st is skipped/)).toBeOnTheScreen();
+  expect(screen.getByText(/Not every month has a 31st/)).toBeOnTheScreen();
   expect(screen.getByText(/31 March/)).toBeOnTheScreen();
   expect(screen.queryByText(/February/)).toBeNull();
 });

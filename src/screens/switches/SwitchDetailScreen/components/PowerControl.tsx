@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { Device } from '@/api/types';
-import { Card, GradientFill, Icon, Row, Stack, Text, Toggle, Touchable } from '@/components/ui';
-import { TRANSITION_DURATION_MS } from '@/config/timings';
+import { Card, Notice, Row, Stack, Text, Toggle } from '@/components/ui';
 import { joinDetails } from '@/domain/text';
 import { formatTimestamp } from '@/domain/time';
 import { differsFromPhoneTime, getTimeZoneCity } from '@/domain/timeZones';
@@ -12,21 +9,15 @@ import { useSwitchPower } from '@/hooks/useDeviceCommands';
 import { useCurrentHome } from '@/hooks/useHomes';
 import { useNow } from '@/hooks/useNow';
 import { useNextRunText } from '@/hooks/useTimers';
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
-const LAMP_SIZE = 172;
+import { LampButton } from './LampButton';
 
 export function PowerControl({ device }: { device: Device }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
   const now = useNow();
   const { timeZone } = useCurrentHome();
   const { status, canToggle, setPower } = useSwitchPower(device);
-  const isOn = status === 'on';
-  const glowStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isOn ? 1 : 0, { duration: TRANSITION_DURATION_MS }),
-  }));
   const nextRunText = useNextRunText(device, 'long');
   const changeTime = formatTimestamp(device.switchState?.updatedAt ?? now, timeZone, now);
   const detail = joinDetails(
@@ -38,41 +29,17 @@ export function PowerControl({ device }: { device: Device }) {
 
   return (
     <>
-      <Touchable
-        aria-label={t(isOn ? 'device.turnOff' : 'device.turnOn', { name: device.name })}
-        disabled={!canToggle}
-        onPress={() => setPower(!isOn)}
-        style={styles.lamp}
-      >
-        <Animated.View style={[StyleSheet.absoluteFill, glowStyle]}>
-          <GradientFill name="lamp" radius={radii.pill} />
-        </Animated.View>
-        <Icon name={isOn ? 'bulb' : 'bulb-outline'} size={68} color={isOn ? colors.onGradient : undefined} />
-      </Touchable>
-      <Card style={styles.card}>
+      <LampButton device={device} />
+      <Card style={{ paddingVertical: spacing.md }}>
         <Row gap="md">
           <Stack fill>
             <Text variant="title">{t(`device.${status}`)}</Text>
             <Text variant="secondary">{detail}</Text>
           </Stack>
-          <Toggle label={device.name} value={isOn} disabled={!canToggle} onChange={setPower} />
+          <Toggle label={device.name} value={status === 'on'} disabled={!canToggle} onChange={setPower} />
         </Row>
       </Card>
+      {!device.online && <Notice tone="amber" icon="wifi" message={t('timers.switchOffline')} />}
     </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  lamp: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: LAMP_SIZE,
-    height: LAMP_SIZE,
-    marginTop: spacing.xxl,
-    marginBottom: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  card: { paddingVertical: spacing.md },
-}));

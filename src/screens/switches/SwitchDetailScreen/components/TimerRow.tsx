@@ -50,7 +50,10 @@ export function TimerRow({ device, timer }: { device: Device; timer: Timer }) {
           <Text variant="title" color={isActive ? 'text' : 'textSecondary'} tabular>
             {time}
           </Text>
-          <Badge label={t(`device.${action}`)} tone={action === 'on' ? 'amber' : 'neutral'} />
+          <Badge
+            label={t(`timers.badges.${action}`)}
+            tone={isActive && action === 'on' ? 'amber' : 'neutral'}
+          />
         </Row>
         <Text variant="secondary" color={isActive ? 'text' : 'textSecondary'}>
           {scheduleText}

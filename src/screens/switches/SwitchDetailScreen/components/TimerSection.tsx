@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
 import { QueryView } from '@/components/QueryView';
-import { Card, Intro, ListGroup, Notice, Section } from '@/components/ui';
+import { Card, IconTile, ListGroup, Notice, Row, Section, Stack, Text } from '@/components/ui';
 import { useSwitchTimers } from '@/hooks/useTimers';
-import { spacing } from '@/theme';
 
+import { TimerListSkeleton } from './TimerListSkeleton';
 import { TimerRow } from './TimerRow';
 
 export function TimerSection({ device }: { device: Device }) {
@@ -16,10 +16,7 @@ export function TimerSection({ device }: { device: Device }) {
 
   return (
     <Section title={t('timers.title')} detail={timerCount > 0 ? countText : undefined}>
-      {!device.online && timerCount > 0 && (
-        <Notice tone="amber" icon="cloud-offline-outline" message={t('timers.switchOffline')} />
-      )}
-      <QueryView query={query} inline>
+      <QueryView query={query} skeleton={<TimerListSkeleton />} inline>
         {({ timers }) =>
           timers.length > 0 ? (
             <ListGroup>
@@ -28,13 +25,14 @@ export function TimerSection({ device }: { device: Device }) {
               ))}
             </ListGroup>
           ) : (
-            <Card style={{ padding: spacing.xl }}>
-              <Intro
-                compact
-                icon="alarm"
-                title={t('timers.empty.title')}
-                message={t('timers.empty.message')}
-              />
+            <Card>
+              <Row gap="lg">
+                <IconTile icon="alarm" size={56} />
+                <Stack fill gap="xxs">
+                  <Text variant="bodyStrong">{t('timers.empty.title')}</Text>
+                  <Text variant="secondary">{t('timers.empty.message')}</Text>
+                </Stack>
+              </Row>
             </Card>
           )
         }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
-import { formatTimestamp } from '@/domain/time';
+import { formatInstant } from '@/domain/time';
 import type { Timer } from '@/domain/timerRuns';
+import { formatRunDay } from '@/domain/timerText';
 import { useNow } from '@/hooks/useNow';
 
 /** Explains a latest run that did not reach the switch. */
@@ -15,7 +16,8 @@ export function LastRunNotice({ timer: { lastRunAt, lastRunStatus, timeZone } }:
     <Notice
       tone={lastRunStatus === 'missed' ? 'amber' : 'accent'}
       message={t(`timers.lastRunDetails.${lastRunStatus}`, {
-        time: formatTimestamp(lastRunAt, timeZone, now),
+        day: formatRunDay(lastRunAt, timeZone, now),
+        time: formatInstant(lastRunAt, timeZone, 'time'),
       })}
     />
   );

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@/components/ui';
@@ -10,14 +11,15 @@ import { useNow } from '@/hooks/useNow';
 import { createStyles, radii, spacing } from '@/theme';
 
 const PREVIEW_RUN_COUNT = 3;
+const MINUTE_MS = 60_000;
 
 export function RunPreview({ schedule }: { schedule: TimerSchedule }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A run that is seconds away must leave the list as soon as it is too late to save it.
-  const now = useNow(1000);
+  // Runs start on full minutes, so the list is computed again as soon as a minute begins.
+  const now = Math.floor(useNow(1000) / MINUTE_MS) * MINUTE_MS;
   const { timeZone } = schedule;
-  const runs = computeNextRuns(schedule, now, PREVIEW_RUN_COUNT);
+  const runs = useMemo(() => computeNextRuns(schedule, now, PREVIEW_RUN_COUNT), [schedule, now]);
   const scheduledTime = formatTimeOfDay(schedule.timeOfDay);
   const emptyMessage = t(findEmptyDayField(schedule) ? 'timers.preview.noDays' : 'timers.preview.empty');
 
