@@ -48,7 +48,7 @@ test('member editor', async ({ page, demo }) => {
   await openMembersAs(page, demo.users.Alex);
   await pressButton(page, /^Maya/);
   await captureScreen(page, 'member-editor');
-  await pressButton(page, '7 days');
+  await page.getByRole('radio', { name: '7 days' }).click();
   await pressButton(page, /^Ends/);
   await captureScreen(page, 'member-window-date');
   await page.getByRole('radio', { name: /^Time/ }).click();

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, FieldMessage, ListGroup, Row, Stack, ValueRow } from '@/components/ui';
+import type { Member } from '@/domain/access';
 import {
   type AccessWindow,
   computeWindowEnd,
@@ -14,6 +16,7 @@ import { useItemSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
 import { spacing } from '@/theme';
 
+import { OfflineLockNotice } from './OfflineLockNotice';
 import { TimeZoneHint } from './TimeZoneHint';
 import { WindowEdgeSheet } from './WindowEdgeSheet';
 
@@ -21,19 +24,21 @@ const EDGES: WindowEdge[] = ['accessStart', 'accessEnd'];
 const PRESET_DAY_COUNTS = [1, 7, 30];
 
 interface AccessWindowFieldsProps {
-  value: AccessWindow;
+  member: Member;
   timeZone: string;
   onChange: (changes: Partial<AccessWindow>) => void;
 }
 
-export function AccessWindowFields({ value, timeZone, onChange }: AccessWindowFieldsProps) {
+export function AccessWindowFields({ member, timeZone, onChange }: AccessWindowFieldsProps) {
   const { t } = useTranslation();
   const now = useNow();
+  // Fixed at mount, so that a chosen preset stays selected when the minute changes.
+  const [presetBaseTime] = useState(now);
   const isOnline = useIsOnline();
   const edgeSheet = useItemSheet<WindowEdge>();
 
   function formatEdge(edge: WindowEdge): string {
-    const instant = value[edge];
+    const instant = member[edge];
     if (!instant) return t(`members.window.${edge}.unset`);
     return t('common.time.dateAndTime', {
       date: formatRelativeDate(getDateKey(instant, timeZone), getDateKey(now, timeZone)),
@@ -45,18 +50,20 @@ export function AccessWindowFields({ value, timeZone, onChange }: AccessWindowFi
     <Stack gap="sm">
       <Row wrap style={{ columnGap: spacing.xs }}>
         <Chip
+          role="radio"
           label={t('members.window.unlimited')}
-          selected={!value.accessStart && !value.accessEnd}
+          selected={!member.accessStart && !member.accessEnd}
           disabled={!isOnline}
           onPress={() => onChange({ accessStart: null, accessEnd: null })}
         />
         {PRESET_DAY_COUNTS.map((count) => {
-          const accessEnd = computeWindowEnd(value, count, timeZone, now);
+          const accessEnd = computeWindowEnd(member, count, timeZone, presetBaseTime);
           return (
             <Chip
+              role="radio"
               key={count}
               label={t('members.window.dayCount', { count })}
-              selected={accessEnd === value.accessEnd}
+              selected={accessEnd === member.accessEnd}
               disabled={!isOnline}
               onPress={() => onChange({ accessEnd })}
             />
@@ -75,15 +82,18 @@ export function AccessWindowFields({ value, timeZone, onChange }: AccessWindowFi
         ))}
       </ListGroup>
       <FieldMessage
-        error={isValidWindow(value) ? undefined : t('members.window.invalid')}
-        hint={t(getWindowStatus(value, now) === 'ended' ? 'members.window.endedHint' : 'members.window.hint')}
+        error={isValidWindow(member) ? undefined : t('members.window.invalid')}
+        hint={t(
+          getWindowStatus(member, now) === 'ended' ? 'members.window.endedHint' : 'members.window.hint',
+        )}
       />
       <TimeZoneHint timeZone={timeZone} />
+      <OfflineLockNotice homeId={member.homeId} lockIds={member.grantedLockIds} subject="window" />
       {edgeSheet.item && (
         <WindowEdgeSheet
           {...edgeSheet.props}
           edge={edgeSheet.item}
-          value={value}
+          value={member}
           timeZone={timeZone}
           onChange={onChange}
         />

@@ -7,7 +7,8 @@ import type { Member } from '@/domain/access';
 import { useMemberMethods } from '@/hooks/useMembers';
 import type { SheetControlProps } from '@/hooks/useSheet';
 
-import { DeletedMethodList, OfflineLockNotice } from './DeletedMethods';
+import { DeletedMethodList } from './DeletedMethodList';
+import { OfflineLockNotice } from './OfflineLockNotice';
 
 interface RemoveGrantsSheetProps extends SheetControlProps {
   member: Member;
@@ -49,7 +50,11 @@ function AffectedMethods({ member, locks }: Pick<RemoveGrantsSheetProps, 'member
         return (
           <>
             <DeletedMethodList methods={methods} />
-            <OfflineLockNotice homeId={member.homeId} methods={methods} />
+            <OfflineLockNotice
+              homeId={member.homeId}
+              lockIds={methods.map(({ deviceId }) => deviceId)}
+              subject="methods"
+            />
           </>
         );
       }}

@@ -10,7 +10,8 @@ import { joinDetails } from '@/domain/text';
 import { useMemberMethods, useRevokeMembership } from '@/hooks/useMembers';
 import { useIsOnline } from '@/stores/connectionStore';
 
-import { DeletedMethodList, OfflineLockNotice } from './DeletedMethods';
+import { DeletedMethodList } from './DeletedMethodList';
+import { OfflineLockNotice } from './OfflineLockNotice';
 
 interface RevocationFormProps {
   member: Member;
@@ -66,7 +67,11 @@ export function RevocationForm({ member, variant, onCancel, onRevoked }: Revocat
           </ListGroup>
         </Stack>
       )}
-      <OfflineLockNotice homeId={member.homeId} methods={[...heldMethods, ...selectedPasswords]} />
+      <OfflineLockNotice
+        homeId={member.homeId}
+        lockIds={[...heldMethods, ...selectedPasswords].map(({ deviceId }) => deviceId)}
+        subject="methods"
+      />
       <ButtonRow>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
         <Button

@@ -46,16 +46,7 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
     <Screen
       layout="form"
       header={isFirstHome ? <OnboardingHeader /> : <StackHeader />}
-      footer={
-        <>
-          <Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />
-          <Button
-            variant="text"
-            label={t('members.join.entry')}
-            onPress={() => navigation.navigate('JoinHome')}
-          />
-        </>
-      }
+      footer={<Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />}
     >
       <Stack gap="xl">
         <Intro icon="home" title={t('home.create.title')} message={t('home.create.message')} />
@@ -77,6 +68,14 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
           />
         </ListGroup>
         <FieldMessage error={timeZone.fieldState.error?.message} hint={t('home.create.timeZoneHint')} />
+      </Stack>
+      <Stack justify="flex-end" style={{ flexGrow: 1 }}>
+        <Button
+          variant="text"
+          icon="ticket-outline"
+          label={t('members.join.entry')}
+          onPress={() => navigation.navigate('JoinHome')}
+        />
       </Stack>
       <TimeZoneSheet
         {...timeZoneSheet.props}

@@ -4,7 +4,7 @@ import { createHome } from '@tests/support/factories';
 import { ErrorReply } from '@tests/support/FakeServer';
 import { createMember } from '@tests/support/memberFactories';
 import { createMembersServer, openMeTabRow } from '@tests/support/members';
-import { pressButton, pressControl } from '@tests/support/renderApp';
+import { advanceTime, pressButton, pressControl } from '@tests/support/renderApp';
 
 const UPDATE_ROUTE = 'PATCH /memberships/membership-2';
 
@@ -48,6 +48,23 @@ test('a start after the end blocks saving', async () => {
 
   expect(screen.getByText('Access must end after it starts')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a preset stays selected when the minute changes', async () => {
+  await openEditor();
+
+  await pressControl('radio', '7 days');
+  await advanceTime(61_000);
+
+  expect(screen.getByRole('radio', { name: '7 days' })).toBeChecked();
+});
+
+test('the window names a granted lock that is offline', async () => {
+  await openEditor();
+
+  await pressControl('switch', 'Garden gate');
+
+  expect(screen.getByText(/^Garden gate is offline. It follows these times/)).toBeOnTheScreen();
 });
 
 test('removing a grant is sent only after a confirmation', async () => {

@@ -39,7 +39,7 @@ function AccessWindowForm({ member, timeZone, onClose }: AccessWindowFormProps) 
   return (
     <>
       <AccessWindowFields
-        value={editedMember}
+        member={editedMember}
         timeZone={timeZone}
         onChange={(edges) => setChanges({ ...changes, ...edges })}
       />

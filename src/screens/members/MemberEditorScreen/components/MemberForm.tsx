@@ -48,7 +48,7 @@ export function MemberForm(props: MemberActionProps) {
 
   return (
     <Screen
-      header={<StackHeader title={t('members.editor.title')} />}
+      header={<StackHeader title={t('members.editor.title', { name: member.displayName })} />}
       footer={
         hasChanges && (
           <Button
@@ -81,7 +81,7 @@ export function MemberForm(props: MemberActionProps) {
             }
           />
           <Section title={t('members.window.title')}>
-            <AccessWindowFields value={editedMember} timeZone={home.timeZone} onChange={updateDraft} />
+            <AccessWindowFields member={editedMember} timeZone={home.timeZone} onChange={updateDraft} />
           </Section>
         </>
       )}
