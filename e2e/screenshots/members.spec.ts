@@ -146,3 +146,22 @@ test('Access', async ({ page, demo }) => {
   await pressButton(page, new RegExp(`^When ${LONG_NAME}`));
   await captureScreen(page, 'access-window');
 });
+
+test('rights that change while a screen is open', async ({ page, demo }) => {
+  const ownerApi = await createApiClient(demo.users.Alex);
+  const [, admin, member] = (await ownerApi.get(`/homes/${demo.homeId}/members`)).items;
+  await (await createApiClient(demo.users.Sam)).post('/homes', { name: 'Cabin', timeZone: 'Europe/Oslo' });
+  await openMembersAs(page, demo.users.Sam);
+  await pressButton(page, /^Maya/);
+
+  await ownerApi.patch(`/memberships/${member.id}`, { role: 'admin' });
+  await expect(getHeading(page, 'You can’t change this person')).toBeVisible();
+  await captureScreen(page, 'member-forbidden');
+  await pressButton(page, 'Go back');
+  await ownerApi.delete(`/memberships/${admin.id}`);
+  await expect(getHeading(page, 'You’re no longer in this home')).toBeVisible();
+  await captureScreen(page, 'members-lost-home');
+
+  await openAccessAs(page, demo.users.Alex, 'Front door');
+  await captureScreen(page, 'access-no-members');
+});
