@@ -16,50 +16,53 @@ import { MemberList } from './components/MemberList';
 import { PendingInvites } from './components/PendingInvites';
 
 export function MembersScreen() {
-  const { t } = useTranslation();
   // Fixed at mount, so that losing this home does not show the members of the next one.
   const [homeId] = useState(useCurrentHome().id);
   const home = useHomes().find(({ id }) => id === homeId);
+  if (home) return <HomeMembers home={home} />;
+
+  return (
+    <Screen header={<StackHeader />}>
+      <UnavailableState reason="lostHome" />
+    </Screen>
+  );
+}
+
+function HomeMembers({ home }: { home: Home }) {
+  const { t } = useTranslation();
+  const membersQuery = useMembers(home.id);
+  const leaveSheet = useSheet();
 
   return (
     <Screen
       refreshable
       header={<StackHeader title={t('members.title')} />}
-      footer={home?.canManage && <InviteButton home={home} />}
+      footer={home.canManage && membersQuery.data && <InviteButton home={home} />}
     >
-      {home ? <MembersContent home={home} /> : <UnavailableState reason="lostHome" />}
+      <QueryView query={membersQuery}>
+        {(members) => (
+          <>
+            <MemberList home={home} members={members} />
+            {home.canManage ? (
+              <PendingInvites home={home} members={members} />
+            ) : (
+              <Notice message={t('members.managersOnly')} />
+            )}
+            {home.role !== 'owner' && (
+              <ListGroup>
+                <ListRow
+                  icon="exit-outline"
+                  iconTone="red"
+                  titleTone="red"
+                  title={t('members.leave.action')}
+                  onPress={leaveSheet.open}
+                />
+              </ListGroup>
+            )}
+            <LeaveHomeSheet {...leaveSheet.props} home={home} />
+          </>
+        )}
+      </QueryView>
     </Screen>
-  );
-}
-
-function MembersContent({ home }: { home: Home }) {
-  const { t } = useTranslation();
-  const leaveSheet = useSheet();
-
-  return (
-    <QueryView query={useMembers(home.id)}>
-      {(members) => (
-        <>
-          <MemberList home={home} members={members} />
-          {home.canManage ? (
-            <PendingInvites home={home} members={members} />
-          ) : (
-            <Notice message={t('members.managersOnly')} />
-          )}
-          {home.role !== 'owner' && (
-            <ListGroup>
-              <ListRow
-                icon="exit-outline"
-                iconTone="red"
-                titleTone="red"
-                title={t('members.leave.action')}
-                onPress={leaveSheet.open}
-              />
-            </ListGroup>
-          )}
-          <LeaveHomeSheet {...leaveSheet.props} home={home} />
-        </>
-      )}
-    </QueryView>
   );
 }
