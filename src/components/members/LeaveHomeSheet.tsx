@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Home } from '@/api/types';
 import { QueryView } from '@/components/QueryView';
-import { Button, ListSkeleton, Sheet, showToast } from '@/components/ui';
+import { ListSkeleton, Sheet, showToast } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { useCurrentUser } from '@/hooks/useSession';
 import type { SheetControlProps } from '@/hooks/useSheet';
@@ -11,7 +11,6 @@ import { RevocationForm } from './RevocationForm';
 
 export function LeaveHomeSheet({ home, ...sheetProps }: SheetControlProps & { home: Home }) {
   const { t } = useTranslation();
-  const isOwner = home.role === 'owner';
 
   return (
     <Sheet
@@ -19,13 +18,9 @@ export function LeaveHomeSheet({ home, ...sheetProps }: SheetControlProps & { ho
       icon="exit-outline"
       tone="red"
       title={t('members.leave.title', { home: home.name })}
-      message={t(isOwner ? 'members.leave.ownerMessage' : 'members.leave.message')}
+      message={t('members.leave.message')}
     >
-      {isOwner ? (
-        <Button variant="secondary" label={t('common.close')} onPress={sheetProps.onClose} />
-      ) : (
-        <LeaveHomeForm home={home} onClose={sheetProps.onClose} />
-      )}
+      <LeaveHomeForm home={home} onClose={sheetProps.onClose} />
     </Sheet>
   );
 }

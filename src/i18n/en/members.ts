@@ -117,7 +117,6 @@ export const members = {
     action: 'Leave this home',
     title: 'Leave {{home}}?',
     message: 'You lose access at once. To come back, you need a new invite.',
-    ownerMessage: 'A home needs an owner. First make an admin the owner, under Members.',
     confirm: 'Leave',
     passwordHint: 'You set them up for others, who would need new ones.',
     done: 'You left {{home}}',
