@@ -96,7 +96,8 @@ test('progress and failures', async ({ page, demo }) => {
   await replaceResponse(page, `${API_URL}/homes/*/bindings`, binding);
   await replaceResponse(page, `${API_URL}/bindings/*`, binding);
   await pressButton(page, 'Add as a switch');
-  await captureState(page, 'Done', 'progress');
+  await expect(page.getByRole('group', { name: 'Joining your network: In progress' })).toBeVisible();
+  await captureState(page, 'Connecting your switch', 'progress');
   await replaceResponse(page, `${API_URL}/bindings/*`, {
     ...binding,
     status: 'failed',

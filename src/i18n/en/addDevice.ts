@@ -56,7 +56,7 @@ export const addDevice = {
     change: 'Change',
     finished: {
       title: 'Nothing found nearby',
-      message: 'Put the device in pairing mode, as its manual shows.',
+      message: 'Check that the device is on and in pairing mode. Its manual shows how.',
     },
     poweredOff: { title: 'Bluetooth is off', message: 'Turn it on, and the search starts by itself.' },
     locationOff: { title: 'Location is off', message: 'This phone needs it on to search with Bluetooth.' },
@@ -90,13 +90,13 @@ export const addDevice = {
   progress: {
     title: 'Connecting your {{noun}}',
     hint: 'This can take up to two minutes.',
-    closeHint: 'If you leave now, it appears under Unassigned once it is connected.',
+    closeHint: 'You can leave this screen. Once connected, the device appears under Unassigned.',
     stages: {
       discovering: 'Finding the {{noun}}',
       connecting: 'Joining your network',
       configuring: 'Adding it to your home',
     },
-    statuses: { waiting: 'Waiting', running: 'In progress', complete: 'Done', failed: 'Stopped' },
+    statuses: { waiting: 'Not started', running: 'In progress', complete: 'Done', failed: 'Stopped' },
     stageLabel: '{{stage}}: {{status}}',
   },
   recovery: { useOtherCode: 'Use another code', addAs: 'Add as a {{noun}}' },
@@ -149,7 +149,7 @@ export const addDevice = {
   success: {
     title: '{{name}} is ready',
     messages: {
-      lock: 'To unlock it, hold the dial on the Smart Lock tab.',
+      lock: 'Unlock it from the Smart Lock tab.',
       switch: 'Turn it on and off from the Home tab.',
     },
     addAnother: 'Add another device',

@@ -28,7 +28,7 @@ export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
       flow={flow}
       action={{ label: t('addDevice.continue'), loading: isChecking, onPress: submitCode }}
     >
-      {nearbyDevice ? (
+      {nearbyDevice && (
         <ListGroup>
           <NearbyDeviceRow
             device={nearbyDevice}
@@ -40,8 +40,6 @@ export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
             }
           />
         </ListGroup>
-      ) : (
-        <SampleLabel />
       )}
       <TextField
         label={t('addDevice.code.label')}
@@ -55,6 +53,7 @@ export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
         returnKeyType="done"
         onSubmitEditing={submitCode}
       />
+      <SampleLabel />
     </FindScreen>
   );
 }

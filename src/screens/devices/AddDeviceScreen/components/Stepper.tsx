@@ -9,7 +9,7 @@ import { getStepStatus, MARKER_SIZE, StepMarker } from './StepMarker';
 
 const STEPS = [
   { name: 'type', icon: 'grid-outline' },
-  { name: 'find', icon: 'scan' },
+  { name: 'find', icon: 'qr-code-outline' },
   { name: 'wifi', icon: 'wifi' },
   { name: 'name', icon: 'pricetag-outline' },
 ] as const;

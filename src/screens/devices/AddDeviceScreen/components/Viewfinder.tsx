@@ -61,12 +61,12 @@ export function Viewfinder({ isChecking, isTorchOn, onToggleTorch, children }: V
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: 160,
     borderRadius: radii.sheet,
     overflow: 'hidden',
     backgroundColor: darkTheme.colors.surface,
   },
   target: { position: 'absolute', width: '64%', height: '80%', pointerEvents: 'none' },
   backdrop: { backgroundColor: darkTheme.colors.backdrop },
-  torch: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  torch: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

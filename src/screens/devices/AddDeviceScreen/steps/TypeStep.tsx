@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import type { Device } from '@/api/types';
 import { DeviceIllustration } from '@/components/illustrations/DeviceIllustration';
 import { Card, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import { StepScreen } from '../components/StepScreen';
 import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
@@ -11,29 +14,14 @@ const DEVICE_TYPES = ['lock', 'switch'] as const;
 
 export function TypeStep({ flow }: { flow: AddDeviceFlow }) {
   const { t } = useTranslation();
-  const illustrationSize = useIsShortScreen() ? 88 : 112;
-
   return (
     <StepScreen step="type" title={t('addDevice.type.title')} hint={t('addDevice.type.hint')}>
       {DEVICE_TYPES.map((deviceType) => (
-        <Touchable
+        <TypeCard
           key={deviceType}
-          aria-label={t(`addDevice.type.${deviceType}.title`)}
+          type={deviceType}
           onPress={() => flow.dispatch({ type: 'selectType', deviceType })}
-        >
-          <Card raised>
-            <Row gap="lg">
-              <DeviceIllustration type={deviceType} size={illustrationSize} />
-              <Row fill gap="xs">
-                <Stack fill gap="xs">
-                  <Text variant="heading">{t(`addDevice.type.${deviceType}.title`)}</Text>
-                  <Text variant="secondary">{t(`addDevice.type.${deviceType}.message`)}</Text>
-                </Stack>
-                <Icon name="chevron-forward" size={18} />
-              </Row>
-            </Row>
-          </Card>
-        </Touchable>
+        />
       ))}
       <Text variant="secondary" centered>
         {t('addDevice.type.compatibility')}
@@ -41,3 +29,32 @@ export function TypeStep({ flow }: { flow: AddDeviceFlow }) {
     </StepScreen>
   );
 }
+
+function TypeCard({ type, onPress }: { type: Device['type']; onPress: () => void }) {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const title = t(`addDevice.type.${type}.title`);
+
+  return (
+    <Touchable aria-label={title} onPress={onPress} style={styles.target}>
+      <Card raised style={[styles.card, isShortScreen && styles.horizontalCard]}>
+        <Stack align="center">
+          <DeviceIllustration type={type} size={isShortScreen ? 96 : 132} />
+        </Stack>
+        <Row fill={isShortScreen} gap="xs">
+          <Stack fill gap="xxs">
+            <Text variant="heading">{title}</Text>
+            <Text variant="secondary">{t(`addDevice.type.${type}.message`)}</Text>
+          </Stack>
+          <Icon name="chevron-forward" size={18} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  horizontalCard: { flexDirection: 'row', alignItems: 'center' },
+});
