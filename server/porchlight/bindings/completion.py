@@ -26,9 +26,7 @@ def finish_binding(session: Session, command: Command, result: CommandResultMess
         binding.event_cursor = result.event_cursor
         binding.error = _create_device(session, binding, command, result.hardware_id)
     else:
-        # A device that a concurrent binding took is no longer discoverable, which hides the real cause.
-        conflict = find_code_conflict(session, binding.home_id, binding.setup_code_hash)
-        binding.error = conflict or _get_error_code(command)
+        binding.error = _diagnose_failure(session, binding, command)
     binding.status = "failed" if binding.error else "succeeded"
     # The gateway then reports the new device, or unpairs one that has no row.
     publish_gateway_change(session, command.gateway_id)
@@ -64,7 +62,16 @@ def _create_device(
     return None
 
 
-def _get_error_code(command: Command) -> BindingErrorCode:
+def _diagnose_failure(session: Session, binding: Binding, command: Command) -> BindingErrorCode:
+    # A device that a concurrent binding took is no longer discoverable, which hides the real cause.
+    if conflict := find_code_conflict(session, binding.home_id, binding.setup_code_hash):
+        return conflict
     if command.status == "expired":
         return "timeout"
+    if command.error == "already_bound":
+        # The gateway has the hardware, but does not know in which of its homes.
+        home_ids = session.scalars(
+            select(Device.home_id).distinct().filter_by(gateway_id=command.gateway_id, removed_at=None)
+        ).all()
+        return "already_in_home" if home_ids == [binding.home_id] else "already_bound"
     return next((code for code in ERROR_MESSAGES if code == command.error), "refused")

@@ -28,7 +28,7 @@ ERROR_MESSAGES: dict[BindingErrorCode, str] = {
     "device_not_found": "Device not found",
     "wrong_setup_code": "The device did not accept this code",
     "wrong_device_type": "This is a different type of device",
-    "unsupported": "Porchlight does not work with this device",
+    "unsupported": "The Porchlight hub cannot add this device",
     "wifi_required": "This device is not on your Wi-Fi yet",
     "network_not_found": "Wi-Fi network not found",
     "wrong_wifi_password": "Wrong Wi-Fi password",

@@ -110,6 +110,13 @@ def test_code_of_the_homes_own_device_has_its_own_error(owner_client, home, new_
     assert validate_code(owner_client, home, new_lock.manual_code).json["code"] == "already_in_home"
 
 
+def test_homes_own_device_is_recognized_under_another_code(owner_client, home, new_lock, live_system):
+    bind_device(owner_client, home, new_lock.setup_code)
+    live_system.update_simulated_device(new_lock, commissioned=False, passcode=20202021)
+
+    assert bind_device(owner_client, home, new_lock.setup_code)["error"]["code"] == "already_in_home"
+
+
 @pytest.mark.usefixtures("shared_gateway")
 def test_two_homes_binding_one_device_at_once_give_one_success(
     owner_client, home, other, new_lock, live_system

@@ -1,6 +1,5 @@
 """What the binding routes check before a command is issued."""
 
-
 import pytest
 from sqlalchemy import func, select
 
