@@ -127,8 +127,8 @@ export const addDevice = {
       message: 'The code belongs to a different type of device.',
     },
     unsupported: {
-      title: 'This device isn’t supported',
-      message: 'Porchlight works with Matter door locks and light switches.',
+      title: 'Your hub can’t add this',
+      message: 'If it is a Matter lock or switch, set it up in its maker’s app and get a pairing code there.',
     },
     timeout: {
       title: 'It didn’t respond in time',

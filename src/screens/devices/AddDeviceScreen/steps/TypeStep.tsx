@@ -43,10 +43,14 @@ function TypeCard({ type, onPress }: { type: Device['type']; onPress: () => void
         </Stack>
         <Row fill={isShortScreen} gap="xs">
           <Stack fill gap="xxs">
-            <Text variant="heading">{title}</Text>
-            <Text variant="secondary">{t(`addDevice.type.${type}.message`)}</Text>
+            <Text variant="heading" centered={!isShortScreen}>
+              {title}
+            </Text>
+            <Text variant="secondary" centered={!isShortScreen}>
+              {t(`addDevice.type.${type}.message`)}
+            </Text>
           </Stack>
-          <Icon name="chevron-forward" size={18} />
+          {isShortScreen && <Icon name="chevron-forward" size={18} />}
         </Row>
       </Card>
     </Touchable>
