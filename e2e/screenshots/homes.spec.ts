@@ -95,6 +95,15 @@ test('lock settings', async ({ page, demo }) => {
   await captureScreen(page, 'lock-remove-offline');
 });
 
+test('switch settings', async ({ page, demo }) => {
+  await openAppAs(page, demo.users.Alex);
+  await pressButton(page, /^Ceiling light/);
+  await pressButton(page, 'Switch settings');
+  await captureScreen(page, 'switch-settings');
+  await pressButton(page, 'Remove switch');
+  await captureScreen(page, 'switch-remove');
+});
+
 test('Homes', async ({ page, demo }) => {
   const api = await createApiClient(demo.users.Alex);
   await api.post('/homes', { name: 'Grandmother’s summer house by the lake', timeZone: 'Europe/Oslo' });

@@ -35,3 +35,14 @@ test('a removed lock leaves every phone and forgets its passwords', async ({ pag
   await expect(getHeading(secondPage, 'This device is gone')).toBeVisible();
   await expect.poll(tryPassword).toEqual({ result: 'denied' });
 });
+
+test('removing a switch closes its screens', async ({ secondPage }) => {
+  await pressButton(secondPage, /^Desk lamp/);
+  await pressButton(secondPage, 'Switch settings');
+
+  await pressButton(secondPage, 'Remove switch');
+  await pressButton(secondPage, 'Remove');
+
+  await waitForSheetsToClose(secondPage);
+  await expect(secondPage.getByText('2 locks · 3 lights')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { getHeading, openAppAs } from '../support/actions';
+import { getHeading, openAppAs, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createEmptyHomeOwner } from '../support/homes';
 
@@ -12,4 +12,16 @@ test('a hint seen on one phone does not appear on the account’s next', async (
   await expect(getHeading(secondPage, 'No devices yet')).toBeVisible();
   await expect(secondPage.getByRole('button', { name: 'Add a device' })).toBeEnabled();
   await expect(secondPage.getByRole('note')).toBeHidden();
+});
+
+test('a completed guide appears again after Replay guides', async ({ page, demo }) => {
+  await Promise.all([page.waitForResponse('**/me/guides'), openAppAs(page, demo.users.Alex)]);
+  await expect(page.getByRole('button', { name: 'Add device' })).toBeEnabled();
+  await expect(page.getByRole('note')).toBeHidden();
+
+  await openTab(page, 'Me');
+  await pressButton(page, 'Replay guides');
+  await openTab(page, 'Home');
+
+  await expect(page.getByRole('note')).toHaveText([/Tap \+ to add another/]);
 });

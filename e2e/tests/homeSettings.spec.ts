@@ -32,7 +32,7 @@ test('switching homes changes the Home tab', async ({ page, demo }) => {
   await (await createApiClient(demo.users.Alex)).post('/homes', SECOND_HOME);
   await openHomes(page, demo.users.Alex);
 
-  await pressButton(page, 'Switch to Cabin');
+  await pressButton(page, 'Switch to this home');
 
   await pressButton(page, 'Back');
   await openTab(page, 'Home');
@@ -59,6 +59,17 @@ test('deleting one of two homes makes the other current', async ({ page, demo })
 
   await pressButton(page, 'Delete home');
   await pressButton(page, 'Delete');
+
+  await waitForSheetsToClose(page);
+  await expect(page.getByRole('button', { name: /Current/ })).toContainText('Cabin');
+});
+
+test('a member who leaves one of two homes keeps the other', async ({ page, demo }) => {
+  await (await createApiClient(demo.users.Maya)).post('/homes', SECOND_HOME);
+  await openHomeSettings(page, demo.users.Maya);
+
+  await pressButton(page, 'Leave home');
+  await pressButton(page, 'Leave');
 
   await waitForSheetsToClose(page);
   await expect(page.getByRole('button', { name: /Current/ })).toContainText('Cabin');

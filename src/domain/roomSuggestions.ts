@@ -12,7 +12,7 @@ const ROOM_KINDS = [
   { key: 'kitchen', icon: 'restaurant' },
   { key: 'bedroom', icon: 'bed' },
   { key: 'office', icon: 'briefcase' },
-  { key: 'courtyard', icon: 'flower' },
+  { key: 'courtyard', icon: 'sunny' },
   { key: 'bathroom', icon: 'water' },
   { key: 'garage', icon: 'car' },
   { key: 'garden', icon: 'leaf' },

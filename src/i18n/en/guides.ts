@@ -2,6 +2,6 @@ export const guides = {
   dismiss: 'Hide this tip',
   firstDevice: 'Tap + to add your first lock or switch.',
   nextDevice: 'Tap + to add another lock or switch.',
-  assignRoom: 'Tap Choose rooms to say where each device is.',
+  assignRoom: 'Tap Choose rooms to sort your devices.',
   arrangeRooms: 'Tap a device to move it to another room.',
 };

@@ -2,11 +2,11 @@ export const homeSettings = {
   list: {
     title: 'Homes',
     current: 'Current',
-    switchTo: 'Switch to {{name}}',
+    switchTo: 'Switch to this home',
     addTitle: 'Add a home',
-    createHint: 'For a second place that you look after',
+    createHint: 'A holiday home or an office',
     join: 'Join a home',
-    joinHint: 'With an invite code from someone else',
+    joinHint: 'With an invite code',
   },
   title: 'Home Settings',
   role: { owner: 'You own this home', admin: 'You are an admin here', member: 'You are a member here' },
@@ -23,7 +23,7 @@ export const homeSettings = {
     message:
       'Everyone loses access, and its devices are removed along with their unlock methods and timers. This can’t be undone.',
     exportTitle: 'Export the log first',
-    exportHint: 'You can’t open it afterwards',
+    exportHint: 'It goes with the home',
     confirm: 'Delete',
     success: '{{name}} was deleted',
   },

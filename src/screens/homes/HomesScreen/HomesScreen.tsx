@@ -36,7 +36,7 @@ export function HomesScreen({ navigation }: ScreenProps<'Homes'>) {
             onPress={() => navigation.navigate('CreateHome')}
           />
           <ListRow
-            icon="ticket"
+            icon="enter"
             title={t('homeSettings.list.join')}
             subtitle={t('homeSettings.list.joinHint')}
             disabled={!isOnline}

@@ -33,7 +33,7 @@ export function HomeCard({ home, isCurrent, onPress }: HomeCardProps) {
         <Button
           variant="text"
           icon="swap-horizontal"
-          label={t('homeSettings.list.switchTo', { name: home.name })}
+          label={t('homeSettings.list.switchTo')}
           onPress={() => selectHome(home.id)}
         />
       )}
