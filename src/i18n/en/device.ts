@@ -24,7 +24,7 @@ export const device = {
     action: { lock: 'Remove lock', switch: 'Remove switch' },
     title: 'Remove {{name}}?',
     message: {
-      lock: 'The fingerprints, passwords and cards added here stop opening it, so have its key at hand. Its history stays in your Unlock Log.',
+      lock: 'Fingerprints, passwords and cards added in Porchlight stop working, so have its key at hand. Any added at the lock itself keep working. Its history stays in your Unlock Log.',
       offlineLock: 'You can no longer open it from the app. Its history stays in your Unlock Log.',
       switch: 'Its timers are deleted. It still works at the wall, and you can add it again later.',
     },

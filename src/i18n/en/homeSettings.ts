@@ -21,7 +21,7 @@ export const homeSettings = {
     action: 'Delete home',
     title: 'Delete {{name}}?',
     message:
-      'Everyone loses access, and its devices are removed along with their unlock methods and timers. This can’t be undone.',
+      'Everyone loses access, and its devices are removed along with the unlock methods and timers added in Porchlight. This can’t be undone.',
     exportTitle: 'Export the log first',
     exportHint: 'It goes with the home',
     confirm: 'Delete',
