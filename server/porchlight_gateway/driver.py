@@ -63,7 +63,10 @@ class DeviceDriver(Protocol):
         """Read the state from the device itself. The gateway checks the deadline again afterwards."""
 
     async def unlock_bolt(self, hardware_id: str, command_id: UUID, remaining_seconds: float) -> None:
-        """Send one unlock that cannot execute after `remaining_seconds`. Its event carries `command_id`."""
+        """Send one unlock that cannot execute after `remaining_seconds`, directly after `probe_device`.
+
+        Returning confirms nothing. Only the lock's event does, and no other event may carry `command_id`.
+        """
 
     async def lock_bolt(self, hardware_id: str, remaining_seconds: float) -> None:
         """Send one lock command that cannot execute after `remaining_seconds`."""
@@ -72,7 +75,10 @@ class DeviceDriver(Protocol):
         """Switch the load on or off."""
 
     async def read_events(self, hardware_id: str, cursor: str | None) -> EventPage:
-        """Return all records after `cursor`, with a gap for any that the lock has discarded."""
+        """Return all records after `cursor`, with a gap for any that the lock has discarded.
+
+        A repeated read must give the same source ids. A switch has no records.
+        """
 
     async def commission_device(
         self, action: CommissionAction, report_stage: Callable[[CommissioningStage], None]
@@ -83,7 +89,10 @@ class DeviceDriver(Protocol):
         """Unpair the device, so that it can be commissioned again."""
 
     async def list_credentials(self, hardware_id: str) -> dict[int, MethodKind]:
-        """Return every occupied slot, including those of other controllers. Slots start at 1."""
+        """Return every occupied slot, from 1 to the capacity, including those of other controllers.
+
+        A credential keeps its slot, and one that replaces it at the lock must get a different slot.
+        """
 
     async def add_password(self, hardware_id: str, slot: int, password: str, *, enabled: bool) -> None:
         """Store a password in a free slot."""

@@ -1,4 +1,4 @@
-"""Sends lock and unlock commands only when they cannot take effect after their deadline."""
+"""Sends lock and unlock commands only while their retransmissions would end before their deadline."""
 
 import asyncio
 from datetime import UTC, datetime, timedelta
@@ -10,8 +10,8 @@ from porchlight_gateway.matter.clusters import Cluster, LockAttribute
 from porchlight_gateway.matter.lock_node import LockNode
 from porchlight_gateway.matter.store import SentUnlock
 
-# A command is two messages. Matter Server retransmits the timed request for about RETRANSMISSION_SECONDS,
-# and the lock itself rejects an invocation that follows it by more than the timed request's timeout.
+# A command is two messages. RETRANSMISSION_SECONDS is reserved for the first, the timed request. The lock
+# itself rejects the second if it follows the first by more than the timed request's timeout.
 RETRANSMISSION_SECONDS = 5
 MIN_TIMED_REQUEST_TIMEOUT_SECONDS = 1
 # The time in which an unlock's event can still occur: the deadline and the motor's travel.
@@ -22,14 +22,13 @@ BOLT_COMMAND_NAMES = frozenset({"lockDoor", "unlockDoor"})
 
 
 async def send_lock(node: LockNode, remaining_seconds: float) -> None:
-    _require_ready_lock(node)
     await _invoke_timed_command(node, "lockDoor", remaining_seconds)
 
 
 async def send_unlock(node: LockNode, command_id: UUID, remaining_seconds: float) -> None:
     """The preceding probe has read all earlier events, so the next unlock by this controller is ours."""
     stopwatch = Stopwatch()
-    _require_ready_lock(node)
+    _require_deliverable_command(node, remaining_seconds)
     record = node.record
     # The earlier command's event would be attributed to this one.
     if record.sent_unlocks and _is_event_expected(record.sent_unlocks[-1]):
@@ -49,20 +48,21 @@ async def send_unlock(node: LockNode, command_id: UUID, remaining_seconds: float
         node.tasks.start_task(_poll_for_event(node, unlock))
 
 
-def _require_ready_lock(node: LockNode) -> None:
+def _require_deliverable_command(node: LockNode, remaining_seconds: float) -> None:
     node.require_online()
     if not BOLT_COMMAND_NAMES.isdisjoint(node.unanswered_commands.values()):
         raise DeviceError("offline")
     # A command without a PIN would count towards the lock's wrong-code lockout.
     if node.attributes.get_lock_attribute(LockAttribute.REQUIRE_PIN_FOR_REMOTE_OPERATION):
         raise DeviceError("refused")
+    if remaining_seconds < RETRANSMISSION_SECONDS + MIN_TIMED_REQUEST_TIMEOUT_SECONDS:
+        raise DeviceError("refused")
 
 
 async def _invoke_timed_command(node: LockNode, command_name: str, remaining_seconds: float) -> None:
-    timeout_seconds = remaining_seconds - RETRANSMISSION_SECONDS
-    if timeout_seconds < MIN_TIMED_REQUEST_TIMEOUT_SECONDS:
-        raise DeviceError("refused")
-    await node.invoke_command(Cluster.DOOR_LOCK, command_name, {}, int(timeout_seconds * 1000))
+    _require_deliverable_command(node, remaining_seconds)
+    timeout_ms = int((remaining_seconds - RETRANSMISSION_SECONDS) * 1000)
+    await node.invoke_command(Cluster.DOOR_LOCK, command_name, {}, timeout_ms)
 
 
 def _is_event_expected(unlock: SentUnlock) -> bool:

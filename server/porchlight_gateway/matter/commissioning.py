@@ -115,6 +115,7 @@ class NodeCommissioner:
             return "device_not_found"
         if self._connection.server_info.bluetooth_enabled and action.wifi_ssid is None:
             return "wifi_required"
+        logger.warning("The device needs Matter Server's --bluetooth-adapter and a Wi-Fi password")
         return "unsupported"
 
     async def _remove_wifi_entries(self) -> None:

@@ -20,6 +20,7 @@ from porchlight_gateway.protocol.base import MethodKind
 # A scan costs a battery lock one request for each user. It catches changes that the lock did not report.
 USER_SCAN_INTERVAL_SECONDS = 3600
 ENROLLMENT_POLL_INTERVAL_SECONDS = 5
+VERIFICATION_TIMEOUT_SECONDS = 20
 
 logger = logging.getLogger(__name__)
 
@@ -37,6 +38,16 @@ class CredentialManager:
             # After the assignment, so that a slot is listed as free before another credential gets it.
             self._slot_map.discard_removed_entries(self._node.uncollected_event_number)
             return {entry.slot: entry.kind for entry in self._slot_map.list_current_entries() if entry.slot}
+
+    async def verify_slots(self) -> None:
+        """Scan the users if events are missing. Without a scan, the events after them have no slot."""
+        if self._slot_map.missing_event_number is None or not self._slot_map.entries:
+            return
+        # A scan that the lock refuses or answers slowly must not block its log.
+        with suppress(DeviceError, TimeoutError):
+            async with asyncio.timeout(VERIFICATION_TIMEOUT_SECONDS), self._synchronize_slot_map():
+                pass
+        self._node.require_online()
 
     async def add_password(self, slot: int, password: str, *, enabled: bool) -> None:
         node = self._node

@@ -16,6 +16,7 @@ from porchlight_gateway.matter.clusters import (
     OperationType,
     RootPath,
 )
+from porchlight_gateway.matter.credentials import CredentialManager
 from porchlight_gateway.matter.lock_node import LockNode
 from porchlight_gateway.matter.messages import LockEventData, NodeEvent, ReadResult, TimestampType
 from porchlight_gateway.protocol.events import EventGap, EventMethod, LockDenialReason, LockEvent, LogRecord
@@ -43,8 +44,9 @@ class EventCursor(BaseModel):
 
 
 class EventReader:
-    def __init__(self, node: LockNode) -> None:
+    def __init__(self, node: LockNode, credentials: CredentialManager) -> None:
         self._node = node
+        self._credentials = credentials
         self._last_read_at: datetime | None = None
 
     async def read_page(self, encoded_cursor: str | None) -> EventPage:
@@ -55,6 +57,7 @@ class EventReader:
         started_at = datetime.now(UTC)
         result = await node.read_events(cursor.overlap_event_number)
         times = _compute_event_times(result)
+        await self._credentials.verify_slots()
 
         records: dict[str, LogRecord] = {}
         gap_end_number = _find_gap_end_number(result.events, cursor)

@@ -94,5 +94,6 @@ class Fabric:
         if NodeAttributes(details).device_type != "lock":
             return MatterNode(key, details, self._context)
         node = LockNode(key, details, self._context)
-        self.locks[node.node_id] = MatterLock(node, EventReader(node), CredentialManager(node))
+        credentials = CredentialManager(node)
+        self.locks[node.node_id] = MatterLock(node, EventReader(node, credentials), credentials)
         return node

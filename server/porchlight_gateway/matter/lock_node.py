@@ -94,12 +94,13 @@ class LockNode(MatterNode):
         lock_events = [event for event in events if event.is_lock_event(self.attributes.endpoint_id)]
         for event in lock_events:
             self._apply_lock_event(event)
-        next_event_number = events[-1].event_number + 1
-        has_skipped_numbers = next_event_number - self.record.next_event_number > len(events)
-        self.record.next_event_number = next_event_number
+        missing_number = _find_missing_number(events, self.record.next_event_number)
+        if self.record.slot_map.missing_event_number is None:
+            self.record.slot_map.missing_event_number = missing_number
+        self.record.next_event_number = events[-1].event_number + 1
         self.save_record()
         self.report_state()
-        if has_skipped_numbers or any(self._is_foreign_change(event) for event in lock_events):
+        if missing_number is not None or any(self._is_foreign_change(event) for event in lock_events):
             self.user_scan_requested.set()
             if self.is_registered:
                 self._context.listener.handle_credentials_change(self.record.hardware_id)
@@ -138,3 +139,8 @@ class LockNode(MatterNode):
     def _mark_bolt_stalled(self) -> None:
         self._is_bolt_stalled = True
         self.report_state()
+
+
+def _find_missing_number(events: list[NodeEvent], start_event_number: int) -> int | None:
+    expected_events = enumerate(events, start_event_number)
+    return next((number for number, event in expected_events if event.event_number != number), None)

@@ -6,8 +6,19 @@ from pathlib import Path
 from typing import NoReturn
 
 MATTER_SERVER_VERSION = "1.6.2"
-# The default of 90 s holds a command for an unreachable lock and opens the door when the lock returns.
-CONNECTION_TIMEOUT_VARIABLES = {"MATTER_NETWORK_TIMING_DEFAULTCONNECTIONTIMEOUT": "3s"}
+# Parameters of matter.js. Each default lets an unlock reach the lock after its deadline.
+DELIVERY_VARIABLES = {
+    # By default a command waits 90 s for an unreachable node.
+    "MATTER_NETWORK_TIMING_DEFAULTCONNECTIONTIMEOUT": "3s",
+    # By default TCP is preferred, and a command then waits 35 s for the kernel's retransmissions.
+    # Without the preference, Matter Server still tries to reconnect over the disabled TCP.
+    "MATTER_NETWORK_TCP": "false",
+    "MATTER_NETWORK_TRANSPORTPREFERENCE": "udp",
+    # By default these add 1 to 1.5 s to the base retransmission interval, which is typically 0.3 s.
+    "MATTER_NETWORK_PROFILES_WIFI_ADDITIONALMRPDELAY": "0s",
+    "MATTER_NETWORK_PROFILES_THREAD_ADDITIONALMRPDELAY": "0s",
+    "MATTER_NETWORK_PROFILES_UNKNOWN_ADDITIONALMRPDELAY": "0s",
+}
 
 
 def get_socket_path(state_directory: Path) -> Path:
@@ -35,4 +46,4 @@ def exec_matter_server(state_directory: Path, extra_arguments: Sequence[str]) ->
         *extra_arguments,
     ]
     environment = {name: value for name, value in os.environ.items() if name.upper() != "GATEWAY_TOKEN"}
-    os.execvpe(arguments[0], arguments, environment | CONNECTION_TIMEOUT_VARIABLES)
+    os.execvpe(arguments[0], arguments, environment | DELIVERY_VARIABLES)

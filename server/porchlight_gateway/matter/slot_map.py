@@ -66,12 +66,14 @@ class SlotEntry(BaseModel):
         return self.credential in operation.credentials and len(user_indexes) <= 1
 
     def mark_removed(self, event_number: int) -> None:
-        if self.end_event_number is None:
+        if self.end_event_number is None or event_number < self.end_event_number:
             self.end_event_number = event_number
 
 
 class SlotMap(BaseModel):
     entries: list[SlotEntry] = Field(default_factory=list)
+    # The first missing event since the last `apply_users`. It may have replaced any credential.
+    missing_event_number: int | None = None
 
     def list_current_entries(self) -> list[SlotEntry]:
         return [entry for entry in self.entries if entry.end_event_number is None]
@@ -81,6 +83,8 @@ class SlotMap(BaseModel):
 
     def find_event_slot(self, event: NodeEvent, method: str) -> int | None:
         """Return the slot of the only credential that can have caused `event`."""
+        if self.missing_event_number is not None and event.event_number > self.missing_event_number:
+            return None
         slots = [
             entry.slot for entry in self.entries if entry.kind == method and entry.matches_operation(event)
         ]
@@ -116,6 +120,11 @@ class SlotMap(BaseModel):
                 entry.user_index = holders.pop(entry.credential).user_index
             else:
                 entry.mark_removed(next_event_number)
+        if self.missing_event_number is not None:
+            for entry in self.entries:
+                if entry.end_event_number is not None:
+                    entry.mark_removed(self.missing_event_number)
+            self.missing_event_number = None
         self.entries += [
             SlotEntry(credential=credential, user_index=user.user_index, start_event_number=next_event_number)
             for credential, user in holders.items()
