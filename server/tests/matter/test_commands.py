@@ -1,0 +1,191 @@
+import asyncio
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from porchlight.clock import get_current_time
+from tests.matter.payloads import LOCK_ID, OWN_SOURCE, REFUSAL, SWITCH_ID, TRANSPORT_FAILURE, VENDOR_SOURCE
+from tests.matter.scripted_server import NO_RESPONSE
+from tests.matter.support import cancel_after_request, expect_device_error, read_records, wait_for_condition
+
+pytestmark = pytest.mark.anyio
+
+COMMAND_ID = uuid4()
+
+
+async def send_unlock(driver, command_id=COMMAND_ID, remaining_seconds=10):
+    await driver.probe_device(LOCK_ID)
+    await driver.unlock_bolt(LOCK_ID, command_id, remaining_seconds)
+
+
+async def read_command_ids(driver):
+    return [record.command_id for record in await read_records(driver)]
+
+
+async def test_timed_request_leaves_time_for_retransmission(driver, server):
+    await driver.lock_bolt(LOCK_ID, 9)
+
+    assert server.list_arguments("lockDoor") == [
+        {
+            "node_id": 1,
+            "endpoint_id": 1,
+            "cluster_id": 257,
+            "command_name": "lockDoor",
+            "payload": {},
+            "timed_request_timeout_ms": 4000,
+        }
+    ]
+
+
+async def test_event_of_our_unlock_carries_its_command_id(driver, server):
+    await send_unlock(driver)
+    server.lock.record_unlock(**OWN_SOURCE)
+
+    assert await read_command_ids(driver) == [COMMAND_ID]
+
+
+async def test_response_alone_confirms_nothing(driver):
+    await send_unlock(driver)
+
+    assert await read_records(driver) == []
+
+
+@pytest.mark.parametrize(
+    "source",
+    [
+        VENDOR_SOURCE,
+        OWN_SOURCE | {"sourceNode": 7},
+        OWN_SOURCE | {"operationSource": 2},
+        OWN_SOURCE | {"fabricIndex": None},
+    ],
+)
+async def test_unlock_by_another_controller_gets_no_command_id(driver, server, source):
+    await send_unlock(driver)
+
+    server.lock.record_unlock(**source)
+    server.lock.record_unlock(**OWN_SOURCE)
+
+    assert await read_command_ids(driver) == [None, COMMAND_ID]
+
+
+async def test_uncollected_events_keep_their_own_command_ids(driver, server):
+    command_ids = [uuid4(), uuid4()]
+
+    for command_id in command_ids:
+        await send_unlock(driver, command_id)
+        server.lock.record_unlock(**OWN_SOURCE)
+
+    assert await read_command_ids(driver) == command_ids
+
+
+async def test_command_id_survives_a_gateway_restart(driver, start_driver, server):
+    server.responses["unlockDoor"] = NO_RESPONSE
+    await cancel_after_request(server, "unlockDoor", send_unlock(driver))
+    server.lock.record_unlock(**OWN_SOURCE)
+
+    assert await read_command_ids(await start_driver()) == [COMMAND_ID]
+
+
+async def test_collection_is_requested_repeatedly_when_node_event_is_lost(driver, listener):
+    await send_unlock(driver)
+
+    await wait_for_condition(lambda: listener.event_notifications[LOCK_ID] > 3)
+
+
+async def test_unlock_is_not_sent_to_an_unavailable_node(driver, server):
+    await server.update_node(1, available=False)
+    await wait_for_condition(lambda: not driver.get_state(LOCK_ID).online)
+
+    with expect_device_error("offline"):
+        await driver.unlock_bolt(LOCK_ID, COMMAND_ID, 10)
+
+    assert server.list_arguments("unlockDoor") == []
+
+
+async def test_unlock_is_not_sent_without_time_for_retransmission(driver, server):
+    with expect_device_error("refused"):
+        await send_unlock(driver, remaining_seconds=5.9)
+
+    assert server.list_arguments("unlockDoor") == []
+
+
+async def test_unlock_is_not_sent_to_a_lock_that_requires_a_pin(driver, server):
+    server.nodes[1]["attributes"]["1/257/51"] = True
+
+    with expect_device_error("refused"):
+        await send_unlock(driver)
+
+    assert server.list_arguments("unlockDoor") == []
+
+
+async def test_unlock_is_not_sent_while_an_earlier_command_is_unanswered(driver, server):
+    server.responses["lockDoor"] = NO_RESPONSE
+    await cancel_after_request(server, "lockDoor", driver.lock_bolt(LOCK_ID, 10))
+
+    with expect_device_error("offline"):
+        await send_unlock(driver)
+
+    assert server.list_arguments("unlockDoor") == []
+
+
+async def test_unlock_is_not_sent_while_the_previous_event_is_outstanding(driver, server):
+    await send_unlock(driver)
+
+    with expect_device_error("refused"):
+        await send_unlock(driver, uuid4())
+
+    assert len(server.list_arguments("unlockDoor")) == 1
+
+
+@pytest.mark.parametrize("clock_shift", [timedelta(seconds=21), timedelta(days=-1)])
+async def test_unlock_without_an_event_does_not_claim_the_next_one(driver, server, time_machine, clock_shift):
+    await send_unlock(driver, uuid4())
+    time_machine.move_to(get_current_time() + clock_shift)
+
+    await send_unlock(driver)
+    server.lock.record_unlock(**OWN_SOURCE)
+
+    assert await read_command_ids(driver) == [COMMAND_ID]
+
+
+async def test_refused_unlock_can_be_repeated_at_once(driver, server):
+    server.responses["unlockDoor"] = REFUSAL
+
+    for _ in range(2):
+        with expect_device_error("refused"):
+            await send_unlock(driver, uuid4())
+
+    assert len(server.list_arguments("unlockDoor")) == 2
+
+
+async def test_transport_failure_is_an_unknown_outcome_and_is_not_retried(driver, server):
+    server.responses["unlockDoor"] = TRANSPORT_FAILURE
+
+    with pytest.raises(TimeoutError):
+        await send_unlock(driver)
+
+    await wait_for_condition(lambda: driver.get_state(LOCK_ID).online)
+    assert len(server.list_arguments("unlockDoor")) == 1
+
+
+async def test_disconnection_during_an_unlock_is_an_unknown_outcome(driver, server):
+    server.responses["unlockDoor"] = NO_RESPONSE
+    unlock_task = asyncio.create_task(send_unlock(driver))
+    await wait_for_condition(lambda: server.list_arguments("unlockDoor"))
+
+    await server.close_socket()
+
+    with pytest.raises(TimeoutError):
+        await unlock_task
+
+
+@pytest.mark.parametrize(("power", "command_name"), [(True, "on"), (False, "off")])
+async def test_set_power_sends_the_command_and_reads_the_result(driver, server, power, command_name):
+    server.nodes[2]["attributes"]["1/6/0"] = power
+
+    await driver.set_power(SWITCH_ID, power)
+
+    (arguments,) = server.list_arguments(command_name)
+    assert (arguments["node_id"], arguments["cluster_id"]) == (2, 6)
+    assert driver.get_state(SWITCH_ID).power is power

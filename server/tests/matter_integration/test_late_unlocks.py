@@ -1,0 +1,84 @@
+import json
+from pathlib import Path
+
+import pytest
+from websockets.sync.client import unix_connect
+
+from porchlight_gateway.matter.bolt import MIN_TIMED_REQUEST_TIMEOUT_SECONDS, RETRANSMISSION_SECONDS
+from porchlight_gateway.matter.server_process import get_socket_path
+from tests.support.sockets import JsonSocket
+
+# Above the 15 s in which a send fails, and below the 90 s for which the default settings hold a command.
+COMMAND_FAILURE_TIMEOUT_SECONDS = 45
+
+
+class MatterServerClient(JsonSocket):
+    """Sends an unlock without the driver's probe, as if the lock had failed just after it."""
+
+    def send_command(self, command, **arguments):
+        self.send_message({"message_id": "1", "command": command, "args": arguments})
+
+    def receive_response(self, timeout_seconds=COMMAND_FAILURE_TIMEOUT_SECONDS):
+        return json.loads(self.connection.recv(timeout_seconds))
+
+    def send_unlock(self):
+        self.send_command("get_nodes")
+        node_id = max(node["node_id"] for node in self.receive_response()["result"])
+        self.send_command(
+            "device_command",
+            node_id=node_id,
+            endpoint_id=3,
+            cluster_id=257,
+            command_name="unlockDoor",
+            payload={},
+        )
+
+
+@pytest.fixture
+def matter_client(deployment, lock):
+    socket_path = get_socket_path(Path(deployment.variables["GATEWAY_STATE_DIRECTORY"]))
+    with unix_connect(str(socket_path), "ws://localhost/ws", max_size=None) as connection:
+        client = MatterServerClient(connection)
+        client.receive_response()
+        assert lock.send_command("lock").is_success
+        yield client
+
+
+def test_unlock_of_an_unreachable_lock_never_opens_it(lock, virtual_lock):
+    virtual_lock.call_operation("setReachable", False)
+
+    responses = [lock.send_command("unlock"), lock.send_command("unlock")]
+    virtual_lock.call_operation("setReachable", True)
+    lock.wait_for_online()
+    assert lock.send_command("lock").is_success
+
+    assert [response.json()["code"] for response in responses] == ["offline", "offline"]
+    assert virtual_lock.call_operation("getUnlockCommandCount") == 0
+    assert lock.wait_for_events(2) == [("remote", "denied", "Alex")] * 2
+
+
+def test_matter_server_stops_retransmitting_before_the_deadline(matter_client, lock, virtual_lock):
+    virtual_lock.call_operation("setReachable", False)
+
+    matter_client.send_unlock()
+    with pytest.raises(TimeoutError):
+        matter_client.receive_response(RETRANSMISSION_SECONDS + MIN_TIMED_REQUEST_TIMEOUT_SECONDS)
+    virtual_lock.call_operation("setReachable", True)
+
+    assert "error_code" in matter_client.receive_response()
+    assert virtual_lock.call_operation("getUnlockCommandCount") == 0
+
+
+def test_matter_server_holds_no_command_for_an_unreachable_lock(matter_client, lock, virtual_lock):
+    virtual_lock.call_operation("setReachable", False)
+
+    # The first failure closes the session. The default settings would hold the second command.
+    for _ in range(2):
+        matter_client.send_unlock()
+        assert matter_client.receive_response()["error_code"] == 0
+    virtual_lock.restart_process()
+    virtual_lock.attempt_unlock("000000")
+
+    # This event crossed the new session, on which a held command would have been sent.
+    assert lock.wait_for_events(1) == [("password", "denied", None)]
+    assert virtual_lock.call_operation("getUnlockCommandCount") == 0
