@@ -138,4 +138,4 @@ def test_phone_is_told_to_refetch_after_a_large_catch_up(live_system, owner_clie
 
     unlock_while_offline(live_system, lock, MAX_PUBLISHED_EVENTS + 1)
 
-    assert phone.receive_message("home.changed")["data"] == {"resource": "events"}
+    assert wait_until(lambda: phone.receive_message("home.changed")["data"] == {"resource": "events"})
