@@ -1,6 +1,6 @@
 import { IconButton as PaperIconButton } from 'react-native-paper';
 
-import { MIN_TARGET_SIZE, radii, useTheme } from '@/theme';
+import { DISABLED_OPACITY, MIN_TARGET_SIZE, radii, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -24,11 +24,17 @@ export function IconButton({ icon, label, onPress, variant = 'plain', disabled }
   return (
     <PaperIconButton
       {...variants[variant]}
-      icon={({ color }) => <Icon name={icon} size={24} color={disabled ? colors.text : color} />}
+      icon={({ color }) => <Icon name={icon} size={24} color={color} />}
       accessibilityLabel={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={{ width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, margin: 0, borderRadius: radii.pill }}
+      style={{
+        width: MIN_TARGET_SIZE,
+        height: MIN_TARGET_SIZE,
+        margin: 0,
+        borderRadius: radii.pill,
+        opacity: disabled ? DISABLED_OPACITY : 1,
+      }}
     />
   );
 }

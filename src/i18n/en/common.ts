@@ -47,6 +47,6 @@ export const common = {
     label: 'Time zone',
     cityTime: '{{city}} time',
     search: 'Search for a city',
-    noMatches: 'No city matches. Try the nearest large city or the capital.',
+    noMatches: 'Nothing matches. Try your country or the nearest large city.',
   },
 };
