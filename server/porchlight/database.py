@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any, ClassVar, Literal
 from uuid import UUID
 
-from sqlalchemy import URL, DateTime, MetaData, Text, create_engine, make_url
+from sqlalchemy import URL, DateTime, MetaData, Text, create_engine, exc, make_url
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column, sessionmaker
 from uuid_utils.compat import uuid7
 
@@ -20,6 +20,8 @@ ENGINE_OPTIONS: dict[str, Any] = {
     "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
 }
 SESSION_OPTIONS: dict[str, Any] = {"expire_on_commit": False}
+# A lost or refused connection, and an exhausted pool.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 SessionFactory = sessionmaker[Session]
 

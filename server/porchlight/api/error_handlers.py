@@ -5,10 +5,9 @@ import logging
 from flask import Flask, Response, jsonify, request
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import BadRequest, HTTPException, RequestEntityTooLarge
 
+from porchlight.database import DATABASE_UNAVAILABLE_ERRORS
 from porchlight.errors import ApiError, InvalidFieldError
 from porchlight.schemas import ErrorResponse
 
@@ -40,8 +39,8 @@ def register_error_handlers(app: Flask) -> None:
     app.before_request(_parse_body)
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(HTTPException, _handle_http_error)
-    app.register_error_handler(OperationalError, _handle_database_error)
-    app.register_error_handler(PoolTimeoutError, _handle_database_error)
+    for error_class in DATABASE_UNAVAILABLE_ERRORS:
+        app.register_error_handler(error_class, _handle_database_error)
 
 
 def handle_validation_error(error: ValidationError) -> Response:

@@ -24,8 +24,12 @@ def create_command_error(code: CommandError, device_type: DeviceType) -> ApiErro
     return error_class(code, message.format(device_type=device_type))
 
 
+def create_no_response_error(device_type: DeviceType) -> ApiError:
+    return DeviceTimeoutError("no_response", f"{device_type.capitalize()} did not respond")
+
+
 def require_success(command: Command, device_type: DeviceType) -> None:
     if command.error is not None:
         raise create_command_error(command.error, device_type)
     if command.status != "succeeded":
-        raise DeviceTimeoutError("no_response", f"{device_type.capitalize()} did not respond")
+        raise create_no_response_error(device_type)

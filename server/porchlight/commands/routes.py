@@ -1,3 +1,4 @@
+import logging
 from typing import cast
 from uuid import UUID
 
@@ -7,9 +8,10 @@ from porchlight.api.blueprints import create_blueprint
 from porchlight.api.request import get_context, get_current_user, get_request_time, get_session
 from porchlight.commands.device_control import BoltRequest, request_bolt_command, request_power_command
 from porchlight.commands.models import Command
-from porchlight.commands.outcomes import create_command_error, require_success
+from porchlight.commands.outcomes import create_command_error, create_no_response_error, require_success
 from porchlight.commands.schemas import BoltCommandBody, SetPowerBody
 from porchlight.commands.waiters import WaiterRegistry
+from porchlight.database import DATABASE_UNAVAILABLE_ERRORS
 from porchlight.devices.models import Device
 from porchlight.devices.schemas import DeviceResponse
 from porchlight.devices.serializers import serialize_device
@@ -19,6 +21,7 @@ from porchlight.schemas import IdPath
 from porchlight_gateway.protocol.commands import LockAction, UnlockAction
 
 blueprint = create_blueprint("commands")
+logger = logging.getLogger(__name__)
 
 
 @blueprint.post("/devices/<uuid:id>/unlock", responses={200: DeviceResponse})
@@ -64,9 +67,16 @@ def _move_bolt(lock_id: UUID, action: UnlockAction | LockAction, body: BoltComma
 
 def _wait_for_device(command: Command, device: Device, membership: Membership) -> DeviceResponse:
     session = get_session()
-    _get_waiter_registry().commit_and_wait(session, command)
-    require_success(command, device.type)
-    session.refresh(device)
+    # A failed transaction expires the loaded attributes.
+    device_type = device.type
+    try:
+        _get_waiter_registry().commit_and_wait(session, command)
+        require_success(command, device_type)
+        session.refresh(device)
+    except DATABASE_UNAVAILABLE_ERRORS as error:
+        # The command may have executed, so the response must not be a refusal.
+        logger.error("Outcome of a command could not be read: %s", error)
+        raise create_no_response_error(device_type) from None
     return serialize_device(device, membership)
 
 
