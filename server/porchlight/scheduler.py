@@ -10,6 +10,7 @@ from porchlight.commands.service import expire_overdue_commands
 from porchlight.context import ServerContext
 from porchlight.database import SessionFactory, create_session_factory
 from porchlight.devices.state import mark_silent_devices_offline
+from porchlight.gateways.leases import close_expired_connections
 from porchlight.jobs import Job
 from porchlight.notifications import jobs as notification_jobs
 from porchlight.rate_limits.service import delete_expired_counters
@@ -23,6 +24,7 @@ JOBS = [
     *notification_jobs.JOBS,
     Job("expire-commands", 1, lambda session, _: expire_overdue_commands(session)),
     Job("detect-offline-devices", 5, lambda session, _: mark_silent_devices_offline(session)),
+    Job("close-expired-connections", 2, lambda session, _: close_expired_connections(session)),
     Job("delete-expired-codes", 600, lambda session, _: delete_expired_codes(session)),
     Job("delete-expired-sessions", 3600, lambda session, _: delete_expired_sessions(session)),
     Job("delete-expired-counters", 3600, lambda session, _: delete_expired_counters(session)),

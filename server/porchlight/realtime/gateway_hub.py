@@ -1,6 +1,7 @@
 """The gateway sockets of one realtime process."""
 
 import asyncio
+import logging
 from contextlib import closing
 from dataclasses import dataclass, field
 
@@ -11,7 +12,7 @@ from porchlight.clock import get_current_time
 from porchlight.commands.models import METHOD_COMMAND_TYPES
 from porchlight.commands.service import list_pending_commands
 from porchlight.crypto import Keyring
-from porchlight.gateways import connections
+from porchlight.gateways import connections, leases
 from porchlight.gateways.dispatch import handle_gateway_messages
 from porchlight.gateways.service import publish_gateway_change
 from porchlight.realtime.gateway_reader import GatewayReader
@@ -22,6 +23,8 @@ from porchlight_gateway.protocol.connection import HelloMessage, WelcomeMessage
 
 MAX_QUEUE_LENGTH = 16_384
 DRAIN_POLL_INTERVAL_SECONDS = 0.1
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -74,6 +77,15 @@ class GatewayHub:
     def refresh_all_gateways(self) -> None:
         for gateway in self._gateways.values():
             gateway.refresh_requested.set()
+
+    async def renew_leases_periodically(self) -> None:
+        while True:
+            await asyncio.sleep(leases.LEASE_RENEWAL_INTERVAL_SECONDS)
+            open_connections = [gateway.connection for gateway in self._gateways.values()]
+            try:
+                await self._transactions.run(leases.renew_leases, open_connections)
+            except Exception:
+                logger.exception("Leases of %d gateway connections were not renewed", len(open_connections))
 
     async def wait_for_pending_commands(self) -> None:
         """Method commands are not awaited: no request is blocked on one, and an enrollment takes long."""

@@ -9,14 +9,13 @@ from contextlib import asynccontextmanager, suppress
 from http import HTTPStatus
 
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 from websockets.asyncio.server import Server, ServerConnection, serve
 from websockets.exceptions import ConnectionClosed
 from websockets.frames import CloseCode
 from websockets.http11 import Request, Response
 
 from porchlight.context import ServerContext
-from porchlight.database import SessionFactory, create_session_factory
+from porchlight.database import DATABASE_UNAVAILABLE_ERRORS, SessionFactory, create_session_factory
 from porchlight.errors import UnauthorizedError
 from porchlight.pubsub import Channel, listen_for_notifications
 from porchlight.realtime.gateway_hub import GatewayHub
@@ -47,7 +46,7 @@ class RealtimeServer:
     async def serve_sockets(self) -> AsyncIterator[Server]:
         """Accept sockets while the context is open. On exit, pending commands get time to finish."""
         async with (
-            self._listen_for_notifications(),
+            self._run_background_tasks(),
             serve(
                 self._serve_socket,
                 self._settings.listen_host,
@@ -61,11 +60,11 @@ class RealtimeServer:
         ):
             yield server
             server.server.close()
-            with suppress(TimeoutError, OperationalError):
+            with suppress(TimeoutError, *DATABASE_UNAVAILABLE_ERRORS):
                 await asyncio.wait_for(self._gateways.wait_for_pending_commands(), DRAIN_TIMEOUT_SECONDS)
 
     @asynccontextmanager
-    async def _listen_for_notifications(self) -> AsyncIterator[None]:
+    async def _run_background_tasks(self) -> AsyncIterator[None]:
         listener_task = asyncio.create_task(
             listen_for_notifications(
                 self._settings.database_url,
@@ -74,12 +73,14 @@ class RealtimeServer:
                 on_connect=self._recover_lost_notifications,
             )
         )
+        lease_task = asyncio.create_task(self._gateways.renew_leases_periodically())
         try:
             await self._is_listening.wait()
             yield
         finally:
             listener_task.cancel()
-            await asyncio.wait([listener_task])
+            lease_task.cancel()
+            await asyncio.wait([listener_task, lease_task])
 
     def _route_notification(self, channel: Channel, key: str, body: str) -> None:
         match channel:
@@ -105,7 +106,7 @@ class RealtimeServer:
             await socket.close(UNAUTHORIZED_CLOSE_CODE, "token is invalid, revoked or in use elsewhere")
         except* (ValidationError, TimeoutError):
             await socket.close(CloseCode.POLICY_VIOLATION, "the first message must authenticate")
-        except* OperationalError as errors:
+        except* DATABASE_UNAVAILABLE_ERRORS as errors:
             logger.error("Database unavailable: %s", errors.exceptions[0])
             await socket.close(CloseCode.TRY_AGAIN_LATER, "database unavailable")
         except* ConnectionClosed:
