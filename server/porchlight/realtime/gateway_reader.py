@@ -51,4 +51,6 @@ class GatewayReader:
             try:
                 return gateway_message_adapter.validate_json(await self._socket.recv())
             except ValidationError as error:
-                logger.warning("Invalid message from gateway %s: %s", self._gateway_id, error)
+                # The error can quote the message's type, so it is escaped and truncated.
+                details = error.errors(include_url=False, include_context=False, include_input=False)
+                logger.warning("Invalid message from gateway %s: %.500r", self._gateway_id, details)

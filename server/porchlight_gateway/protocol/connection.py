@@ -26,7 +26,7 @@ class WelcomeMessage(ProtocolModel):
 
 class HeartbeatMessage(ProtocolModel):
     type: Literal["heartbeat"] = "heartbeat"
-    reachable_device_ids: list[UUID]
+    reachable_device_ids: list[UUID] = Field(fail_fast=True)
 
 
 class HeartbeatAckMessage(ProtocolModel):

@@ -38,7 +38,7 @@ class CredentialsMessage(ProtocolModel):
 
     type: Literal["credentials"] = "credentials"
     device_id: UUID
-    credentials: list[ReportedCredential]
+    credentials: list[ReportedCredential] = Field(fail_fast=True)
 
 
 class EnrollmentProgressMessage(ProtocolModel):

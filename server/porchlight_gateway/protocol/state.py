@@ -13,9 +13,9 @@ Limit = Annotated[int, Field(ge=0, le=65_535)]
 
 
 class LockCapabilities(ProtocolModel):
-    method_kinds: list[MethodKind]
+    method_kinds: list[MethodKind] = Field(fail_fast=True)
     # The subset of method_kinds whose enrollment a person must start at the lock.
-    local_enrollment_kinds: list[MethodKind]
+    local_enrollment_kinds: list[MethodKind] = Field(fail_fast=True)
     method_capacity: Limit
     min_password_length: Limit
     max_password_length: Limit
@@ -42,4 +42,4 @@ class StateMessage(ProtocolModel):
     """A part of the snapshot after the handshake, or a later change."""
 
     type: Literal["state"] = "state"
-    reports: list[DeviceReport] = Field(max_length=MAX_REPORTS_PER_MESSAGE)
+    reports: list[DeviceReport] = Field(max_length=MAX_REPORTS_PER_MESSAGE, fail_fast=True)
