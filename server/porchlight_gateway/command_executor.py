@@ -44,6 +44,7 @@ class CommandExecutor:
         self._credential_editor = credential_editor
         self._clock = clock
         self._send_message = send_message
+        self._unexpired_results: dict[UUID, CommandResultMessage] = {}
 
     async def execute_command(self, command: CommandMessage) -> None:
         if not self._commands.claim_command(command.id, command.deadline, self._clock.get_time()):
@@ -58,6 +59,15 @@ class CommandExecutor:
         except DeviceError as error:
             result = CommandResultMessage(command_id=command.id, error=error.code)
         if result is not None:
+            self._send_message(result)
+            self._unexpired_results[command.id] = result
+            asyncio.get_running_loop().call_later(
+                self._clock.get_remaining_seconds(command.deadline), self._unexpired_results.pop, command.id
+            )
+
+    def resend_results(self) -> None:
+        """Results are not acknowledged, so a connection can lose one. The server ignores a duplicate."""
+        for result in self._unexpired_results.values():
             self._send_message(result)
 
     async def _execute_action(self, command: CommandMessage) -> CommandResultMessage | None:

@@ -66,6 +66,7 @@ class Gateway:
                 self._bindings.apply_message(message)
                 bindings = self._bindings.list_bindings()
                 self._report_states(bindings)
+                self._executor.resend_results()
                 for binding in bindings:
                     self._reporter.report_credentials(binding.device_id)
                     self._synchronize_device(binding)

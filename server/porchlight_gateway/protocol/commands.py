@@ -94,7 +94,7 @@ class CommandMessage(ProtocolModel):
 
 
 class CommandResultMessage(ProtocolModel):
-    """A definite outcome; an unknown outcome has no message.
+    """A definite outcome, repeated after each `bindings` until the deadline. An unknown one has no message.
 
     A successful unlock has no result either: the lock's event, which carries the command id, confirms it.
     """
