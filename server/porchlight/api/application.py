@@ -25,6 +25,11 @@ class PydanticJsonProvider(JSONProvider):
 class Application(OpenAPI):
     json_provider_class = PydanticJsonProvider
 
+    def __init__(self, *args: Any, **kwargs: Any) -> None:  # noqa: ANN401
+        super().__init__(*args, **kwargs)
+        # Otherwise a path with an empty parameter, such as /alerts//read, redirects to another route.
+        self.url_map.merge_slashes = False
+
     def dispatch_request(self) -> ResponseReturnValue:
         """Commit after a route returns. After an exception, closing the session rolls back."""
         return_value = super().dispatch_request()
