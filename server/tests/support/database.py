@@ -2,6 +2,7 @@
 
 from sqlalchemy import text
 
+from porchlight.database import Base
 from tests.support.waiting import wait_until
 
 OTHER_CONNECTIONS = """
@@ -26,3 +27,9 @@ def wait_for_blocked_transaction(session):
 def terminate_other_connections(session):
     session.execute(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {OTHER_CONNECTIONS}"))
     session.commit()
+
+
+def read_all_rows(connection):
+    """Return the table name and the text of every row."""
+    queries = [f"SELECT '{table}', CAST({table} AS text) FROM {table}" for table in Base.metadata.tables]
+    return set(connection.execute(text(" UNION ALL ".join(queries))))
