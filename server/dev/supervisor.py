@@ -46,9 +46,9 @@ class DevServer:
             for name in reversed(list(self.processes)):
                 self.stop_process(name)
 
-    def start_process(self, name: str) -> None:
+    def create_environment(self) -> dict[str, str]:
         settings = self.settings
-        environment = os.environ | {
+        return os.environ | {
             "DATABASE_URL": settings.database_url,
             "DEV_STATE_DIRECTORY": str(settings.dev_state_directory.resolve()),
             "API_WORKER_COUNT": str(settings.api_worker_count),
@@ -56,8 +56,10 @@ class DevServer:
             "REALTIME_PORT": str(settings.realtime_port),
             "SIMULATOR_PORT": str(settings.simulator_port),
         }
+
+    def start_process(self, name: str) -> None:
         command = [sys.executable, "-m", "dev.process", name]
-        self.processes[name] = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment)
+        self.processes[name] = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=self.create_environment())
 
     def stop_process(self, name: str, signal_number: int = signal.SIGINT) -> None:
         """Send `signal_number`, then kill the process and its children if they are still running."""
@@ -105,15 +107,19 @@ def use_temporary_state(settings: DevSettings) -> Iterator[DevSettings]:
 @contextmanager
 def run_temporary_server(api_worker_count: int = 1) -> Iterator[DevServer]:
     """Run a dev server with temporary state on free ports."""
+    settings = create_free_port_settings(api_worker_count)
+    with use_temporary_state(settings) as temporary_settings, DevServer(temporary_settings).run() as server:
+        yield server
+
+
+def create_free_port_settings(api_worker_count: int) -> DevSettings:
     api_port, realtime_port, simulator_port = find_free_ports(3)
-    settings = DevSettings(
+    return DevSettings(
         api_port=api_port,
         realtime_port=realtime_port,
         simulator_port=simulator_port,
         api_worker_count=api_worker_count,
     )
-    with use_temporary_state(settings) as temporary_settings, DevServer(temporary_settings).run() as server:
-        yield server
 
 
 def find_free_ports(port_count: int) -> list[int]:

@@ -10,9 +10,8 @@ from dev.simulator.device import SimulatedDevice
 from dev.simulator.driver import SimulatedDriver
 from dev.simulator.registry import DeviceRegistry
 from porchlight.gateways.service import publish_gateway_change, register_gateway
-from porchlight.realtime.server import GATEWAY_PATH, RealtimeServer
+from porchlight.realtime.server import GATEWAY_PATH, PHONE_PATH, RealtimeServer
 from porchlight_gateway.gateway import Gateway
-from porchlight_gateway.protocol.base import PROTOCOL_VERSION
 from porchlight_gateway.storage.database import GatewayDatabase
 from tests.support.sockets import JsonSocket
 from tests.support.waiting import wait_until
@@ -107,18 +106,11 @@ class LiveSystem:
         return JsonSocket(self._exit_stack.enter_context(connect(self.url + path)))
 
     def connect_phone(self, token):
-        socket = self.open_socket("/ws")
-        socket.send_message({"type": "auth", "token": token})
-        socket.receive_message("ready")
-        return socket
+        return self.open_socket(PHONE_PATH).authenticate_phone(token)
 
     def connect_scripted_gateway(self, home):
         """Connect as the gateway of `home`, for a test that sends the protocol's messages itself."""
-        socket = self.open_socket("/gateway/ws")
-        token = self._factory.gateway_tokens[home.id]
-        socket.send_message({"type": "hello", "protocolVersion": PROTOCOL_VERSION, "token": token})
-        socket.receive_message("bindings")
-        return socket
+        return self.open_socket(GATEWAY_PATH).authenticate_gateway(self._factory.gateway_tokens[home.id])
 
     def _has_gateway_socket(self):
         return any(socket.request.path == GATEWAY_PATH for socket in self._socket_server.connections)

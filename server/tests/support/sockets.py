@@ -6,12 +6,23 @@ import time
 import pytest
 from websockets.exceptions import ConnectionClosed
 
+from porchlight_gateway.protocol.base import PROTOCOL_VERSION
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
 class JsonSocket:
     def __init__(self, connection):
         self.connection = connection
+
+    def authenticate_phone(self, token):
+        self.send_message({"type": "auth", "token": token})
+        self.receive_message("ready")
+        return self
+
+    def authenticate_gateway(self, token):
+        self.send_message({"type": "hello", "protocolVersion": PROTOCOL_VERSION, "token": token})
+        self.receive_message("bindings")
+        return self
 
     def send_message(self, message):
         self.connection.send(json.dumps(message, default=str))

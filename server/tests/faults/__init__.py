@@ -1,0 +1,1 @@
+"""Faults of real processes. This file limits the `cluster` fixture's scope to the package."""
