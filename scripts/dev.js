@@ -15,6 +15,8 @@ const { result } = concurrently(
       name: 'app',
       command: `expo start dev --dev-client --port ${PREVIEW_PORT} ${DEV_HOST ? '--lan' : '--localhost'}`,
       env: {
+        // The project uses no Expo account or service.
+        EXPO_OFFLINE: '1',
         EXPO_PUBLIC_DEV_HOST: DEV_HOST,
         EXPO_PUBLIC_API_PORT: API_PORT,
         EXPO_PUBLIC_REALTIME_PORT: REALTIME_PORT,
