@@ -109,7 +109,11 @@ class NodeCommissioner:
 
     async def _diagnose_failed_discovery(self, action: CommissionAction) -> DeviceErrorCode:
         """A QR code says whether its device can be on the network before it is commissioned."""
-        result = await self._connection.send_command("parse_onboarding_payload", code=action.setup_code)
+        try:
+            result = await self._connection.send_command("parse_onboarding_payload", code=action.setup_code)
+        except MatterError:
+            # An unhandled MatterError is logged with its `details`.
+            return "device_not_found"
         payloads = ParsedSetupCode.model_validate(result).payloads
         if not payloads or payloads[0].discovery_capabilities & IP_NETWORK_DISCOVERY_FLAG:
             return "device_not_found"

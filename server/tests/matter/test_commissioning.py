@@ -149,6 +149,14 @@ async def test_setup_code_explains_a_failed_search_of_the_network(
         await commission_device(await start_driver(), wifi_ssid=wifi_ssid)
 
 
+async def test_failed_diagnosis_keeps_the_original_cause(driver, server):
+    server.responses["commission_with_code"] = NOT_DISCOVERED
+    server.responses["parse_onboarding_payload"] = {"error_code": 8, "details": f"Invalid code {SETUP_CODE}"}
+
+    with expect_device_error("device_not_found"):
+        await commission_device(driver)
+
+
 async def test_node_that_joins_after_a_cancellation_is_removed(driver, server):
     server.responses["commission_with_code"] = NO_RESPONSE
     await cancel_after_request(server, "commission_with_code", commission_device(driver))
