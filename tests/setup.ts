@@ -2,7 +2,10 @@ import { setUpTests } from 'react-native-reanimated';
 
 import '@/i18n';
 
+import { installFakeAppState } from './support/appState';
+
 setUpTests();
+beforeEach(installFakeAppState);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

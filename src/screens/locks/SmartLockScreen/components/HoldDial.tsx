@@ -6,10 +6,13 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { HOLD_DURATION_MS } from '@/config/timings';
 import { DIAL_ACTIONS, type DialAction, type DialState } from '@/domain/dialState';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
 
 import { DialFace } from './DialFace';
 
 const MAX_FINGER_TRAVEL = 40;
+/** A gesture event that is older was queued while JavaScript was blocked or suspended. */
+const GESTURE_TIMEOUT_MS = HOLD_DURATION_MS + 2_000;
 
 interface HoldDialProps {
   state: DialState;
@@ -22,12 +25,17 @@ interface HoldDialProps {
 export function HoldDial({ state, lockName, isHolding, onHoldingChange, onAction }: HoldDialProps) {
   const { t } = useTranslation();
   const actions = DIAL_ACTIONS[state];
-  const stateAtTouchStart = useSharedValue(state);
+  const { beginTouch, isTouchValid } = useTouchGuard(state, GESTURE_TIMEOUT_MS);
   const isPressed = useSharedValue(false);
+  const label = t(actions?.hold === 'lock' ? 'lock.lockNamed' : 'lock.unlockNamed', { name: lockName });
 
-  /** Ignores a gesture during which the state changed, so that a press meant to lock can never unlock. */
+  /** A press that was meant to lock never unlocks, and a hold never unlocks late. */
   function completeGesture(gesture: 'tap' | 'hold'): void {
-    if (actions && stateAtTouchStart.get() === state) onAction(actions[gesture]);
+    if (actions && isTouchValid()) onAction(actions[gesture]);
+  }
+
+  function handleScreenReaderAction(): void {
+    if (actions) onAction(actions.screenReader);
   }
 
   const hold = Gesture.LongPress()
@@ -37,7 +45,7 @@ export function HoldDial({ state, lockName, isHolding, onHoldingChange, onAction
     .maxDistance(MAX_FINGER_TRAVEL)
     .runOnJS(true)
     .onBegin(() => {
-      stateAtTouchStart.set(state);
+      beginTouch();
       isPressed.set(true);
       onHoldingChange(actions?.tap === 'showHint');
       void impactAsync(ImpactFeedbackStyle.Light);
@@ -66,11 +74,13 @@ export function HoldDial({ state, lockName, isHolding, onHoldingChange, onAction
         accessible
         testID="lock-dial"
         role="button"
-        aria-label={t(actions?.hold === 'lock' ? 'lock.lockNamed' : 'lock.unlockNamed', { name: lockName })}
+        aria-label={label}
         aria-disabled={!actions}
         aria-busy={state === 'unlocking' || state === 'locking'}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => actions && onAction(actions.screenReader)}
+        accessibilityActions={[{ name: 'activate', label }]}
+        onAccessibilityAction={handleScreenReaderAction}
+        // VoiceOver's double tap arrives here, not as the `activate` action.
+        onAccessibilityTap={handleScreenReaderAction}
       >
         <DialFace state={state} isHolding={isHolding} isPressed={isPressed} />
       </View>
