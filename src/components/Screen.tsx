@@ -3,6 +3,7 @@ import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInitialKeyboardHeight } from '@/hooks/useInitialKeyboardHeight';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createStyles, spacing } from '@/theme';
 
@@ -24,12 +25,18 @@ export function Screen({ header, footer, refreshable, layout = 'list', children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
+  const initialKeyboardHeight = useInitialKeyboardHeight();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const paddingHorizontal = layout === 'form' ? spacing.xl : spacing.lg;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the padding below already includes.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { paddingTop: insets.top, marginBottom: initialKeyboardHeight }]}
+    >
       <OfflineBanner />
       {header}
       {layout === 'custom' ? (

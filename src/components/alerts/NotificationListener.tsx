@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -9,13 +10,19 @@ import { useServices } from '@/services/services';
 export function NotificationListener() {
   const navigation = useNavigation();
   const { notifications } = useServices();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   useLiveAlerts();
   useLocalNotifications();
   usePushTokenRegistration();
 
   useEffect(
-    () => notifications.subscribeToTaps(() => navigation.navigate('Alerts')),
-    [notifications, navigation],
+    () =>
+      notifications.subscribeToTaps(() => {
+        // A sheet lies above every screen, so it would cover the inbox.
+        dismissSheets();
+        navigation.navigate('Alerts');
+      }),
+    [notifications, navigation, dismissSheets],
   );
   return null;
 }

@@ -46,6 +46,13 @@ interface CodeFieldProps extends TextInputProps {
   error?: string;
 }
 
+/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
+function parseInput(text: string, previousCode: string, length: number): string {
+  const code = normalizeCode(text);
+  const appendedCode = code.startsWith(previousCode) ? code.slice(previousCode.length) : '';
+  return (appendedCode.length >= length ? appendedCode : code).slice(0, length);
+}
+
 /** One invisible input over the tiles, so that paste and autofill work. Spaces and dashes are dropped. */
 export function CodeField({ label, length, value, onChangeText, error, ...inputProps }: CodeFieldProps) {
   const styles = useStyles();
@@ -66,7 +73,7 @@ export function CodeField({ label, length, value, onChangeText, error, ...inputP
           aria-label={label}
           value={value}
           caretHidden
-          onChangeText={(text) => onChangeText(normalizeCode(text).slice(0, length))}
+          onChangeText={(text) => onChangeText(parseInput(text, value, length))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

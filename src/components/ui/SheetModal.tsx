@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SheetControlProps } from '@/hooks/useSheet';
@@ -20,20 +20,20 @@ interface SheetModalProps extends SheetControlProps {
 export function SheetModal({ visible, onClose, fullHeight, children }: SheetModalProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  // The library stops responding after dismiss() on a closed sheet or present() on a closing one.
-  const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
-  const [dismissalCount, setDismissalCount] = useState(0);
+  // The library stops responding after dismiss() before the sheet's layout, or present() while it closes.
+  const phaseRef = useRef<'closed' | 'mounting' | 'open' | 'closing'>('closed');
+  const [phaseChangeCount, setPhaseChangeCount] = useState(0);
 
   useEffect(() => {
     if (visible && phaseRef.current === 'closed') {
-      phaseRef.current = 'open';
+      phaseRef.current = 'mounting';
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (!visible && phaseRef.current === 'open') {
       phaseRef.current = 'closing';
       modalRef.current?.dismiss();
     }
-  }, [visible, dismissalCount]);
+  }, [visible, phaseChangeCount]);
 
   useEffect(() => {
     if (!visible) return;
@@ -44,16 +44,26 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
     return () => subscription.remove();
   }, [visible, onClose]);
 
+  function setPhase(phase: 'open' | 'closed'): void {
+    phaseRef.current = phase;
+    setPhaseChangeCount((count) => count + 1);
+  }
+
+  function handlePositionChange(): void {
+    if (phaseRef.current === 'mounting') setPhase('open');
+  }
+
   function handleDismiss(): void {
     const isDismissedByUser = phaseRef.current === 'open';
-    phaseRef.current = 'closed';
+    setPhase('closed');
     if (isDismissedByUser) onClose();
-    setDismissalCount((count) => count + 1);
   }
 
   return (
     <BottomSheetModal
       ref={modalRef}
+      onAnimate={handlePositionChange}
+      onChange={handlePositionChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableDynamicSizing={!fullHeight}
@@ -62,6 +72,7 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -72,6 +83,16 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
     >
       {children}
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver out of the screen behind. The property applies only to a view's siblings. */
+function Container({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -101,6 +122,7 @@ function Handle() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surface,

@@ -1,8 +1,8 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput as NativeTextInput, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { createStyles, MIN_TARGET_SIZE, radii, spacing } from '@/theme';
@@ -18,6 +18,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'theme
   error?: string;
   hint?: string;
   icon?: IconName;
+  ref?: Ref<NativeTextInput>;
 }
 
 // The sheet moves above the keyboard only for its own input component.
