@@ -8,7 +8,7 @@ export type WindowEdge = 'accessStart' | 'accessEnd';
 /** Includes its start and excludes its end. Null is no limit. */
 export type AccessWindow = Record<WindowEdge, string | null>;
 
-export interface LocalDateTime {
+interface LocalDateTime {
   date: DateKey;
   time: TimeOfDay;
 }

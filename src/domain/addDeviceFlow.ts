@@ -13,7 +13,7 @@ import {
 type BindingRequest = Schemas['CreateBindingBody'];
 type BindingStage = Schemas['BindingResponse']['stage'];
 export type PermissionName = keyof DeviceScanning['permissions'];
-export type FindMethod = PermissionName | 'manual';
+type FindMethod = PermissionName | 'manual';
 export type WifiField = 'wifiSsid' | 'wifiPassword';
 
 export interface FlowState {

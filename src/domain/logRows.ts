@@ -1,8 +1,8 @@
 import type { EventGap, EventPage, UnlockEvent } from '@/api/types';
 
-import { type DateKey, getDateKey } from './time';
+import { type DateKey, getDateKey, getDayStartMs } from './time';
 
-export type LogEntry = { id: string; timeMs: number; date: DateKey } & (
+type LogEntry = { id: string; timeMs: number } & (
   { type: 'event'; event: UnlockEvent } | { type: 'gap'; gap: EventGap }
 );
 
@@ -19,12 +19,19 @@ function selectLiveEvents(liveEvents: UnlockEvent[], pagedEvents: UnlockEvent[],
   return liveEvents.filter(({ id, at }) => !pagedIds.has(id) && Date.parse(at) >= minTimeMs);
 }
 
-function groupByDate(entries: LogEntry[]): Map<DateKey, LogEntry[]> {
+/** `entries` is newest first. A time zone conversion is slow, so there is one a day and not one an entry. */
+function groupByDate(entries: LogEntry[], timeZone: string): Map<DateKey, LogEntry[]> {
   const groups = new Map<DateKey, LogEntry[]>();
+  let group: LogEntry[] = [];
+  let dayStartMs = Infinity;
   for (const entry of entries) {
-    const group = groups.get(entry.date) ?? [];
+    if (entry.timeMs < dayStartMs) {
+      const date = getDateKey(entry.timeMs, timeZone);
+      dayStartMs = getDayStartMs(entry.timeMs, timeZone);
+      group = groups.get(date) ?? [];
+      groups.set(date, group);
+    }
     group.push(entry);
-    groups.set(entry.date, group);
   }
   return groups;
 }
@@ -34,20 +41,22 @@ export function buildLogRows(pages: EventPage[], liveEvents: UnlockEvent[], time
   const hasNextPage = Boolean(pages.at(-1)?.nextCursor);
   const pagedEvents = pages.flatMap((page) => page.items);
   const events = [...selectLiveEvents(liveEvents, pagedEvents, hasNextPage), ...pagedEvents];
-  const getPosition = (id: string, time: string) => {
-    const timeMs = Date.parse(time);
-    return { id, timeMs, date: getDateKey(timeMs, timeZone) };
-  };
   // The sort is stable, so events within one millisecond keep the server's order.
   const entries = [
-    ...events.map((event): LogEntry => ({ type: 'event', event, ...getPosition(event.id, event.at) })),
+    ...events.map((event): LogEntry => ({
+      type: 'event',
+      event,
+      id: event.id,
+      timeMs: Date.parse(event.at),
+    })),
     ...pages
       .flatMap((page) => page.gaps)
-      .map((gap): LogEntry => ({ type: 'gap', gap, ...getPosition(gap.id, gap.endAt) })),
+      .map((gap): LogEntry => ({ type: 'gap', gap, id: gap.id, timeMs: Date.parse(gap.endAt) })),
   ].sort((a, b) => b.timeMs - a.timeMs);
 
-  const incompleteDate = hasNextPage ? entries.at(-1)?.date : undefined;
-  return [...groupByDate(entries)].flatMap(([date, dayEntries]): LogRow[] => [
+  const days = [...groupByDate(entries, timeZone)];
+  const incompleteDate = hasNextPage ? days.at(-1)?.[0] : undefined;
+  return days.flatMap(([date, dayEntries]): LogRow[] => [
     {
       type: 'day',
       id: date,

@@ -52,6 +52,10 @@ export function getDateKey(instant: Instant, timeZone: string): DateKey {
   return moment.tz(instant, timeZone).format(DATE_KEY_FORMAT);
 }
 
+export function getDayStartMs(instant: Instant, timeZone: string): number {
+  return moment.tz(instant, timeZone).startOf('day').valueOf();
+}
+
 export function addDays(date: DateKey, dayCount: number): DateKey {
   return moment.utc(date).add(dayCount, 'days').format(DATE_KEY_FORMAT);
 }
