@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1, timeout: 300_000 },
     ...(['light', 'dark'] as const).flatMap((colorScheme) => [
       {
         name: `screens-${colorScheme}`,
