@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiProvider } from '@/api/ApiProvider';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ui';
+import { useStartup } from '@/hooks/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { type Services, ServicesContext } from '@/services/services';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -20,14 +21,24 @@ export function App({ services }: { services: Services }) {
         <ThemeProvider>
           <ServicesContext value={services}>
             <ApiProvider>
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
+              <AppContent />
             </ApiProvider>
           </ServicesContext>
           <ToastHost />
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** Starts outside the error boundary, so that the splash screen never covers the error screen. */
+function AppContent() {
+  const isReady = useStartup();
+  if (!isReady) return null;
+
+  return (
+    <ErrorBoundary>
+      <RootNavigator />
+    </ErrorBoundary>
   );
 }

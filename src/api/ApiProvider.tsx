@@ -7,7 +7,7 @@ import { clearSession } from '@/stores/sessionLifecycle';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { type ApiClient, createApiClient } from './client';
-import { createQueryClient, persistOptions } from './queryClient';
+import { createQueryClient, createQueryPersistOptions } from './queryClient';
 
 const ApiContext = createContext<ApiClient | null>(null);
 
@@ -18,6 +18,7 @@ export function useApi(): ApiClient {
 export function ApiProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createQueryPersistOptions);
   const [api] = useState(() =>
     createApiClient({
       apiUrl: services.apiUrl,

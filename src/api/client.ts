@@ -33,8 +33,6 @@ export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized }: Api
       // A late reply to an earlier session must not end the current one.
       if (response.status === 401 && token === getToken()) onUnauthorized();
       return response;
-    } catch (error) {
-      throw new NetworkError(`${request.method} request got no response`, { cause: error });
     } finally {
       clearTimeout(timeoutId);
     }
@@ -43,9 +41,22 @@ export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized }: Api
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
 }
 
+/** On Android, expo/fetch never settles the body of a request that was aborted after its headers arrived. */
+function waitForBody<Result>(request: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectRequest = (cause?: unknown) =>
+      reject(new NetworkError(`No complete response arrived within ${timeoutMs} ms`, { cause }));
+    const timeoutId = setTimeout(rejectRequest, timeoutMs);
+    void request.then(resolve, rejectRequest).finally(() => clearTimeout(timeoutId));
+  });
+}
+
 /** Returns the response body, or throws ApiError or NetworkError. */
-export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
-  const { data, error, response } = await request;
+export async function unwrapResponse<Data>(
+  request: Promise<ApiResult<Data>>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<Data> {
+  const { data, error, response } = await waitForBody(request, timeoutMs);
   if (response.ok) return data as Data;
   if (error?.code) throw new ApiError(error);
   throw new NetworkError(`Status ${response.status} came from a proxy, not from the API`);

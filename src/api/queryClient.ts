@@ -7,7 +7,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { showToast } from '@/components/ui/Toast';
 
@@ -21,6 +21,13 @@ declare module '@tanstack/react-query' {
     mutationMeta: { handledErrors?: 'fields' | 'all' };
   }
 }
+
+const STORAGE_KEY = 'porchlight.queries';
+/** A page of the log is about 25 kB, and Android cannot read an AsyncStorage value over 2 MB. */
+const MAX_PERSISTED_QUERY_COUNT = 50;
+
+/** Marks the mutations with which the user deletes or leaves a home. */
+export const HOME_REMOVAL_MUTATION_KEY = ['removeHome'];
 
 /** The prefix of a home's query keys. A `home.changed` message invalidates the queries under it. */
 export function getHomeQueryKey(homeId: string, resource?: HomeResource): string[] {
@@ -65,13 +72,30 @@ export function keepFirstPage(data?: Partial<InfiniteData<unknown>> | null) {
   return data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams?.slice(0, 1) } : data;
 }
 
-export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'porchlight.queries' }),
-  buster: '1',
-  maxAge: Infinity,
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-    serializeData: keepFirstPage,
-  },
-};
+function serializeRecentQueries({ clientState, ...client }: PersistedClient): string {
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MAX_PERSISTED_QUERY_COUNT);
+  return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
+}
+
+export function createQueryPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: STORAGE_KEY,
+      serialize: serializeRecentQueries,
+    }),
+    buster: '1',
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
+    },
+  };
+}
+
+export function deletePersistedQueries(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}

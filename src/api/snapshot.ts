@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { beginSnapshot } from '@/stores/homeStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -23,6 +25,7 @@ async function fetchHomeContents(api: ApiClient, home: Home) {
 /** Fetches the user and all of their homes, rooms and devices into the stores. */
 export async function refreshSnapshot(api: ApiClient): Promise<void> {
   const commitSnapshot = beginSnapshot();
+  const initialUser = useSessionStore.getState().user;
   const [user, homes] = await Promise.all([
     unwrapResponse(api.GET('/me')),
     unwrapResponse(api.GET('/homes')),
@@ -35,5 +38,7 @@ export async function refreshSnapshot(api: ApiClient): Promise<void> {
     rooms: contents.flatMap(({ rooms }) => rooms),
     devices: contents.flatMap(({ devices }) => devices),
   });
-  if (isCommitted) useSessionStore.setState({ user });
+  // A name that was saved during the fetch is newer than the fetched one.
+  if (isCommitted && useSessionStore.getState().user === initialUser)
+    useSessionStore.setState({ user: replaceEqualDeep(initialUser, user) });
 }

@@ -24,6 +24,7 @@ async function sendBoltCommand(api: ApiClient, lockId: string, action: BoltActio
         body: { requestId: randomUUID(), expiresAt },
         signal: controller.signal,
       }),
+      COMMAND_TIMEOUT_MS,
     );
   } catch (error) {
     throw controller.signal.aborted

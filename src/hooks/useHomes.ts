@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useApi } from '@/api/ApiProvider';
 import { unwrapResponse } from '@/api/client';
 import { getErrorMessage } from '@/api/errors';
-import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
+import { getHomeQueryKey, HOME_REMOVAL_MUTATION_KEY, refetchQueries } from '@/api/queryClient';
 import { refreshSnapshot } from '@/api/snapshot';
 import type { Home, Room, Schemas } from '@/api/types';
 import { showToast } from '@/components/ui/Toast';
@@ -17,10 +17,14 @@ export function useHomes(): Home[] {
   return useHomeStore((state) => state.homes);
 }
 
+export function findCurrentHome(homes: Home[], selectedHomeId: string | null): Home | undefined {
+  return homes.find(({ id }) => id === selectedHomeId) ?? homes[0];
+}
+
 /** For screens of the main navigator, which is mounted only while the user has a home. */
 export function useCurrentHome(): Home {
   const selectedHomeId = usePreferencesStore((state) => state.selectedHomeId);
-  const home = useHomeStore(({ homes }) => homes.find(({ id }) => id === selectedHomeId) ?? homes[0]);
+  const home = useHomeStore(({ homes }) => findCurrentHome(homes, selectedHomeId));
   if (!home) throw new Error('useCurrentHome requires at least one home');
   return home;
 }
@@ -71,6 +75,7 @@ export function useUpdateHome(homeId: string, handledErrors?: 'fields') {
 export function useDeleteHome({ id, name }: Home) {
   const api = useApi();
   return useMutation({
+    mutationKey: HOME_REMOVAL_MUTATION_KEY,
     mutationFn: () => unwrapResponse(api.DELETE('/homes/{id}', { params: { path: { id } } })),
     onSuccess() {
       removeHome(id);

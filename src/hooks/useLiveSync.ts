@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 
 import { useApi } from '@/api/ApiProvider';
 import { startLiveSync } from '@/api/liveSync';
-import { getHomeQueryKey } from '@/api/queryClient';
 import { useServices } from '@/services/services';
 import { getServerTimeMs } from '@/stores/connectionStore';
 import { useHomeStore } from '@/stores/homeStore';
@@ -27,7 +26,6 @@ export function useLiveSync(): void {
   );
   useLiveUnlockEvents();
   useAccessWindowRefresh();
-  useLostHomeEviction();
 }
 
 /** No message announces the start or end of an access window, although it changes `canUnlock`. */
@@ -43,18 +41,4 @@ function useAccessWindowRefresh(): void {
       .map((delayMs) => setTimeout(refreshSnapshot, delayMs));
     return () => timeoutIds.forEach(clearTimeout);
   }, [homes, refreshSnapshot]);
-}
-
-/** Drops the cached queries of homes that the user no longer belongs to. */
-function useLostHomeEviction(): void {
-  const queryClient = useQueryClient();
-
-  useEffect(
-    () =>
-      useHomeStore.subscribe(({ homes }, previousState) => {
-        const lostHomes = previousState.homes.filter(({ id }) => !homes.some((home) => home.id === id));
-        lostHomes.forEach(({ id }) => queryClient.removeQueries({ queryKey: getHomeQueryKey(id) }));
-      }),
-    [queryClient],
-  );
 }

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/api/ApiProvider';
 import { unwrapResponse } from '@/api/client';
-import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
+import { getHomeQueryKey, HOME_REMOVAL_MUTATION_KEY, refetchQueries } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import type { Member } from '@/domain/access';
 import type { MemberChanges } from '@/domain/memberDraft';
@@ -90,12 +90,14 @@ export function useRevokeMembership(member: Member, onSuccess: () => void) {
   const user = useCurrentUser();
   const storeMember = useStoreMember();
   const params = { path: { id: member.id } };
+  const isLeaving = member.userId === user.id;
   return useMutation({
+    mutationKey: isLeaving ? HOME_REMOVAL_MUTATION_KEY : undefined,
     mutationFn: (deleteMethodIds: string[]) =>
       unwrapResponse(api.DELETE('/memberships/{id}', { params, body: { deleteMethodIds } })),
     onSuccess() {
       onSuccess();
-      if (member.userId === user.id) removeHome(member.homeId);
+      if (isLeaving) removeHome(member.homeId);
       else storeMember({ ...member, status: 'revoked' });
     },
   });

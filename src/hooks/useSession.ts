@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/api/ApiProvider';
 import { unwrapResponse } from '@/api/client';
+import { HOME_REMOVAL_MUTATION_KEY } from '@/api/queryClient';
 import type { Schemas, User } from '@/api/types';
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/services/services';
@@ -39,19 +40,22 @@ export function useUpdateUser() {
   return useMutation({
     meta: { handledErrors: 'fields' },
     mutationFn: (body: Schemas['UpdateUserBody']) => unwrapResponse(api.PATCH('/me', { body })),
-    onSuccess: (user) => useSessionStore.setState({ user }),
+    onSuccess(user) {
+      // The reply can arrive after a sign-out.
+      if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+    },
   });
 }
 
-/** Clears the phone even if the server is unreachable. The deleted token then expires unused. */
+/** Clears the phone without waiting for the server. If the request fails, the token expires unused. */
 export function useSignOut() {
   const api = useApi();
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     meta: { handledErrors: 'all' },
-    mutationFn: () => unwrapResponse(api.POST('/auth/sign-out')),
-    onSettled: () => clearSession(services, queryClient),
+    // The request reads the token synchronously, before `clearSession` deletes it.
+    mutationFn: () => Promise.all([api.POST('/auth/sign-out'), clearSession(services, queryClient)]),
   });
 }
 
@@ -66,6 +70,7 @@ export function useDeleteAccount() {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: HOME_REMOVAL_MUTATION_KEY,
     mutationFn: () => unwrapResponse(api.DELETE('/me')),
     // The closed socket can unmount the caller first, which would drop a callback given to `mutate`.
     async onSuccess() {

@@ -1,9 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
+import { useReducer } from 'react';
 
 import { NotificationListener } from '@/components/alerts/NotificationListener';
+import { useHomeLoss } from '@/hooks/useHomeLoss';
 import { useLiveSync } from '@/hooks/useLiveSync';
-import { useStartup } from '@/hooks/useStartup';
 import { useHomeStore } from '@/stores/homeStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
@@ -25,14 +26,14 @@ function useAppPhase(): AppPhase {
 
 export function RootNavigator() {
   const theme = useTheme();
-  const isReady = useStartup();
   const phase = useAppPhase();
+  const [resetCount, resetNavigation] = useReducer((count) => count + 1, 0);
   useLiveSync();
-  if (!isReady) return null;
+  useHomeLoss(resetNavigation);
 
   // The key unmounts a phase's screens and sheets in the render in which their user or home disappears.
   return (
-    <NavigationContainer key={phase} theme={createNavigationTheme(theme)}>
+    <NavigationContainer key={`${phase}:${resetCount}`} theme={createNavigationTheme(theme)}>
       <BottomSheetModalProvider>
         <StackNavigator phase={phase} />
         {phase === 'ready' && <NotificationListener />}

@@ -30,6 +30,17 @@ test('a message that precedes the first snapshot is kept', () => {
   expect(getLock().lockState.bolt).toBe('unlocked');
 });
 
+test('a message about a new device outlasts an older snapshot that lacks the device', () => {
+  const commitOlderSnapshot = beginSnapshot();
+  const commitNewerSnapshot = beginSnapshot();
+  applyDeviceState('lock-1', createLock({ bolt: 'unlocked', stateVersion: 2 }));
+
+  commitOlderSnapshot({ ...createSnapshot(), devices: [] });
+  commitNewerSnapshot(createSnapshot());
+
+  expect(getLock().lockState.bolt).toBe('unlocked');
+});
+
 test('a snapshot from a restored server replaces a cached state with a higher version', () => {
   beginSnapshot()(createSnapshot({ stateVersion: 90 }));
 

@@ -65,7 +65,8 @@ export function beginSnapshot(): (snapshot: Snapshot) => boolean {
         homes,
         rooms,
         devicesById: Object.fromEntries(entries),
-        earlyStatesById: {},
+        // A later snapshot that is still in flight may contain their devices.
+        earlyStatesById: snapshotNumber < latestSnapshotNumber ? state.earlyStatesById : {},
         lastUpdatedAt: getServerTimeMs(),
       });
     });
@@ -79,7 +80,6 @@ export function applyDeviceState(deviceId: string, reportedState: ReportedState)
     if (!device) return { earlyStatesById: { ...earlyStatesById, [deviceId]: reportedState } };
     return {
       devicesById: { ...devicesById, [deviceId]: mergeNewerState(device, reportedState) },
-      lastUpdatedAt: getServerTimeMs(),
     };
   });
 }

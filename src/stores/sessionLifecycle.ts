@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { persistOptions } from '@/api/queryClient';
+import { deletePersistedQueries } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import type { Services } from '@/services/services';
 
@@ -19,9 +19,13 @@ export async function clearSession(services: Services, queryClient: QueryClient)
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   clearHomes();
   queryClient.clear();
-  await Promise.all([services.tokenStore.deleteToken(), persistOptions.persister.removeClient()]);
+  // One failed deletion must not prevent the others. The next start repeats them.
+  await Promise.allSettled([
+    services.tokenStore.deleteToken(),
+    deletePersistedQueries(),
+    services.notifications.dismissNotifications(),
+  ]);
   services.fileSharing.deleteFiles();
-  await services.notifications.dismissNotifications();
 }
 
 export async function restoreSession(services: Services, queryClient: QueryClient): Promise<void> {

@@ -56,7 +56,7 @@ export class FakeServer {
     return this;
   }
 
-  /** Returns the `{ body, query }` of each request to a route such as "POST /homes". */
+  /** Returns the `{ body, query, headers }` of each request to a route such as "POST /homes". */
   getRequests(route: string) {
     return this.requests.filter((request) => request.route === route);
   }
@@ -65,15 +65,20 @@ export class FakeServer {
     const url = new URL(request.url);
     const text = await request.text();
     const route = `${request.method} ${url.pathname}`;
-    const recordedRequest = { route, body: text && JSON.parse(text), query: url.searchParams };
+    const recordedRequest = {
+      route,
+      body: text && JSON.parse(text),
+      query: url.searchParams,
+      headers: request.headers,
+    };
     this.requests.push(recordedRequest);
     if (!this.isReachable) throw new TypeError('Network request failed');
 
     const handler =
       this.handlers.get(route) ??
       (() => new ErrorReply(404, { code: 'not_found', message: `No reply for ${route}` }));
-    const abortion = new Promise((_, reject) => signal.addEventListener('abort', reject));
-    const reply = await Promise.race([handler(recordedRequest), abortion]);
+    const abortPromise = new Promise((_, reject) => signal.addEventListener('abort', reject));
+    const reply = await Promise.race([handler(recordedRequest), abortPromise]);
     if (reply instanceof Response) return reply;
     if (reply instanceof ErrorReply)
       return new Response(JSON.stringify(reply.body), { status: reply.status });

@@ -18,13 +18,24 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
+function resetStores() {
+  clearHomes();
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
+}
+
+async function startApp(services) {
+  render(<App services={services} />);
+  await advanceTime();
+  await advanceTime();
+}
+
 /** Renders the whole app with fake timers that start at NOW. `services` replaces default fakes. */
 export async function renderApp(server: FakeServer, { isSignedIn = true, services = {} } = {}) {
   jest.useFakeTimers({ now: Date.parse(NOW), doNotFake: ['queueMicrotask', 'nextTick'] });
   await AsyncStorage.clear();
-  clearHomes();
-  usePreferencesStore.setState(usePreferencesStore.getInitialState());
-  useSessionStore.setState({ token: null, user: isSignedIn ? server.user : null });
+  resetStores();
+  if (isSignedIn) useSessionStore.setState({ user: server.user });
 
   const allServices = {
     apiUrl: 'http://api.test',
@@ -42,10 +53,21 @@ export async function renderApp(server: FakeServer, { isSignedIn = true, service
     notifications: createFakeNotifications(),
     ...services,
   };
-  render(<App services={allServices} />);
-  await advanceTime();
-  await advanceTime();
+  await startApp(allServices);
   return allServices;
+}
+
+export async function readStorage() {
+  return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+}
+
+/** Starts the app again with only what it has stored. `services` is the result of `renderApp`. */
+export async function restartApp(services) {
+  screen.unmount();
+  const storedEntries = await readStorage();
+  resetStores();
+  await AsyncStorage.multiSet(storedEntries);
+  await startApp(services);
 }
 
 export async function pressControl(role: string, name: string | RegExp) {

@@ -10,6 +10,7 @@ export const common = {
   save: 'Save',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  lostHome: 'You no longer have access to {{names}}',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
