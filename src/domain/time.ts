@@ -2,6 +2,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { t } from 'i18next';
 import moment from 'moment-timezone';
 
+import { formatClockTime } from './timeOfDay';
+
 /** An ISO 8601 time, or milliseconds since the epoch. */
 export type Instant = string | number;
 /** A calendar date as YYYY-MM-DD. */
@@ -10,9 +12,7 @@ export type DateKey = string;
 const MINUTE_MS = 60_000;
 const DATE_KEY_FORMAT = 'YYYY-MM-DD';
 
-const FORMATS = {
-  time: { timeStyle: 'short' },
-  timeWithSeconds: { timeStyle: 'medium' },
+const DATE_FORMATS = {
   weekdayInitial: { weekday: 'narrow' },
   shortWeekday: { weekday: 'short' },
   weekday: { weekday: 'long' },
@@ -24,22 +24,19 @@ const FORMATS = {
   longDateWithYear: { weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type FormatName = keyof typeof FORMATS;
+type DateFormatName = keyof typeof DATE_FORMATS;
+type FormatName = DateFormatName | 'time' | 'timeWithSeconds';
 
-const formatters: Partial<Record<FormatName, Intl.DateTimeFormat>> = {};
+const formatters: Partial<Record<DateFormatName, Intl.DateTimeFormat>> = {};
 
-function createFormatter(name: FormatName): Intl.DateTimeFormat {
-  const { uses24hourClock } = getCalendars()[0];
-  return new Intl.DateTimeFormat(getLocales()[0].languageTag, {
-    ...FORMATS[name],
-    ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
-    timeZone: 'UTC',
-  });
+function createFormatter(name: DateFormatName): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...DATE_FORMATS[name], timeZone: 'UTC' });
 }
 
 /** Formats in the phone's locale. The offset comes from moment, whose zone data is the same on every phone. */
 export function formatInstant(instant: Instant, timeZone: string, format: FormatName): string {
   const time = moment.tz(instant, timeZone);
+  if (format === 'time' || format === 'timeWithSeconds') return formatClockTime(time, format !== 'time');
   const formatter = (formatters[format] ??= createFormatter(format));
   return formatter.format(time.valueOf() + time.utcOffset() * MINUTE_MS);
 }

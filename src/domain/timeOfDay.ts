@@ -1,6 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
-
-import { formatInstant } from './time';
+import moment, { type Moment } from 'moment-timezone';
 
 /** A wall-clock time as HH:mm, from 00:00 to 23:59. */
 export type TimeOfDay = string;
@@ -18,9 +17,17 @@ export function createTimeOfDay(hour: number, minute: number): TimeOfDay {
   return `${padTwoDigits((hour + 24) % 24)}:${padTwoDigits((minute + 60) % 60)}`;
 }
 
-/** "19:30" or "7:30 PM", following the phone's setting. */
+/**
+ * "19:30" or "7:30 PM", following the phone's setting. Hermes's Intl is not used, because it shows 00:15 as
+ * 24:15 on Android.
+ */
+export function formatClockTime(time: Moment, hasSeconds = false): string {
+  const minutePattern = hasSeconds ? 'mm:ss' : 'mm';
+  return time.format(uses12HourClock() ? `h:${minutePattern} A` : `HH:${minutePattern}`);
+}
+
 export function formatTimeOfDay(timeOfDay: TimeOfDay): string {
-  return formatInstant(`2000-01-01T${timeOfDay}Z`, 'UTC', 'time');
+  return formatClockTime(moment.utc(parseTimeOfDay(timeOfDay)));
 }
 
 /** Without a setting on the phone, its locale decides. */

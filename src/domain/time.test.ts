@@ -1,0 +1,17 @@
+import { formatInstant } from './time';
+
+let mockUses24HourClock: boolean;
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: mockUses24HourClock }] }));
+
+test.each([
+  [true, 'time', '00:15'],
+  [true, 'timeWithSeconds', '00:15:07'],
+  [false, 'time', '12:15 AM'],
+])(
+  'a time after midnight with uses24hourClock %s and format %s is %s',
+  (uses24HourClock, format, expected) => {
+    mockUses24HourClock = uses24HourClock;
+
+    expect(formatInstant('2027-01-08T23:15:07Z', 'Europe/Berlin', format)).toBe(expected);
+  },
+);
