@@ -9,7 +9,7 @@ import { findNextSwitchRun } from '@/domain/timerRuns';
 import { formatNextRun } from '@/domain/timerText';
 
 import { useCurrentHome } from './useHomes';
-import { useNow } from './useNow';
+import { useTimeText } from './useNow';
 
 /** All switches of a home share one request. */
 export function useSwitchTimers(device: Device) {
@@ -27,10 +27,12 @@ export function useSwitchTimers(device: Device) {
 
 /** Describes the switch's next run in the home's time zone. */
 export function useNextRunText(device: Device, length: 'short' | 'long'): string | undefined {
-  const now = useNow();
   const { timeZone } = useCurrentHome();
-  const run = findNextSwitchRun(useSwitchTimers(device).data?.timers ?? [], now);
-  return run && formatNextRun(run, timeZone, now, length);
+  const timers = useSwitchTimers(device).data?.timers ?? [];
+  return useTimeText((now) => {
+    const run = findNextSwitchRun(timers, now);
+    return run && formatNextRun(run, timeZone, now, length);
+  });
 }
 
 function useRefetchTimers(device: Device): () => Promise<void> {
