@@ -21,7 +21,6 @@ from porchlight.commands.service import build_command, issue_commands, refresh_c
 from porchlight.context import ServerContext
 from porchlight.crypto import Keyring
 from porchlight.devices.models import Device
-from porchlight.devices.state import OFFLINE_TIMEOUT
 from porchlight.errors import NotFoundError
 from porchlight.gateways.models import Gateway
 from porchlight.members.models import Membership
@@ -34,9 +33,7 @@ BINDING_TIMEOUT = timedelta(minutes=2)
 def get_gateway_status(gateway: Gateway | None) -> GatewayStatus:
     if gateway is None or gateway.token_hash is None:
         return "unregistered"
-    # connection_id outlives a realtime process that was killed.
-    is_silent = gateway.last_seen_at is None or gateway.last_seen_at <= get_current_time() - OFFLINE_TIMEOUT
-    return "disconnected" if gateway.connection_id is None or is_silent else "connected"
+    return "disconnected" if gateway.connection_id is None else "connected"
 
 
 def require_unbound_code(session: Session, keyring: Keyring, home_id: UUID, text: str) -> SetupCode:
