@@ -16,6 +16,20 @@ from porchlight_gateway.protocol.state import StateMessage
 logger = logging.getLogger(__name__)
 
 
+class MessageGroup:
+    """Consumes `messages` lazily, and keeps them for the retry of a transaction."""
+
+    def __init__(self, messages: Iterator[GatewayMessage]) -> None:
+        self._remaining_messages = messages
+        self._consumed_messages: list[GatewayMessage] = []
+
+    def __iter__(self) -> Iterator[GatewayMessage]:
+        yield from self._consumed_messages
+        for message in self._remaining_messages:
+            self._consumed_messages.append(message)
+            yield message
+
+
 class GatewayReader:
     """A command produces a state report and then a result or an event. One commit can store both.
 
@@ -27,12 +41,12 @@ class GatewayReader:
         self._gateway_id = gateway_id
         self._read_ahead_task: asyncio.Task[GatewayMessage] | None = None
 
-    async def receive_group(self) -> Iterator[GatewayMessage]:
-        """Wait for a message. The iterator is lazy: it includes an outcome that arrives during iteration."""
+    async def receive_group(self) -> MessageGroup:
+        """Wait for a message. The group is lazy: it includes an outcome that arrives during iteration."""
         message = await (self._read_ahead_task or self._receive_message())
         is_state_report = isinstance(message, StateMessage)
         self._read_ahead_task = asyncio.create_task(self._receive_message()) if is_state_report else None
-        return self._iterate_group(message)
+        return MessageGroup(self._iterate_group(message))
 
     def close(self) -> None:
         if self._read_ahead_task is not None:

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Callable
 from typing import Concatenate, ParamSpec, TypeVar
 
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from porchlight.database import SessionFactory
@@ -22,7 +23,10 @@ class TransactionRunner:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> Result:
-        """Call `service` in a worker thread, and return its result after the commit."""
+        """Call `service` in a worker thread, and return its result after the commit.
+
+        `service` must be idempotent: it is called once more if its database connection is dropped.
+        """
 
         def run_transaction() -> Result:
             with self._session_factory() as session:
@@ -30,7 +34,15 @@ class TransactionRunner:
                 session.commit()
                 return result
 
-        transaction = asyncio.get_running_loop().run_in_executor(None, run_transaction)
+        def run_with_retry() -> Result:
+            try:
+                return run_transaction()
+            except OperationalError as error:
+                if not error.connection_invalidated:
+                    raise
+            return run_transaction()
+
+        transaction = asyncio.get_running_loop().run_in_executor(None, run_with_retry)
         try:
             return await asyncio.shield(transaction)
         except asyncio.CancelledError:

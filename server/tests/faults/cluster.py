@@ -77,7 +77,7 @@ class Cluster(DevServer):
             self.processes["gateway"].send_signal(signal.SIGCONT)
 
     @contextmanager
-    def refuse_database_connections(self):
+    def refuse_database_connections(self, excluded_pid=0):
         """Terminate the backends of this cluster's database only, and refuse new ones during the block."""
         database_name = make_url(self.database_url).database
         alter_statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
@@ -86,8 +86,8 @@ class Cluster(DevServer):
             try:
                 connection.execute(
                     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
-                    "WHERE datname = %s AND backend_type = 'client backend'",
-                    [database_name],
+                    "WHERE datname = %s AND backend_type = 'client backend' AND pid <> %s",
+                    [database_name, excluded_pid],
                 )
                 yield
             finally:

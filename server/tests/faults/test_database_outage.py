@@ -77,14 +77,17 @@ def test_events_and_state_from_during_an_outage_arrive_after_it(cluster, door):
     wait_until(lambda: door.get_device().items() >= {"online": True, "battery": 61}.items())
 
 
-def test_command_result_whose_transaction_is_terminated_is_delivered_again(cluster, session, api, door):
+def test_command_result_that_an_outage_interrupts_is_delivered_again(cluster, session, api, door):
     with cluster.suspend_gateway():
         body = {"kind": "password", "label": "Guest", "password": "135790"}
         method_id = api.post(f"/devices/{door.id}/methods", json=body).raise_for_status().json()["id"]
         session.get(Command, session.get(UnlockMethod, method_id).add_command_id, with_for_update=True)
     wait_for_blocked_transaction(session)
+    read_gateway_log = cluster.follow_log("gateway")
 
-    terminate_other_connections(session)
+    with cluster.refuse_database_connections(excluded_pid=session.scalar(text("SELECT pg_backend_pid()"))):
+        wait_until(lambda: "database unavailable" in read_gateway_log())
+        session.rollback()
 
     wait_until(lambda: {method["status"] for method in door.list_methods()} == {"active"})
     assert door.attempt_unlock(method="password", password=body["password"]) == "success"

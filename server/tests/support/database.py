@@ -25,7 +25,14 @@ def wait_for_blocked_transaction(session):
 
 
 def terminate_other_connections(session):
-    session.execute(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {OTHER_CONNECTIONS}"))
+    """Signal every backend before waiting for any, so that no client recovers onto one that is yet to end."""
+    pids = set(session.scalars(text(f"SELECT pid, pg_terminate_backend(pid) FROM {OTHER_CONNECTIONS}")))
+
+    def list_running_pids():
+        session.execute(text("SELECT pg_stat_clear_snapshot()"))
+        return session.scalars(text(f"SELECT pid FROM {OTHER_CONNECTIONS}")).all()
+
+    wait_until(lambda: pids.isdisjoint(list_running_pids()))
     session.commit()
 
 
