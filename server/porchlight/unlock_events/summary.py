@@ -1,13 +1,15 @@
 """Counts events for each day in the home's time zone."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, date
 from functools import lru_cache
-from typing import TypedDict
+from itertools import groupby
+from operator import attrgetter
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from pydantic_core import to_json
-from sqlalchemy import text
+from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
@@ -18,33 +20,14 @@ from porchlight.unlock_events.filters import (
     compute_day_start,
     load_time_zone,
 )
-from porchlight.unlock_events.models import BUCKET_DURATION, BUCKETS_PER_DAY
+from porchlight.unlock_events.models import BUCKET_DURATION, BUCKETS_PER_DAY, EventResult
 from porchlight.unlock_events.schemas import EventDayResponse, EventFilterQuery, EventSummaryResponse
 
 DEFAULT_DAY_COUNT = 14
 MAX_DAY_COUNT = 366
 
-# SQL arrays start at index 1. OFFSET 0 keeps the arrays out of the rows that GROUP BY may sort.
-_DAY_COUNTS_QUERY = text(f"""
-    SELECT local_date,
-        coalesce(sum(event_count) FILTER (WHERE result = 'success'), 0),
-        coalesce(sum(event_count) FILTER (WHERE result = 'denied'), 0),
-        coalesce(sum(event_count) FILTER (WHERE result = 'unconfirmed'), 0)
-    FROM (
-        SELECT local_date, result,
-            cumulative_counts[end_bucket + 1] - cumulative_counts[start_bucket + 1] AS event_count
-        FROM ({MATCHING_SERIES_SQL}) AS series
-        JOIN unlock_event_histograms ON series_id = series.id
-        JOIN json_to_recordset(CAST(:segments AS json))
-            AS segment (local_date date, utc_date date, start_bucket int, end_bucket int) USING (utc_date)
-        WHERE utc_date BETWEEN :start_date - 1 AND :end_date + 1
-        OFFSET 0
-    ) AS segment_count
-    GROUP BY local_date
-""")
 
-
-class DaySegment(TypedDict):
+class DaySegment(NamedTuple):
     """The buckets of `utc_date` that lie on `local_date`. `end_bucket` is exclusive."""
 
     local_date: date
@@ -57,17 +40,63 @@ def summarize_events(session: Session, event_filter: EventFilter) -> EventSummar
     time_zone = load_time_zone(session, event_filter.home_id)
     dates = _list_dates(event_filter.query, today=get_current_time().astimezone(time_zone).date())
     segments = [segment for day in dates for segment in _split_at_utc_midnight(day, time_zone)]
-    parameters = {"segments": to_json(segments).decode(), "start_date": dates[0], "end_date": dates[-1]}
-    rows = session.execute(_DAY_COUNTS_QUERY, event_filter.build_parameters() | parameters).all()
-    counts_by_date = {day: counts for day, *counts in rows}
-    days = [_build_day(day, *counts_by_date.get(day, (0, 0, 0))) for day in dates]
+    counts = _count_events(session, event_filter, segments)
+    days = [
+        EventDayResponse(
+            date=day,
+            success_count=counts[day, "success"],
+            denied_count=counts[day, "denied"],
+            unconfirmed_count=counts[day, "unconfirmed"],
+        )
+        for day in dates
+    ]
     return EventSummaryResponse(start_date=dates[0], end_date=dates[-1], days=days)
 
 
-def _build_day(day: date, success_count: int, denied_count: int, unconfirmed_count: int) -> EventDayResponse:
-    return EventDayResponse(
-        date=day, success_count=success_count, denied_count=denied_count, unconfirmed_count=unconfirmed_count
+def _count_events(
+    session: Session, event_filter: EventFilter, segments: Sequence[DaySegment]
+) -> defaultdict[tuple[date, EventResult], int]:
+    """Return the number of matching events by local date and result."""
+    counts: defaultdict[tuple[date, EventResult], int] = defaultdict(int)
+    # A date that the time zone skipped has no segment.
+    if not segments:
+        return counts
+    buckets = sorted(
+        {bucket for segment in segments for bucket in (segment.start_bucket, segment.end_bucket)}
     )
+    date_range = {"start_date": segments[0].utc_date, "end_date": segments[-1].utc_date}
+    rows = session.execute(
+        _build_histogram_query(tuple(buckets)), event_filter.build_parameters() | date_range
+    )
+    segments_by_utc_date = {key: list(group) for key, group in groupby(segments, attrgetter("utc_date"))}
+    column_indexes = {bucket: index for index, bucket in enumerate(buckets)}
+    for utc_date, result, *sums in rows.all():
+        for local_date, _, start_bucket, end_bucket in segments_by_utc_date[utc_date]:
+            counts[local_date, result] += (
+                sums[column_indexes[end_bucket]] - sums[column_indexes[start_bucket]]
+            )
+    return counts
+
+
+@lru_cache
+def _build_histogram_query(buckets: tuple[int, ...]) -> TextClause:
+    """Select a UTC date, a result, and for each of `buckets` the number of events that precede it.
+
+    SQL arrays start at index 1. OFFSET 0 keeps the arrays out of the rows that GROUP BY may sort.
+    """
+    elements = ", ".join(f"cumulative_counts[{bucket + 1}] AS count_{bucket}" for bucket in buckets)
+    sums = ", ".join(f"sum(count_{bucket})" for bucket in buckets)
+    return text(f"""
+        SELECT utc_date, result, {sums}
+        FROM (
+            SELECT utc_date, result, {elements}
+            FROM ({MATCHING_SERIES_SQL}) AS series
+            JOIN unlock_event_histograms ON series_id = series.id
+            WHERE utc_date BETWEEN :start_date AND :end_date
+            OFFSET 0
+        ) AS histogram
+        GROUP BY utc_date, result
+    """)
 
 
 def _list_dates(query: EventFilterQuery, today: date) -> list[date]:
