@@ -4,12 +4,13 @@ Only one index can serve each scan of the events, so neither outdated statistics
 generic plan make a page read the whole log.
 """
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import NamedTuple, get_args
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import TextClause, text
+from sqlalchemy import TextualSelect, column, text
 from sqlalchemy.orm import Session
 
 from porchlight.unlock_events.cursors import SortKey
@@ -21,16 +22,27 @@ _COLUMN_NAMES = tuple(UnlockEventResponse.model_fields)
 _events_adapter = TypeAdapter(list[UnlockEventResponse])
 
 
-def _build_scoped_queries(template: str) -> dict[Scope, TextClause]:
+class EventCount(NamedTuple):
+    event_count: int
+    last_received_at: datetime
+
+
+def _build_scoped_queries(
+    template: str, column_names: Sequence[str] = _COLUMN_NAMES
+) -> dict[Scope, TextualSelect]:
+    """Without declared columns, SQLAlchemy would rebuild the result's metadata for each execution."""
     fragments = {
-        "columns": ", ".join(_COLUMN_NAMES),
+        "columns": ", ".join(column_names),
         "matching_series": MATCHING_SERIES_SQL,
         "is_in_range": "at >= :start_at AND (at, id) < (:before_at, :before_id)",
         "newest_first": "ORDER BY at DESC, id DESC",
         # With a constant limit above its row estimate, the planner reads and sorts the entire range.
         "limit": "(SELECT CAST(:limit AS int))",
     }
-    return {scope: text(template.format(scope=scope, **fragments)) for scope in get_args(Scope)}
+    return {
+        scope: text(template.format(scope=scope, **fragments)).columns(*map(column, column_names))
+        for scope in get_args(Scope)
+    }
 
 
 _ALL_SERIES_QUERIES = _build_scoped_queries("""
@@ -64,24 +76,25 @@ _MATCHING_SERIES_QUERIES = _build_scoped_queries("""
     {newest_first}
 """)
 
-_COUNT_QUERIES = _build_scoped_queries("""
+_COUNT_QUERIES = _build_scoped_queries(
+    """
     SELECT count(*), max(received_at) FROM unlock_events
     WHERE {scope}_series_id = ANY(ARRAY(SELECT id FROM ({matching_series}) AS series))
         AND at >= :start_at AND at < :end_at
-""")
+""",
+    EventCount._fields,
+)
 
-_GAP_QUERIES = _build_scoped_queries("""
-    SELECT id, device_id, device_name, start_at, end_at, lost_event_count FROM unlock_event_gaps
+_GAP_QUERIES = _build_scoped_queries(
+    """
+    SELECT {columns} FROM unlock_event_gaps
     WHERE home_id = :home_id AND {scope}_id = :scope_id AND start_at < :end_at AND end_at >= :start_at
         AND end_at > coalesce(:after_at, timestamptz '-infinity')
         AND end_at <= coalesce(:until_at, timestamptz 'infinity')
     ORDER BY end_at DESC, id DESC
-""")
-
-
-class EventCount(NamedTuple):
-    event_count: int
-    last_received_at: datetime
+""",
+    tuple(EventGapResponse.model_fields),
+)
 
 
 def list_events(
