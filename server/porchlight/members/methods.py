@@ -12,7 +12,7 @@ from porchlight.errors import ForbiddenError, InvalidFieldError
 from porchlight.members.models import Membership
 from porchlight.members.schemas import MemberMethodListResponse, MemberMethodResponse
 from porchlight.permissions import can_delete_method, can_manage_home
-from porchlight.unlock_methods.expected_state import load_memberships
+from porchlight.unlock_methods.expected_state import load_holders
 from porchlight.unlock_methods.models import LIVE_STATUSES, UnlockMethod
 from porchlight.unlock_methods.service import delete_method
 
@@ -28,7 +28,7 @@ def list_member_methods(session: Session, actor: Membership, target: Membership)
         .where(Device.home_id == target.home_id, UnlockMethod.status.in_(LIVE_STATUSES), is_listed)
         .order_by(Device.created_at, Device.id, UnlockMethod.id)
     ).all()
-    memberships = load_memberships(session, target.home_id)
+    memberships = load_holders(session, target.home_id, [method for method, _, _ in rows])
     methods = [
         MemberMethodResponse(
             id=method.id,

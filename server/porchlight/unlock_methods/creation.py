@@ -16,7 +16,7 @@ from porchlight.errors import ConflictError, ForbiddenError, InvalidFieldError
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight.permissions import can_add_method
 from porchlight.unlock_methods.expected_state import can_hold_method, compute_expected_window
-from porchlight.unlock_methods.limits import compute_limits, has_reservation
+from porchlight.unlock_methods.limits import compute_limits
 from porchlight.unlock_methods.models import METHODS_FOR_UPDATE_QUERY, UnlockMethod
 from porchlight.unlock_methods.schemas import CreateMethodBody, MethodLimitsResponse
 from porchlight.unlock_methods.service import publish_method_change
@@ -34,10 +34,10 @@ def create_method(
     methods = session.scalars(
         METHODS_FOR_UPDATE_QUERY.where(UnlockMethod.device_id == lock.id, UnlockMethod.is_on_lock)
     ).all()
-    limits = compute_limits(lock, methods)
+    reserved_methods = [method for method in methods if method.has_reservation]
+    limits = compute_limits(lock, len(reserved_methods))
     _validate_body(body, limits)
 
-    reserved_methods = [method for method in methods if has_reservation(method)]
     reserved_slots = {method.slot for method in reserved_methods}
     method = UnlockMethod(
         device_id=lock.id,

@@ -1,14 +1,22 @@
 """Decides whether and when a method opens the door."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight.permissions import can_manage_home
 from porchlight.unlock_methods.models import LIVE_STATUSES, UnlockMethod
 from porchlight_gateway.protocol.credentials import AccessWindow
+
+_MEMBERSHIPS_QUERY = (
+    select(Membership)
+    .where(Membership.home_id == bindparam("home_id"), IS_ACTIVE_MEMBERSHIP)
+    .where(Membership.user_id == any_(bindparam("user_ids")))
+    .execution_options(populate_existing=True)
+)
 
 
 def compute_expected_window(method: UnlockMethod, holder: Membership | None) -> AccessWindow | None:
@@ -35,8 +43,12 @@ def can_hold_method(membership: Membership, lock_id: UUID) -> bool:
     return membership.status == "active" and has_grant
 
 
-def load_memberships(session: Session, home_id: UUID) -> dict[UUID | None, Membership]:
-    """Return the home's active memberships by user id, as they are now rather than as first loaded."""
-    query = select(Membership).where(Membership.home_id == home_id, IS_ACTIVE_MEMBERSHIP)
-    memberships = session.scalars(query.execution_options(populate_existing=True))
+def load_holders(
+    session: Session, home_id: UUID, methods: Iterable[UnlockMethod]
+) -> dict[UUID | None, Membership]:
+    """Return the holders' active memberships by user id, as they are now rather than as first loaded."""
+    user_ids = list({method.holder_user_id for method in methods if method.holder_user_id})
+    if not user_ids:
+        return {}
+    memberships = session.scalars(_MEMBERSHIPS_QUERY, {"home_id": home_id, "user_ids": user_ids})
     return {membership.user_id: membership for membership in memberships}

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from porchlight.clock import get_current_time
 from porchlight.devices.models import Device
 from porchlight.phone_messages import publish_home_change
-from porchlight.unlock_methods.expected_state import compute_expected_window, load_memberships
+from porchlight.unlock_methods.expected_state import compute_expected_window, load_holders
 from porchlight.unlock_methods.models import METHODS_FOR_UPDATE_QUERY, UnlockMethod
 from porchlight.unlock_methods.service import (
     confirm_removal,
@@ -42,7 +42,7 @@ def apply_credentials_report(session: Session, gateway_id: UUID, message: Creden
         )
     ).all()
     known_credentials = {method.id: credentials.pop(method.id, None) for method in methods}
-    memberships = load_memberships(session, lock.home_id)
+    memberships = load_holders(session, lock.home_id, methods)
     for method in methods:
         if credential := known_credentials[method.id]:
             _record_presence(session, method, credential.slot)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, func, literal_column, select
+from sqlalchemy import ColumnElement, bindparam, func, literal_column, select
 from sqlalchemy.orm import Session
 
 from porchlight.auth.models import User
@@ -10,7 +10,7 @@ from porchlight.devices.models import Device
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight.permissions import can_add_method, can_delete_method, can_manage_home
 from porchlight.unlock_events.models import UnlockEvent
-from porchlight.unlock_methods.expected_state import can_hold_method, load_memberships
+from porchlight.unlock_methods.expected_state import can_hold_method, load_holders
 from porchlight.unlock_methods.limits import compute_limits
 from porchlight.unlock_methods.models import IS_LISTED_METHOD, LIVE_STATUSES, MethodStatus, UnlockMethod
 from porchlight.unlock_methods.schemas import (
@@ -29,6 +29,9 @@ _METHODS_QUERY = (
     .outerjoin(User, User.id == UnlockMethod.holder_user_id)
     .order_by(UnlockMethod.created_at, UnlockMethod.id)
 )
+_RESERVED_COUNT_QUERY = select(func.count()).where(
+    UnlockMethod.device_id == bindparam("lock_id"), UnlockMethod.has_reservation
+)
 
 
 def list_methods(
@@ -36,12 +39,10 @@ def list_methods(
 ) -> MethodListResponse:
     is_locks_method = UnlockMethod.device_id == lock.id
     has_status = UnlockMethod.status.in_(set(statuses)) if statuses else IS_LISTED_METHOD
-    methods_on_lock = session.scalars(
-        select(UnlockMethod).where(is_locks_method, UnlockMethod.is_on_lock)
-    ).all()
+    reserved_count = session.scalars(_RESERVED_COUNT_QUERY, {"lock_id": lock.id}).one()
     return MethodListResponse(
         items=_serialize_methods(session, actor, is_locks_method & has_status),
-        limits=compute_limits(lock, methods_on_lock),
+        limits=compute_limits(lock, reserved_count),
         holders=_list_holders(session, lock, actor),
     )
 
@@ -55,7 +56,8 @@ def _serialize_methods(
 ) -> list[MethodResponse]:
     if not can_manage_home(actor):
         condition &= UnlockMethod.holder_user_id == actor.user_id
-    memberships = load_memberships(session, actor.home_id)
+    rows = session.execute(_METHODS_QUERY.where(condition)).all()
+    memberships = load_holders(session, actor.home_id, [method for method, _, _ in rows])
     return [
         MethodResponse(
             id=method.id,
@@ -75,7 +77,7 @@ def _serialize_methods(
             can_delete=method.status != "deleted"
             and can_delete_method(actor, memberships.get(method.holder_user_id)),
         )
-        for method, holder_name, last_used_at in session.execute(_METHODS_QUERY.where(condition))
+        for method, holder_name, last_used_at in rows
     ]
 
 

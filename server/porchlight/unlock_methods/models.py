@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, literal_column, select, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.auth.models import User
@@ -58,6 +59,15 @@ class UnlockMethod(Entity):
     @property
     def confirmation_deadline(self) -> datetime:
         return self.created_at + CONFIRMATION_TIMEOUT
+
+    @hybrid_property
+    def has_reservation(self) -> bool:
+        """Whether the method's slot and password are unavailable to a new method.
+
+        Deleting a method that was never active frees both at once, so that a retry does not have to wait.
+        The gateway completes the removal before it starts the retry.
+        """
+        return self.is_on_lock & (self.is_confirmed | (self.status != "deleted"))
 
 
 # A literal, unlike a bound parameter, lets a prepared statement use the partial index.

@@ -5,7 +5,7 @@ from porchlight.errors import ForbiddenError, NotFoundError
 from porchlight.permissions import can_delete_method, require_device, require_manager, require_membership
 from porchlight.schemas import IdPath
 from porchlight.unlock_methods import creation, listing, service
-from porchlight.unlock_methods.expected_state import load_memberships
+from porchlight.unlock_methods.expected_state import load_holders
 from porchlight.unlock_methods.models import UnlockMethod
 from porchlight.unlock_methods.schemas import (
     CreateMethodBody,
@@ -45,7 +45,8 @@ def delete_method(path: IdPath) -> NoContent:
     if method is None or lock is None or lock.removed_at is not None:
         raise NotFoundError("unlock method")
     membership = require_membership(session, get_current_user().id, lock.home_id, "unlock method")
-    if not can_delete_method(membership, load_memberships(session, lock.home_id).get(method.holder_user_id)):
+    holder = load_holders(session, lock.home_id, [method]).get(method.holder_user_id)
+    if not can_delete_method(membership, holder):
         raise ForbiddenError("not_allowed", "You can't delete this unlock method")
     service.delete_method(session, method)
     send_expected_states(session, get_context().keyring, [method])

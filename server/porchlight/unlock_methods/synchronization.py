@@ -11,7 +11,7 @@ from porchlight.commands.service import build_command, issue_commands, withdraw_
 from porchlight.crypto import Keyring
 from porchlight.devices.models import Device
 from porchlight.gateways.models import Gateway
-from porchlight.unlock_methods.expected_state import compute_expected_window, load_memberships
+from porchlight.unlock_methods.expected_state import compute_expected_window, load_holders
 from porchlight.unlock_methods.models import (
     CONFIRMATION_TIMEOUT,
     IS_PENDING_METHOD,
@@ -63,7 +63,7 @@ def send_expected_states(session: Session, keyring: Keyring, methods: Sequence[U
         if method.next_sync_at is None or method.next_sync_at > now:
             continue
         lock = session.get_one(Device, method.device_id)
-        holder = load_memberships(session, lock.home_id).get(method.holder_user_id)
+        holder = load_holders(session, lock.home_id, [method]).get(method.holder_user_id)
         action = SetMethodStateAction(
             device_id=lock.id,
             method_id=method.id,
