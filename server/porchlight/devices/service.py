@@ -18,10 +18,15 @@ _DEVICES_QUERY = (
     .filter_by(home_id=bindparam("home_id"), removed_at=None)
     .order_by(Device.created_at, Device.id)
 )
+_LOCK_IDS_QUERY = _DEVICES_QUERY.with_only_columns(Device.id).where(Device.type == "lock")
 
 
 def list_devices(session: Session, home_id: UUID) -> Sequence[Device]:
     return session.scalars(_DEVICES_QUERY, {"home_id": home_id}).all()
+
+
+def list_lock_ids(session: Session, home_id: UUID) -> Sequence[UUID]:
+    return session.scalars(_LOCK_IDS_QUERY, {"home_id": home_id}).all()
 
 
 def update_device(session: Session, device: Device, body: UpdateDeviceBody) -> None:

@@ -7,7 +7,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import Session
 
 from porchlight import signals
-from porchlight.devices.service import list_devices
+from porchlight.devices.service import list_lock_ids
 from porchlight.errors import ConflictError, InvalidFieldError
 from porchlight.members.models import Membership
 from porchlight.members.schemas import UpdateMembershipBody
@@ -70,8 +70,7 @@ def publish_access_change(session: Session, membership: Membership) -> None:
 def _validate_lock_ids(session: Session, home_id: UUID, lock_ids: Sequence[UUID]) -> list[UUID]:
     """Return `lock_ids` without duplicates, in the order of the home's devices."""
     unique_ids = set(lock_ids)
-    devices = list_devices(session, home_id)
-    valid_ids = [device.id for device in devices if device.type == "lock" and device.id in unique_ids]
+    valid_ids = [lock_id for lock_id in list_lock_ids(session, home_id) if lock_id in unique_ids]
     if len(valid_ids) < len(unique_ids):
         raise InvalidFieldError("grantedLockIds", "One of these locks is not in this home")
     return valid_ids
