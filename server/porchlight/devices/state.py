@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import any_, bindparam, select, update
 from sqlalchemy.orm import Session, undefer
 
 from porchlight import signals
@@ -22,8 +22,15 @@ _DEVICES_QUERY = (
     select(Device).where(Device.removed_at.is_(None)).order_by(Device.id).with_for_update(key_share=True)
 )
 _REPORTED_DEVICES_QUERY = _DEVICES_QUERY.where(
-    Device.gateway_id == bindparam("gateway_id"), Device.id == any_(bindparam("device_ids"))
+    Device.gateway_id == bindparam("sender_id"), Device.id == any_(bindparam("device_ids"))
 ).options(undefer(Device.home_time_zone))
+_HEARTBEAT_STATEMENT = (
+    update(Device)
+    .where(Device.id.in_(_REPORTED_DEVICES_QUERY.with_only_columns(Device.id).correlate(None)))
+    .values(last_seen_at=bindparam("now"))
+    .returning(Device.id, Device.online)
+    .execution_options(synchronize_session=False)
+)
 
 
 def apply_reports(session: Session, gateway_id: UUID, reports: Sequence[DeviceReport]) -> None:
@@ -43,11 +50,10 @@ def apply_reports(session: Session, gateway_id: UUID, reports: Sequence[DeviceRe
 
 
 def apply_heartbeat(session: Session, gateway_id: UUID, reachable_device_ids: list[UUID]) -> None:
-    now = get_current_time()
-    devices = list(_lock_devices(session, gateway_id, reachable_device_ids).values())
-    for device in devices:
-        device.last_seen_at = now
-    _set_online(session, devices, online=True)
+    parameters = {"sender_id": gateway_id, "device_ids": reachable_device_ids, "now": get_current_time()}
+    rows = session.execute(_HEARTBEAT_STATEMENT, parameters)
+    if offline_ids := [device_id for device_id, is_online in rows if not is_online]:
+        _set_online(session, list(_lock_devices(session, gateway_id, offline_ids).values()), online=True)
 
 
 def mark_gateway_devices_offline(session: Session, gateway_id: UUID) -> None:
@@ -62,7 +68,7 @@ def mark_silent_devices_offline(session: Session) -> None:
 
 
 def _lock_devices(session: Session, gateway_id: UUID, device_ids: list[UUID]) -> dict[UUID, Device]:
-    devices = session.scalars(_REPORTED_DEVICES_QUERY, {"gateway_id": gateway_id, "device_ids": device_ids})
+    devices = session.scalars(_REPORTED_DEVICES_QUERY, {"sender_id": gateway_id, "device_ids": device_ids})
     return {device.id: device for device in devices}
 
 
