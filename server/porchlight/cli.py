@@ -1,4 +1,7 @@
-"""The production entry point: the `porchlight` command."""
+"""The production entry point: the `porchlight` command.
+
+Commands import Alembic, gunicorn and the routes only when they run, which saves realtime their memory.
+"""
 
 import logging
 
@@ -6,15 +9,12 @@ import click
 from flask import Flask
 from flask.cli import ScriptInfo
 
-from porchlight.api.server import ApiServer
-from porchlight.app import create_app
 from porchlight.config import Settings, SmtpSettings, load_settings
 from porchlight.context import ServerContext
 from porchlight.database import create_session_factory
 from porchlight.gateways.cli import gateway_cli
 from porchlight.gateways.service import find_home_gateway
 from porchlight.mail import SmtpMailSender
-from porchlight.migration import migrate_database
 from porchlight.notifications.push import SocketPushSender
 from porchlight.realtime.server import run_realtime
 from porchlight.scheduler import run_scheduler
@@ -31,6 +31,8 @@ def create_production_context() -> ServerContext:
 
 
 def create_production_app() -> Flask:
+    from porchlight.app import create_app
+
     return create_app(create_production_context())
 
 
@@ -43,12 +45,17 @@ def cli() -> None:
 @cli.command("migrate")
 def apply_migrations() -> None:
     """Bring the database schema up to date."""
+    from porchlight.migration import migrate_database
+
     migrate_database(load_settings(Settings).database_url)
 
 
 @cli.command("api")
 def start_api() -> None:
     """Serve the HTTP API."""
+    from porchlight.api.server import ApiServer
+    from porchlight.app import create_app
+
     context = create_production_context()
     ApiServer(context.settings, lambda: create_app(context)).run()
 
