@@ -17,6 +17,7 @@ from porchlight.gateways.dispatch import handle_gateway_messages
 from porchlight.gateways.service import publish_gateway_change
 from porchlight.realtime.gateway_reader import GatewayReader
 from porchlight.realtime.peer import AUTH_TIMEOUT_SECONDS, Peer
+from porchlight.realtime.receive_buffer import ReceiveBuffer
 from porchlight.realtime.transactions import TransactionRunner
 from porchlight_gateway.protocol.base import PROTOCOL_VERSION
 from porchlight_gateway.protocol.connection import HelloMessage, WelcomeMessage
@@ -58,9 +59,11 @@ class GatewayHub:
         try:
             # This triggers the first refresh here, and closes a superseded socket in another process.
             await self._transactions.run(publish_gateway_change, connection.gateway_id)
+            buffer = ReceiveBuffer(socket)
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(self._serve_refresh_requests(gateway))
-                tasks.create_task(self._receive_messages(socket, gateway))
+                tasks.create_task(buffer.read_socket())
+                tasks.create_task(self._receive_messages(buffer, gateway))
         finally:
             if self._gateways.get(gateway_id) is gateway:
                 del self._gateways[gateway_id]
@@ -96,8 +99,8 @@ class GatewayHub:
                 return
             await asyncio.sleep(DRAIN_POLL_INTERVAL_SECONDS)
 
-    async def _receive_messages(self, socket: ServerConnection, gateway: ConnectedGateway) -> None:
-        with closing(GatewayReader(socket, gateway.connection.gateway_id)) as reader:
+    async def _receive_messages(self, buffer: ReceiveBuffer, gateway: ConnectedGateway) -> None:
+        with closing(GatewayReader(buffer, gateway.connection.gateway_id)) as reader:
             while True:
                 messages = await reader.receive_group()
                 # The buffered reports of a superseded socket are older than its successor's snapshot.

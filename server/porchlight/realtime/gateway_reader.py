@@ -6,8 +6,8 @@ from collections.abc import Iterator
 from uuid import UUID
 
 from pydantic import ValidationError
-from websockets.asyncio.server import ServerConnection
 
+from porchlight.realtime.receive_buffer import ReceiveBuffer
 from porchlight_gateway.protocol.commands import CommandResultMessage
 from porchlight_gateway.protocol.events import EventBatchMessage
 from porchlight_gateway.protocol.messages import GatewayMessage, gateway_message_adapter
@@ -36,8 +36,8 @@ class GatewayReader:
     No other messages are grouped, because a transaction must lock devices once, and before commands.
     """
 
-    def __init__(self, socket: ServerConnection, gateway_id: UUID) -> None:
-        self._socket = socket
+    def __init__(self, buffer: ReceiveBuffer, gateway_id: UUID) -> None:
+        self._buffer = buffer
         self._gateway_id = gateway_id
         self._read_ahead_task: asyncio.Task[GatewayMessage] | None = None
 
@@ -63,7 +63,7 @@ class GatewayReader:
     async def _receive_message(self) -> GatewayMessage:
         while True:
             try:
-                return gateway_message_adapter.validate_json(await self._socket.recv())
+                return gateway_message_adapter.validate_json(await self._buffer.recv())
             except ValidationError as error:
                 # The error can quote the message's type, so it is escaped and truncated.
                 details = error.errors(include_url=False, include_context=False, include_input=False)
