@@ -24,6 +24,8 @@ _DEVICE_QUERY = (
     .where(Device.id == bindparam("device_id"), _IS_USERS_MEMBERSHIP)
 )
 _DEVICE_LOCK_QUERY = _DEVICE_QUERY.with_only_columns(Device.id).with_for_update(of=Device, key_share=True)
+_MEMBERSHIP_ID_QUERY = _MEMBERSHIP_QUERY.with_only_columns(Membership.id)
+_LOCK_HOME_ID_QUERY = _DEVICE_QUERY.with_only_columns(Device.home_id).where(Device.type == "lock")
 
 
 def require_membership(
@@ -56,6 +58,20 @@ def require_device(
         if device_type in (None, device.type) and (include_removed or device.removed_at is None):
             return device, membership
     raise NotFoundError(device_type or "device")
+
+
+def require_visible_home(session: Session, user_id: UUID, home_id: UUID) -> None:
+    """Like `require_membership`, but faster, because it bypasses the ORM."""
+    if session.connection().scalar(_MEMBERSHIP_ID_QUERY, {"user_id": user_id, "home_id": home_id}) is None:
+        raise NotFoundError("home")
+
+
+def require_lock_home_id(session: Session, user_id: UUID, lock_id: UUID) -> UUID:
+    """Return the home id of a lock in one of the user's homes, even if the lock is removed."""
+    home_id = session.connection().scalar(_LOCK_HOME_ID_QUERY, {"user_id": user_id, "device_id": lock_id})
+    if home_id is None:
+        raise NotFoundError("lock")
+    return home_id
 
 
 def can_manage_home(membership: Membership) -> bool:

@@ -31,4 +31,4 @@ def create_blueprint(name: str, *, is_public: bool = False) -> APIBlueprint:
 def _authenticate_request() -> None:
     # Flask answers OPTIONS itself, without calling the route.
     if request.method != "OPTIONS":
-        g.user = authenticate_token(get_session(), get_bearer_token())
+        g.user_id = authenticate_token(get_session(), get_bearer_token())

@@ -3,6 +3,7 @@
 from datetime import datetime
 from ipaddress import IPv6Address, IPv6Network
 from typing import cast
+from uuid import UUID
 
 from flask import current_app, g, request
 from flask_sqlalchemy import SQLAlchemy
@@ -25,8 +26,16 @@ def get_context() -> ServerContext:
     return cast(ServerContext, current_app.extensions["server_context"])
 
 
-def get_current_user() -> User:
-    return cast(User, g.user)
+def get_current_user_id() -> UUID:
+    return cast(UUID, g.user_id)
+
+
+def load_current_user() -> User:
+    user = get_session().get_one(User, get_current_user_id())
+    # Another request may have deleted the account since authentication.
+    if user.deleted_at is not None:
+        raise UnauthorizedError
+    return user
 
 
 def record_request_time() -> None:

@@ -3,8 +3,9 @@ from porchlight.api.request import (
     get_bearer_token,
     get_client_address,
     get_context,
-    get_current_user,
+    get_current_user_id,
     get_session,
+    load_current_user,
 )
 from porchlight.auth import accounts, sessions, sign_in
 from porchlight.auth.schemas import (
@@ -47,20 +48,20 @@ def end_session() -> NoContent:
 @account_blueprint.post("/auth/sign-out-others", responses={200: EndedSessionsResponse})
 def end_other_sessions() -> EndedSessionsResponse:
     """End the user's other session tokens and close their sockets."""
-    session_count = sessions.end_other_sessions(get_session(), get_current_user().id, get_bearer_token())
+    session_count = sessions.end_other_sessions(get_session(), get_current_user_id(), get_bearer_token())
     return EndedSessionsResponse(ended_session_count=session_count)
 
 
 @account_blueprint.get("/me", responses={200: UserResponse})
 def get_user() -> UserResponse:
     """Get the signed-in user."""
-    return UserResponse.model_validate(get_current_user())
+    return UserResponse.model_validate(load_current_user())
 
 
 @account_blueprint.patch("/me", responses={200: UserResponse})
 def update_user(body: UpdateUserBody) -> UserResponse:
     """Rename the signed-in user. Past unlock events keep the earlier name."""
-    user = get_current_user()
+    user = load_current_user()
     accounts.rename_user(get_session(), user, body.display_name)
     return UserResponse.model_validate(user)
 
@@ -68,5 +69,5 @@ def update_user(body: UpdateUserBody) -> UserResponse:
 @account_blueprint.delete("/me", responses={204: None})
 def delete_account() -> NoContent:
     """Delete the signed-in user, who must own no home. Past unlock events keep the name."""
-    accounts.delete_account(get_session(), get_current_user())
+    accounts.delete_account(get_session(), load_current_user())
     return NO_CONTENT

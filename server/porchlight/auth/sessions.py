@@ -17,7 +17,7 @@ SESSION_IDLE_LIFETIME = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
 _USER_QUERY = (
-    select(User, AuthSession.last_used_at)
+    select(User.id, AuthSession.last_used_at)
     .join(AuthSession, AuthSession.user_id == User.id)
     .where(AuthSession.token_hash == bindparam("token_hash"), User.deleted_at.is_(None))
 )
@@ -29,18 +29,18 @@ def create_session_token(session: Session, user_id: UUID) -> str:
     return token
 
 
-def authenticate_token(session: Session, token: str) -> User:
-    """Return the token's user or raise UnauthorizedError. Commits when it extends the session."""
+def authenticate_token(session: Session, token: str) -> UUID:
+    """Return the token's user id or raise UnauthorizedError. Commits when it extends the session."""
     now = get_current_time()
     token_hash = hash_token(token)
-    row = session.execute(_USER_QUERY, {"token_hash": token_hash}).one_or_none()
+    row = session.connection().execute(_USER_QUERY, {"token_hash": token_hash}).one_or_none()
     if row is None or now - row.last_used_at >= SESSION_IDLE_LIFETIME:
         raise UnauthorizedError
-    user, last_used_at = row
+    user_id, last_used_at = row
     if now - last_used_at >= LAST_USE_RESOLUTION:
         session.execute(update(AuthSession).filter_by(token_hash=token_hash).values(last_used_at=now))
         session.commit()
-    return user
+    return user_id
 
 
 def end_session(session: Session, token: str) -> None:

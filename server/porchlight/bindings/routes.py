@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from porchlight.api.blueprints import create_blueprint
-from porchlight.api.request import get_client_address, get_context, get_current_user, get_session
+from porchlight.api.request import get_client_address, get_context, get_current_user_id, get_session
 from porchlight.bindings import service
 from porchlight.bindings.schemas import (
     BindingResponse,
@@ -12,7 +12,11 @@ from porchlight.bindings.schemas import (
     ValidateSetupCodeBody,
 )
 from porchlight.members.models import Membership
-from porchlight.permissions import require_manager, require_membership
+from porchlight.permissions import (
+    require_manager,
+    require_membership,
+    require_visible_home,
+)
 from porchlight.rate_limits.service import RateLimit, count_attempt
 from porchlight.schemas import IdPath
 
@@ -26,7 +30,7 @@ blueprint = create_blueprint("bindings")
 def get_gateway_status(path: IdPath) -> GatewayStatusResponse:
     """Tell whether the home has a connected gateway, which a binding needs."""
     session = get_session()
-    require_membership(session, get_current_user().id, path.id)
+    require_visible_home(session, get_current_user_id(), path.id)
     gateway = get_context().find_gateway(session, path.id)
     return GatewayStatusResponse(status=service.get_gateway_status(gateway))
 
@@ -51,12 +55,12 @@ def create_binding(path: IdPath, body: CreateBindingBody) -> tuple[BindingRespon
 @blueprint.get("/bindings/<uuid:id>", responses={200: BindingResponse})
 def get_binding(path: IdPath) -> BindingResponse:
     """Return a binding with its running stage, or the stage at which it ended."""
-    return service.serialize_binding(service.require_binding(get_session(), get_current_user().id, path.id))
+    return service.serialize_binding(service.require_binding(get_session(), get_current_user_id(), path.id))
 
 
 def _authorize_code_attempt(home_id: UUID) -> Membership:
     session = get_session()
-    membership = require_membership(session, get_current_user().id, home_id)
+    membership = require_membership(session, get_current_user_id(), home_id)
     require_manager(membership)
     count_attempt(session, get_context(), SETUP_CODE_LIMIT, str(membership.user_id), get_client_address())
     # A refusal rolls back, which must not uncount the attempt.

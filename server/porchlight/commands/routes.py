@@ -5,7 +5,7 @@ from uuid import UUID
 from flask import current_app
 
 from porchlight.api.blueprints import create_blueprint
-from porchlight.api.request import get_context, get_current_user, get_request_time, get_session
+from porchlight.api.request import get_context, get_current_user_id, get_request_time, get_session
 from porchlight.commands.device_control import BoltRequest, request_bolt_command, request_power_command
 from porchlight.commands.models import Command
 from porchlight.commands.outcomes import create_command_error, create_no_response_error, require_success
@@ -40,7 +40,7 @@ def lock_device(path: IdPath, body: BoltCommandBody) -> DeviceResponse:
 def set_power(path: IdPath, body: SetPowerBody) -> DeviceResponse:
     """Turn a switch on or off, and wait up to 10 s for it."""
     session = get_session()
-    switch, membership = require_device(session, get_current_user().id, path.id, "switch")
+    switch, membership = require_device(session, get_current_user_id(), path.id, "switch")
     with _get_waiter_registry().reserve_capacity() as is_reserved:
         if not is_reserved:
             raise create_command_error("server_busy", "switch")
@@ -50,7 +50,7 @@ def set_power(path: IdPath, body: SetPowerBody) -> DeviceResponse:
 
 def _move_bolt(lock_id: UUID, action: UnlockAction | LockAction, body: BoltCommandBody) -> DeviceResponse:
     session = get_session()
-    lock, membership = require_device(session, get_current_user().id, lock_id, "lock", for_update=True)
+    lock, membership = require_device(session, get_current_user_id(), lock_id, "lock", for_update=True)
     with _get_waiter_registry().reserve_capacity() as is_reserved:
         request = BoltRequest(
             lock=lock,

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
-from porchlight.api.request import get_current_user, get_session
+from porchlight.api.request import get_current_user_id, get_session
 from porchlight.devices import service
 from porchlight.devices.models import Device
 from porchlight.devices.schemas import DeviceListResponse, DeviceResponse, UpdateDeviceBody
@@ -18,7 +18,7 @@ blueprint = create_blueprint("devices")
 def list_devices(path: IdPath) -> DeviceListResponse:
     """List a home's devices with their state."""
     session = get_session()
-    membership = require_membership(session, get_current_user().id, path.id)
+    membership = require_membership(session, get_current_user_id(), path.id)
     devices = service.list_devices(session, path.id)
     return DeviceListResponse(items=[serialize_device(device, membership) for device in devices])
 
@@ -26,7 +26,7 @@ def list_devices(path: IdPath) -> DeviceListResponse:
 @blueprint.get("/devices/<uuid:id>", responses={200: DeviceResponse})
 def get_device(path: IdPath) -> DeviceResponse:
     """Get a device with its state."""
-    device, membership = require_device(get_session(), get_current_user().id, path.id)
+    device, membership = require_device(get_session(), get_current_user_id(), path.id)
     return serialize_device(device, membership)
 
 
@@ -49,7 +49,7 @@ def remove_device(path: IdPath) -> NoContent:
 def _require_managed_device(device_id: UUID) -> tuple[Device, Membership]:
     """Return a device that the user may change, as it is once its home and its own row are locked."""
     session = get_session()
-    user_id = get_current_user().id
+    user_id = get_current_user_id()
     device, _ = require_device(session, user_id, device_id)
     lock_home(session, device.home_id)
     session.expire_all()

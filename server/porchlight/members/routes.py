@@ -2,7 +2,7 @@ from uuid import UUID
 
 from porchlight import permissions
 from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
-from porchlight.api.request import get_current_user, get_session
+from porchlight.api.request import get_current_user_id, get_session
 from porchlight.members import methods, queries, revocation, service
 from porchlight.members.models import Membership
 from porchlight.members.schemas import (
@@ -22,7 +22,7 @@ blueprint = create_blueprint("members")
 def list_members(path: IdPath) -> MembershipListResponse:
     """List a home's active memberships: the owner, the admins, then the members."""
     session = get_session()
-    actor = permissions.require_membership(session, get_current_user().id, path.id)
+    actor = permissions.require_membership(session, get_current_user_id(), path.id)
     return MembershipListResponse(items=queries.list_memberships(session, actor))
 
 
@@ -60,7 +60,7 @@ def transfer_ownership(path: IdPath) -> MembershipResponse:
 def list_member_methods(path: IdPath) -> MemberMethodListResponse:
     """List the pending and active unlock methods that are relevant to revoking this membership."""
     session = get_session()
-    actor, target = queries.require_actor_and_target(session, get_current_user().id, path.id)
+    actor, target = queries.require_actor_and_target(session, get_current_user_id(), path.id)
     permissions.require_membership_revoker(actor, target)
     return methods.list_member_methods(session, actor, target)
 
@@ -76,7 +76,7 @@ def revoke_membership(path: IdPath, body: RevokeMembershipBody) -> NoContent:
 
 
 def _lock_actor_and_target(membership_id: UUID) -> tuple[Membership, Membership]:
-    user_id = get_current_user().id
+    user_id = get_current_user_id()
     return queries.require_actor_and_target(get_session(), user_id, membership_id, for_update=True)
 
 

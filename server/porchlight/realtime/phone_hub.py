@@ -32,7 +32,7 @@ class PhoneHub:
         peer = Peer(socket, MAX_QUEUE_LENGTH)
         # Registered before authentication, so that a concurrent sign-out closes this socket too.
         with _register_peer(self._peers_by_token_hash, hash_token(token), peer):
-            user_id = (await self._transactions.run(authenticate_token, token)).id
+            user_id = await self._transactions.run(authenticate_token, token)
             with _register_peer(self._peers_by_user_id, str(user_id), peer):
                 message = ServerTimeMessage(type="ready", server_time=get_current_time())
                 while True:

@@ -2,10 +2,14 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
-from porchlight.api.request import get_current_user, get_session
+from porchlight.api.request import get_current_user_id, get_session
 from porchlight.devices.models import Device
 from porchlight.errors import NotFoundError
-from porchlight.permissions import require_device, require_manager, require_membership
+from porchlight.permissions import (
+    require_device,
+    require_manager,
+    require_visible_home,
+)
 from porchlight.schemas import IdPath
 from porchlight.timers import service
 from porchlight.timers.models import Timer
@@ -17,14 +21,14 @@ blueprint = create_blueprint("timers")
 @blueprint.get("/homes/<uuid:id>/timers", responses={200: TimerListResponse})
 def list_home_timers(path: IdPath) -> TimerListResponse:
     """List the timers of all of the home's switches by time of day."""
-    require_membership(get_session(), get_current_user().id, path.id)
+    require_visible_home(get_session(), get_current_user_id(), path.id)
     return _serialize_timers(service.list_home_timers(get_session(), path.id))
 
 
 @blueprint.get("/switches/<uuid:id>/timers", responses={200: TimerListResponse})
 def list_switch_timers(path: IdPath) -> TimerListResponse:
     """List a switch's timers by time of day."""
-    require_device(get_session(), get_current_user().id, path.id, "switch")
+    require_device(get_session(), get_current_user_id(), path.id, "switch")
     return _serialize_timers(service.list_switch_timers(get_session(), path.id))
 
 
@@ -51,7 +55,7 @@ def delete_timer(path: IdPath) -> NoContent:
 
 
 def _lock_managed_switch(switch_id: UUID) -> Device:
-    user_id = get_current_user().id
+    user_id = get_current_user_id()
     switch, membership = require_device(get_session(), user_id, switch_id, "switch", for_update=True)
     require_manager(membership)
     return switch

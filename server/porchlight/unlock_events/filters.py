@@ -71,7 +71,7 @@ def create_event_filter(
 
 
 def load_time_zone(session: Session, home_id: UUID) -> ZoneInfo:
-    return ZoneInfo(session.scalars(_TIME_ZONE_QUERY, {"home_id": home_id}).one())
+    return ZoneInfo(session.connection().scalars(_TIME_ZONE_QUERY, {"home_id": home_id}).one())
 
 
 def compute_day_start(day: date, time_zone: tzinfo) -> datetime:

@@ -3,9 +3,12 @@ from uuid import UUID
 from flask import Response
 
 from porchlight.api.blueprints import create_blueprint
-from porchlight.api.request import get_current_user, get_session
+from porchlight.api.request import get_current_user_id, get_session
 from porchlight.errors import NotFoundError
-from porchlight.permissions import require_device, require_membership
+from porchlight.permissions import (
+    require_lock_home_id,
+    require_visible_home,
+)
 from porchlight.schemas import IdPath
 from porchlight.unlock_events.export import create_export
 from porchlight.unlock_events.filter_options import list_filter_options
@@ -33,7 +36,8 @@ blueprint = create_blueprint("unlock-events")
 @blueprint.get("/devices/<uuid:id>/events", responses={200: EventPageResponse})
 def list_device_events(path: IdPath, query: EventPageQuery) -> EventPageResponse:
     """List a lock's unlock events, newest first."""
-    event_filter = create_event_filter(get_session(), _require_lock_home_id(path.id), path.id, query)
+    home_id = require_lock_home_id(get_session(), get_current_user_id(), path.id)
+    event_filter = create_event_filter(get_session(), home_id, path.id, query)
     return read_page(get_session(), event_filter, query.cursor, query.limit)
 
 
@@ -52,7 +56,7 @@ def get_event_summary(path: IdPath, query: HomeEventFilterQuery) -> EventSummary
 @blueprint.get("/homes/<uuid:id>/events/filter-options", responses={200: EventFilterOptionsResponse})
 def list_event_filter_options(path: IdPath) -> EventFilterOptionsResponse:
     """List the home's locks and members, removed and former ones included."""
-    require_membership(get_session(), get_current_user().id, path.id)
+    require_visible_home(get_session(), get_current_user_id(), path.id)
     return list_filter_options(get_session(), path.id)
 
 
@@ -69,12 +73,7 @@ def export_events(path: IdPath, query: HomeEventFilterQuery) -> Response:
 
 def _authorize_home_filter(home_id: UUID, query: HomeEventFilterQuery) -> EventFilter:
     if query.device_id is None:
-        require_membership(get_session(), get_current_user().id, home_id)
-    elif _require_lock_home_id(query.device_id) != home_id:
+        require_visible_home(get_session(), get_current_user_id(), home_id)
+    elif require_lock_home_id(get_session(), get_current_user_id(), query.device_id) != home_id:
         raise NotFoundError("lock")
     return create_event_filter(get_session(), home_id, query.device_id, query)
-
-
-def _require_lock_home_id(lock_id: UUID) -> UUID:
-    lock, _ = require_device(get_session(), get_current_user().id, lock_id, "lock", include_removed=True)
-    return lock.home_id

@@ -1,5 +1,5 @@
 from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
-from porchlight.api.request import get_context, get_current_user, get_session
+from porchlight.api.request import get_context, get_current_user_id, get_session
 from porchlight.devices.models import Device
 from porchlight.errors import ForbiddenError, NotFoundError
 from porchlight.permissions import can_delete_method, require_device, require_manager, require_membership
@@ -22,7 +22,7 @@ blueprint = create_blueprint("unlock-methods")
 def list_methods(path: IdPath, query: MethodListQuery) -> MethodListResponse:
     """List a lock's unlock methods, oldest first. A member sees only their own."""
     session = get_session()
-    lock, membership = require_device(session, get_current_user().id, path.id, "lock")
+    lock, membership = require_device(session, get_current_user_id(), path.id, "lock")
     return listing.list_methods(session, lock, membership, query.status)
 
 
@@ -30,7 +30,7 @@ def list_methods(path: IdPath, query: MethodListQuery) -> MethodListResponse:
 def create_method(path: IdPath, body: CreateMethodBody) -> tuple[MethodResponse, int]:
     """Add an unlock method. It is pending until the lock confirms it, and fails after 60 s."""
     session = get_session()
-    lock, membership = require_device(session, get_current_user().id, path.id, "lock", for_update=True)
+    lock, membership = require_device(session, get_current_user_id(), path.id, "lock", for_update=True)
     require_manager(membership)
     method = creation.create_method(session, get_context().keyring, lock, membership, body)
     return listing.serialize_method(session, method, membership), 201
@@ -44,7 +44,7 @@ def delete_method(path: IdPath) -> NoContent:
     lock = session.get(Device, method.device_id) if method else None
     if method is None or lock is None or lock.removed_at is not None:
         raise NotFoundError("unlock method")
-    membership = require_membership(session, get_current_user().id, lock.home_id, "unlock method")
+    membership = require_membership(session, get_current_user_id(), lock.home_id, "unlock method")
     holder = load_holders(session, lock.home_id, [method]).get(method.holder_user_id)
     if not can_delete_method(membership, holder):
         raise ForbiddenError("not_allowed", "You can't delete this unlock method")
