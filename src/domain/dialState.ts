@@ -3,7 +3,8 @@ import type { ConnectionStatus } from '@/stores/connectionStore';
 
 import { getLockStatus, type LockStatus } from './lockStatus';
 
-export type BoltAction = 'unlock' | 'lock';
+/** `logAttempt` is an unlock whose deadline has passed: the server logs its refusal, and it opens nothing. */
+export type BoltAction = 'unlock' | 'lock' | 'logAttempt';
 export type DialState = LockStatus | 'connecting' | 'appOffline' | 'unlocking' | 'locking';
 export type DialAction = BoltAction | 'showHint' | 'confirmUnlock';
 
@@ -18,8 +19,8 @@ export const DIAL_ACTIONS: Partial<Record<DialState, DialActions>> = {
   locked: { tap: 'showHint', hold: 'unlock', screenReader: 'confirmUnlock' },
   unknown: { tap: 'showHint', hold: 'unlock', screenReader: 'confirmUnlock' },
   jammed: { tap: 'showHint', hold: 'unlock', screenReader: 'confirmUnlock' },
-  // The server refuses the request and logs the attempt.
-  deadbolt: { tap: 'unlock', hold: 'unlock', screenReader: 'confirmUnlock' },
+  // A tap must not open a door whose deadbolt was released before this phone was told.
+  deadbolt: { tap: 'logAttempt', hold: 'unlock', screenReader: 'confirmUnlock' },
   unlocked: { tap: 'lock', hold: 'lock', screenReader: 'lock' },
 };
 

@@ -16,10 +16,11 @@ import { applyDeviceState } from '@/stores/homeStore';
 async function sendBoltCommand(api: ApiClient, lockId: string, action: BoltAction): Promise<Device> {
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS);
-  const expiresAt = new Date(getServerTimeMs() + COMMAND_TIMEOUT_MS).toISOString();
+  const lifetimeMs = action === 'logAttempt' ? -COMMAND_TIMEOUT_MS : COMMAND_TIMEOUT_MS;
+  const expiresAt = new Date(getServerTimeMs() + lifetimeMs).toISOString();
   try {
     return await unwrapResponse(
-      api.POST(`/devices/{id}/${action}`, {
+      api.POST(`/devices/{id}/${action === 'lock' ? 'lock' : 'unlock'}`, {
         params: { path: { id: lockId } },
         body: { requestId: randomUUID(), expiresAt },
         signal: controller.signal,
