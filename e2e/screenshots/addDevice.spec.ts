@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { openAppAs, pressButton } from '../support/actions';
-import {
-  createNewDevice,
-  pickDevice,
-  selectFindMethod,
-  startAddingDevice,
-  submitCode,
-  submitWifi,
-} from '../support/addDevice';
+import { createHomeWithLock, createNewDevice, pickDevice, selectFindMethod, startAddingDevice, submitCode, submitWifi } from '../support/addDevice';
 import { API_URL, SIMULATOR_URL, SOCKET_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture';
-import { createAccount, createApiClient } from '../support/clients';
+import { createAccount } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 
 async function captureState(page: Page, text: string, name: string) {
@@ -108,10 +101,7 @@ test('progress and failures', async ({ page, demo }) => {
 
 test('a device of another home', async ({ page, demo }) => {
   const { lock } = await createOnlyNearbyDevices(page);
-  const api = await createApiClient(await createAccount());
-  const home = await api.post('/homes', { name: 'Cabin', timeZone: 'Europe/Berlin' });
-  const binding = await api.post(`/homes/${home.id}/bindings`, { type: 'lock', setupCode: lock.setupCode });
-  await expect.poll(() => api.get(`/bindings/${binding.id}`)).toMatchObject({ status: 'succeeded' });
+  await createHomeWithLock(await createAccount(), lock);
 
   await openAppAs(page, demo.users.Alex);
   await startAddingDevice(page, 'lock');

@@ -51,3 +51,32 @@ test('no methods', async ({ page, demo }) => {
   await expect(getHeading(page, 'No unlock methods yet')).toBeVisible();
   await captureScreen(page, 'methods-empty');
 });
+
+test('a failed enrollment', async ({ page, demo }) => {
+  const lock = demo.devices['Front door'];
+  await openAppAs(page, demo.users.Alex);
+  await openUnlockMethods(page);
+  await fillMethodForm(page, 'Fingerprint', 'Left thumb');
+  await pressButton(page, 'Start at the lock');
+  await expect(getHeading(page, 'Touch the sensor')).toBeVisible();
+  await simulator.updateDevice(lock, { online: false });
+  await expect(page.getByText(/^The lock went offline/)).toBeVisible();
+  await captureScreen(page, 'methods-enrollment-offline');
+
+  // Reports the timeout at the next refetch, instead of after 60 s.
+  const failure = { status: 'failed', failureReason: 'timeout', enrollment: null };
+  await page.route(/\/methods(\?|$)/, async (route) => {
+    const list = await (await route.fetch()).json();
+    const items = list.items.map((method) => (method.enrollment ? { ...method, ...failure } : method));
+    await route.fulfill({ json: { ...list, items } });
+  });
+  await simulator.updateDevice(lock, { online: true });
+  await simulator.post(`/devices/${lock.hardwareId}/enrollment-scans`);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'methods-enrollment-failed');
+  await page.reload();
+  await openUnlockMethods(page);
+  await pressButton(page, /^Left thumb/);
+  await captureScreen(page, 'methods-failed-details');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { pressButton } from './actions';
-import { simulator } from './clients';
+import { createApiClient, simulator } from './clients';
 
 const TYPE_LABELS = { lock: 'Door lock', switch: 'Light switch' };
 
@@ -12,6 +12,14 @@ export async function createNewDevice(type: DeviceType) {
   const device = await simulator.post('/devices', { type });
   const code: string = device.manualCode;
   return { ...device, printedCode: [code.slice(0, 4), code.slice(4, 7), code.slice(7)].join('-') };
+}
+
+/** Binds `device` to a new home of `owner` through the API. */
+export async function createHomeWithLock(owner: { email: string }, device: { setupCode: string }) {
+  const api = await createApiClient(owner);
+  const home = await api.post('/homes', { name: 'Cabin', timeZone: 'Europe/Berlin' });
+  const binding = await api.post(`/homes/${home.id}/bindings`, { type: 'lock', setupCode: device.setupCode });
+  await expect.poll(() => api.get(`/bindings/${binding.id}`)).toMatchObject({ status: 'succeeded' });
 }
 
 export async function startAddingDevice(page: Page, type: DeviceType) {

@@ -4,7 +4,7 @@ import { PORTS } from './addresses';
 import { simulator } from './clients';
 
 /** Users and devices are keyed by name. */
-interface DemoHome {
+export interface DemoHome {
   homeId: string;
   users: Record<string, { id: string; email: string }>;
   devices: Record<string, { id: string; hardwareId: string }>;
