@@ -68,8 +68,9 @@ function TimeZoneList({ value, onSelect }: TimeZoneListProps) {
               name === getTimeZoneCity(timeZone)
                 ? formatUtcOffset(timeZone, now)
                 : t('common.timeZone.cityTime', { city: getTimeZoneCity(timeZone) }),
+              formatInstant(now, timeZone, 'time'),
             )}
-            value={formatInstant(now, timeZone, 'time')}
+
             selected={timeZone === value}
             onPress={() => onSelect(timeZone)}
           />

@@ -8,6 +8,9 @@ export const MIN_TARGET_SIZE = 44;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
 
+/** The largest font scale of a label that has one line or a fixed share of the width. */
+export const MAX_LABEL_FONT_SCALE = 1.5;
+
 export const typography = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.5 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.3 },

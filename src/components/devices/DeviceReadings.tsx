@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
 import { Row, Stack, Text } from '@/components/ui';
+import { MAX_LABEL_FONT_SCALE } from '@/theme';
 
 import { BatteryIcon, WifiIcon } from './StatusIcons';
 
@@ -54,12 +55,12 @@ interface ReadingProps {
 function Reading({ label, value, icon, centered }: ReadingProps) {
   return (
     <Stack accessible gap="xxs">
-      <Text variant="caption" centered={centered}>
+      <Text variant="caption" centered={centered} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </Text>
       <Row wrap justify={centered ? 'center' : undefined} style={{ columnGap: 5 }}>
         {icon}
-        <Text variant="bodyStrong" centered={centered}>
+        <Text variant="bodyStrong" centered={centered} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {value}
         </Text>
       </Row>

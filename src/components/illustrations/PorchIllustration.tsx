@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { type IconName, IconTile } from '@/components/ui';
-import { radii, type Tone, useTheme } from '@/theme';
+import { radii, shadows, type Tone, useTheme } from '@/theme';
 
 const LIGHT_PALETTE = {
   sky: '#EEF2FF',
@@ -70,7 +70,8 @@ export function PorchIllustration({ width = 240, isUnlit, badgeIcon, badgeTone }
             top: '42%',
             padding: 4,
             borderRadius: radii.pill,
-            backgroundColor: colors.background,
+            backgroundColor: colors.surface,
+            boxShadow: shadows.card,
           }}
         >
           <IconTile icon={badgeIcon} tone={badgeTone} size={width * 0.22} round />

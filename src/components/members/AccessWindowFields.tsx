@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FieldMessage, ListGroup, Row, Stack, ValueRow } from '@/components/ui';
+import { Chip, ChipGroup, FieldMessage, ListGroup, Stack, ValueRow } from '@/components/ui';
 import type { Member } from '@/domain/access';
 import {
   type AccessWindow,
@@ -14,7 +14,6 @@ import { formatInstant, formatRelativeDate, getDateKey } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useItemSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
-import { spacing } from '@/theme';
 
 import { OfflineLockNotice } from './OfflineLockNotice';
 import { TimeZoneHint } from './TimeZoneHint';
@@ -48,7 +47,7 @@ export function AccessWindowFields({ member, timeZone, onChange }: AccessWindowF
 
   return (
     <Stack gap="sm">
-      <Row wrap style={{ columnGap: spacing.xs }}>
+      <ChipGroup>
         <Chip
           role="radio"
           label={t('members.window.unlimited')}
@@ -69,7 +68,7 @@ export function AccessWindowFields({ member, timeZone, onChange }: AccessWindowF
             />
           );
         })}
-      </Row>
+      </ChipGroup>
       <ListGroup>
         {EDGES.map((edge) => (
           <ValueRow

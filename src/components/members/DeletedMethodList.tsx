@@ -14,7 +14,7 @@ export function DeletedMethodList({ methods }: { methods: MemberMethod[] }) {
       <Text variant="labelStrong">{t('members.methods.held')}</Text>
       <ListGroup>
         {methods.map(({ id, kind, label, deviceName }) => (
-          <ListRow key={id} icon={METHOD_ICONS[kind]} iconTone="red" title={label} value={deviceName} />
+          <ListRow key={id} icon={METHOD_ICONS[kind]} iconTone="red" title={label} subtitle={deviceName} />
         ))}
       </ListGroup>
     </Stack>

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, Stack } from '@/components/ui';
+import { Chip, ChipGroup, Stack } from '@/components/ui';
 import { useRooms } from '@/hooks/useHomes';
 import { useSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
-import { spacing } from '@/theme';
 
 import { NewRoomSheet } from './NewRoomSheet';
 import { RoomSuggestions } from './RoomSuggestions';
@@ -31,7 +30,7 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
   return (
     <Stack gap="md">
       {rooms.length > 0 && (
-        <Row wrap role="radiogroup" aria-label={t('rooms.room')} style={{ columnGap: spacing.sm }}>
+        <ChipGroup role="radiogroup" aria-label={t('rooms.room')}>
           {[...rooms, { id: null, name: t('rooms.noRoom') }].map(({ id, name }) => (
             <Chip
               key={id}
@@ -43,7 +42,7 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
               onPress={() => onChange(id)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       <RoomSuggestions homeId={homeId} title={t('rooms.addTitle')} onCreate={onChange}>
         <Chip

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, Stack, Text } from '@/components/ui';
+import { Chip, ChipGroup, Stack, Text } from '@/components/ui';
 import { suggestRoomNames } from '@/domain/roomSuggestions';
 import { useRooms } from '@/hooks/useHomes';
 import { useCreateRoom } from '@/hooks/useRoomMutations';
 import { useIsOnline } from '@/stores/connectionStore';
-import { spacing } from '@/theme';
 
 export interface NewRoomProps {
   homeId: string;
@@ -30,7 +29,7 @@ export function RoomSuggestions({ homeId, onCreate, title, children }: RoomSugge
   return (
     <Stack gap="xxs">
       <Text variant="secondary">{title}</Text>
-      <Row wrap style={{ columnGap: spacing.sm }}>
+      <ChipGroup>
         {names.map((name) => (
           <Chip
             key={name}
@@ -43,7 +42,7 @@ export function RoomSuggestions({ homeId, onCreate, title, children }: RoomSugge
           />
         ))}
         {children}
-      </Row>
+      </ChipGroup>
     </Stack>
   );
 }

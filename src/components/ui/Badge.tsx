@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone, useTheme } from '@/theme';
+import { MAX_LABEL_FONT_SCALE, radii, spacing, type Tone, useTheme } from '@/theme';
 
 import { Text } from './Text';
 
@@ -8,7 +8,12 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
   const { tones } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
-      <Text variant="captionStrong" tone={tone} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
-import { radii, spacing, typography, useTheme } from '@/theme';
+import { MAX_LABEL_FONT_SCALE, radii, spacing, typography, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
@@ -39,7 +39,7 @@ export function Button({ label, onPress, variant = 'primary', icon, loading, dis
       loading={loading}
       disabled={disabled}
       onPress={() => !loading && onPress()}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       style={styles.button}
       contentStyle={styles.content}
       labelStyle={[styles.label, !icon && !loading && styles.labelWithoutIcon]}
@@ -49,12 +49,18 @@ export function Button({ label, onPress, variant = 'primary', icon, loading, dis
   );
 }
 
-/** Gives its buttons equal widths. The primary action comes last. */
+/** Gives two buttons equal widths, or a line each if a label needs more. The primary action comes last. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  return <Row gap="md">{Children.map(children, (child) => child && <Stack fill>{child}</Stack>)}</Row>;
+  return (
+    <Row wrap style={styles.row}>
+      {Children.map(children, (child) => child && <Stack style={styles.cell}>{child}</Stack>)}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: spacing.md, marginHorizontal: -spacing.md / 2 },
+  cell: { flexGrow: 1, minWidth: '50%', paddingHorizontal: spacing.md / 2 },
   button: { borderRadius: radii.control },
   content: { minHeight: 52 },
   label: { ...typography.bodyStrong, letterSpacing: 0 },

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, useWindowDimensions, type ViewProps } from 'react-native';
 
 import {
   createStyles,
   DISABLED_OPACITY,
+  MAX_LABEL_FONT_SCALE,
   MIN_TARGET_SIZE,
   radii,
   spacing,
@@ -55,7 +56,12 @@ export function Chip({
         {icon && (
           <Icon name={icon} size={15} tone={iconTone} color={selected ? colors.onAccent : undefined} />
         )}
-        <Text variant="labelStrong" color={contentColor} numberOfLines={1}>
+        <Text
+          variant="labelStrong"
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={colors[contentColor]} />}
@@ -64,15 +70,30 @@ export function Chip({
   );
 }
 
+/** Wraps its chips onto as many lines as they need. */
+export function ChipGroup({ centered, ...props }: Omit<ViewProps, 'style'> & { centered?: boolean }) {
+  return <Row {...props} wrap justify={centered ? 'center' : undefined} style={{ columnGap: spacing.sm }} />;
+}
+
+interface ChipRowProps {
+  ref?: Ref<ScrollView>;
+  /** Wraps instead of scrolling. Changing it does not remount the chips. */
+  wrap?: boolean;
+  children: ReactNode;
+}
+
 /** Scrolls sideways, to the edges of a padded screen. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ ref, wrap, children }: ChipRowProps) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
     <ScrollView
+      ref={ref}
       horizontal
+      scrollEnabled={!wrap}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, wrap && { width, flexWrap: 'wrap' }]}
     >
       {children}
     </ScrollView>
@@ -80,7 +101,12 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: 260, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: 280,
+    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+  },
   disabled: { opacity: DISABLED_OPACITY },
   chip: {
     minHeight: 36,
@@ -93,5 +119,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  rowContent: { columnGap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE, spacing } from '@/theme';
+import { MAX_LABEL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -11,12 +11,14 @@ import { Text } from './Text';
 
 interface StackHeaderProps {
   title?: string;
+  /** Names the device that the screen is about. */
+  subtitle?: string;
   action?: ReactNode;
   /** Shows Close instead of Back, for an editor or a flow. */
   isModal?: boolean;
 }
 
-export function StackHeader({ title, action, isModal }: StackHeaderProps) {
+export function StackHeader({ title, subtitle, action, isModal }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -29,8 +31,19 @@ export function StackHeader({ title, action, isModal }: StackHeaderProps) {
       />
       <Stack fill>
         {title ? (
-          <Text role="heading" variant="heading" centered numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            centered
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" centered numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            {subtitle}
           </Text>
         ) : null}
       </Stack>
@@ -44,7 +57,7 @@ export function TabHeader({ title, action }: { title: ReactNode; action?: ReactN
     <Row gap="sm" style={styles.tabHeader}>
       <Stack fill>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="display" numberOfLines={1}>
             {title}
           </Text>
         ) : (

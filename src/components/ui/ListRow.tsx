@@ -4,7 +4,8 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { DISABLED_OPACITY, spacing, type Tone, useTheme } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Chevron } from './Chevron';
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -46,25 +47,23 @@ export function ListRow({
     <RowContainer {...props}>
       {leading ?? (icon && <IconTile icon={icon} tone={iconTone} size={32} />)}
       <Stack fill>
-        <Row wrap style={styles.titleLine}>
-          <Text variant={subtitle ? 'bodyStrong' : 'bodyMedium'} tone={titleTone}>
-            {title}
-          </Text>
-          {badge}
+        <Row wrap justify="space-between" style={styles.valueLine}>
+          <Row wrap style={styles.titleLine}>
+            <Text variant={subtitle ? 'bodyStrong' : 'bodyMedium'} tone={titleTone}>
+              {title}
+            </Text>
+            {badge}
+          </Row>
+          {value ? <Text variant="secondary">{value}</Text> : null}
         </Row>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </Stack>
-      {value ? (
-        <Text variant="secondary" numberOfLines={2} style={styles.secondaryValue}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </RowContainer>
   );
 }
 
-/** A grey label with its value at the other end. */
+/** A grey label with its value at the other end, or under it if the two do not fit one line. */
 export function ValueRow({
   label,
   value,
@@ -72,16 +71,10 @@ export function ValueRow({
 }: RowContainerProps & { label: string; value: ReactNode }) {
   return (
     <RowContainer {...props}>
-      <Text color="textSecondary">{label}</Text>
-      <Stack fill align="flex-end">
-        {typeof value === 'string' ? (
-          <Text variant="bodyMedium" style={styles.value}>
-            {value}
-          </Text>
-        ) : (
-          value
-        )}
-      </Stack>
+      <Row fill wrap justify="space-between" style={styles.valueLine}>
+        <Text color="textSecondary">{label}</Text>
+        {typeof value === 'string' ? <Text variant="bodyMedium">{value}</Text> : value}
+      </Row>
     </RowContainer>
   );
 }
@@ -106,7 +99,7 @@ function RowContainer({
     >
       <Row style={[styles.row, disabled && styles.disabled]}>
         {children}
-        {hasChevron && <Icon name="chevron-forward" size={18} />}
+        {hasChevron && <Chevron />}
       </Row>
     </TouchableRipple>
   );
@@ -115,7 +108,6 @@ function RowContainer({
 const styles = StyleSheet.create({
   row: { minHeight: 52, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 11 },
   disabled: { opacity: DISABLED_OPACITY },
-  titleLine: { columnGap: 6 },
-  value: { textAlign: 'right' },
-  secondaryValue: { maxWidth: '45%', textAlign: 'right' },
+  titleLine: { flexShrink: 1, columnGap: 6 },
+  valueLine: { columnGap: spacing.md },
 });

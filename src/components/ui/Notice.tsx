@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { radii, spacing, type Tone, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -20,22 +22,25 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { tones } = useTheme();
-  const style = {
-    backgroundColor: tones[tone].tint,
-    borderRadius: radii.control,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  };
 
   return (
-    <Row gap="md" style={style}>
+    <Row gap="md" style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} color={tones[tone].text} />
-      <Stack fill>
-        <Text variant="secondary" color="text">
-          {message}
-        </Text>
-      </Stack>
-      {action && <TextButton {...action} tone={tone} />}
+      <Row fill wrap style={styles.content}>
+        <Stack style={styles.message}>
+          <Text variant="secondary" color="text">
+            {message}
+          </Text>
+        </Stack>
+        {action && <TextButton {...action} tone={tone} />}
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radii.control, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { columnGap: spacing.md, rowGap: spacing.xs },
+  // An action that needs more than the remaining width moves under the message.
+  message: { flexGrow: 1, flexBasis: '70%' },
+});

@@ -1,4 +1,4 @@
-import { createStyles, MIN_TARGET_SIZE, radii, shadows, spacing } from '@/theme';
+import { createStyles, MAX_LABEL_FONT_SCALE, MIN_TARGET_SIZE, radii, shadows, spacing } from '@/theme';
 
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -30,7 +30,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="labelStrong" color={isSelected ? 'text' : 'textSecondary'} centered>
+            <Text
+              variant="labelStrong"
+              color={isSelected ? 'text' : 'textSecondary'}
+              centered
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -2,6 +2,10 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type Theme, type Tone, typography, useTheme } from '@/theme';
 
+const MAX_FONT_SCALE = 2;
+// Titles grow less than body text, as in the system's own apps, so that a long word still fits a line.
+const MAX_FONT_SIZE = 40;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   /** Defaults to `textSecondary` for the secondary and caption variants, otherwise to `text`. */
@@ -18,7 +22,7 @@ export function Text({ variant = 'body', color, tone, centered, tabular, style, 
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       {...props}
       style={[
         typography[variant],

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
   },

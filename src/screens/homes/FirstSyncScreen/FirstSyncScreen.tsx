@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
 import { OnboardingHeader } from '@/components/OnboardingHeader';
 import { Screen } from '@/components/Screen';
-import { Button, EmptyState, ListSkeleton, Skeleton, TabHeader } from '@/components/ui';
+import { Button, EmptyState, GradientCardSkeleton, ListSkeleton, Skeleton, TabHeader } from '@/components/ui';
 import { useRefreshSnapshot } from '@/hooks/useHomes';
 import { useConnectionStore } from '@/stores/connectionStore';
-import { radii } from '@/theme';
 
 /** Shown after signing in, until the phone has its first snapshot. */
 export function FirstSyncScreen() {
@@ -28,7 +27,7 @@ export function FirstSyncScreen() {
   }
   return (
     <Screen header={<TabHeader title={<Skeleton width={120} height={32} />} />}>
-      <Skeleton height={76} radius={radii.card} />
+      <GradientCardSkeleton />
       <Skeleton width={96} height={20} />
       <ListSkeleton rowCount={4} />
     </Screen>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Icon, IconTile, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Chevron, IconTile, Row, Stack, Text, Touchable } from '@/components/ui';
 import { type Alert, ALERT_APPEARANCES } from '@/domain/alerts';
 import { joinDetails } from '@/domain/text';
 import { formatInstant } from '@/domain/time';
@@ -35,7 +35,7 @@ export function AlertCard({ alert, timeZone, onPress }: AlertCardProps) {
           </Row>
         </Stack>
         <Stack justify="center">
-          <Icon name="chevron-forward" size={18} />
+          <Chevron />
         </Stack>
       </Touchable>
     </Card>

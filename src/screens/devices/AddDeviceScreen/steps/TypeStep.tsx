@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Device } from '@/api/types';
 import { DeviceIllustration } from '@/components/illustrations/DeviceIllustration';
-import { Card, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Card, Chevron, Row, Stack, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { StepScreen } from '../components/StepScreen';
@@ -50,7 +50,7 @@ function TypeCard({ type, onPress }: { type: Device['type']; onPress: () => void
               {t(`addDevice.type.${type}.message`)}
             </Text>
           </Stack>
-          {isShortScreen && <Icon name="chevron-forward" size={18} />}
+          {isShortScreen && <Chevron />}
         </Row>
       </Card>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, type IconName, IconTile, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Card, Chevron, type IconName, IconTile, Row, Stack, Text, Touchable } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
 
 interface DeviceCardProps {
@@ -29,7 +29,7 @@ export function DeviceCard({ name, icon, tone, statusLabels, control, onPress, c
             {children}
           </Row>
         </Stack>
-        {!control && <Icon name="chevron-forward" size={18} />}
+        {!control && <Chevron />}
       </Touchable>
       {control && <View style={styles.control}>{control}</View>}
     </Card>

@@ -19,6 +19,10 @@ import { useDevices } from '@/hooks/useDevices';
 import { useHomes } from '@/hooks/useHomes';
 import { useSheet } from '@/hooks/useSheet';
 import { selectHome } from '@/stores/preferencesStore';
+import { MAX_LABEL_FONT_SCALE } from '@/theme';
+
+/** About what fits one line at the display size, on a 360-point screen. */
+const MAX_SHORT_NAME_LENGTH = 12;
 
 export function HomeSwitcher({ home }: { home: Home }) {
   const { t } = useTranslation();
@@ -41,12 +45,16 @@ export function HomeSwitcher({ home }: { home: Home }) {
     <>
       <Touchable aria-label={t('home.switcher.label', { name: home.name })} onPress={sheet.open}>
         <Row gap="xs">
-          <Text variant="display" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={home.name.length > MAX_SHORT_NAME_LENGTH ? 'sheetTitle' : 'display'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {home.name}
           </Text>
           <Icon name="chevron-down" />
         </Row>
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {formatDeviceCounts(devices) || t('home.welcome')}
         </Text>
       </Touchable>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
-import { GradientFill, Icon, Pulse, Row, Stack, Text, Touchable } from '@/components/ui';
+import { GradientCard, Icon, Pulse, Text, Touchable } from '@/components/ui';
 import { type HomeSummary, summarizeHome } from '@/domain/homeSummary';
 import { findOpeningEvent } from '@/domain/lockStatus';
 import { joinDetails } from '@/domain/text';
@@ -22,74 +22,57 @@ import {
 
 export function SummaryCard({ devices }: { devices: Device[] }) {
   const { colors } = useTheme();
-  const styles = useStyles();
   const summary = summarizeHome(devices);
-
+  if (summary.unlockedLock) return <UnlockedSummary summary={summary} lock={summary.unlockedLock} />;
   return (
-    <Row gap="md" style={styles.card}>
-      <GradientFill name="summary" radius={radii.card} />
-      {summary.unlockedLock ? (
-        <UnlockedSummary summary={summary} lock={summary.unlockedLock} />
-      ) : (
-        <>
-          <SummaryText title={summary.title} detail={summary.detail} />
-          <Icon name={summary.icon} size={28} color={colors.onGradient} />
-        </>
-      )}
-    </Row>
+    <GradientCard
+      title={summary.title}
+      detail={summary.detail}
+      trailing={<Icon name={summary.icon} size={28} color={colors.onGradient} />}
+    />
   );
 }
 
 function UnlockedSummary({ summary, lock }: { summary: HomeSummary; lock: Device }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const now = useNow();
-  const isOnline = useIsOnline();
-  const { sendCommand, pendingAction } = useBoltCommand(lock.id);
   const event = findOpeningEvent(lock, useLatestEvents(lock).data);
   const openedBy =
     event?.actorName &&
     t('home.summary.openedBy', { name: event.actorName, time: formatElapsedTime(event.at, now) });
 
   return (
-    <>
-      <SummaryText title={summary.title} detail={joinDetails(openedBy, summary.detail)} />
-      {lock.canUnlock && (
-        <Pulse active={pendingAction === 'lock'}>
-          <Touchable
-            aria-label={t('lock.lockNamed', { name: lock.name })}
-            disabled={!isOnline || pendingAction !== undefined}
-            onPress={() => sendCommand('lock')}
-            style={[styles.lockButton, !isOnline && styles.disabled]}
-          >
-            <Icon name="lock-closed" size={15} color={gradients.summary.from} />
-            <Text variant="labelStrong" style={styles.lockLabel}>
-              {t('lock.lock')}
-            </Text>
-          </Touchable>
-        </Pulse>
-      )}
-    </>
+    <GradientCard
+      title={summary.title}
+      detail={joinDetails(openedBy, summary.detail)}
+      trailing={lock.canUnlock && <LockButton lock={lock} />}
+    />
   );
 }
 
-function SummaryText({ title, detail }: { title: string; detail: string }) {
+function LockButton({ lock }: { lock: Device }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const { sendCommand, pendingAction } = useBoltCommand(lock.id);
   return (
-    <Stack fill accessible aria-live="polite">
-      <Text variant="heading" color="onGradient">
-        {title}
-      </Text>
-      {detail ? (
-        <Text variant="secondary" color="onGradientSecondary">
-          {detail}
+    <Pulse active={pendingAction === 'lock'}>
+      <Touchable
+        aria-label={t('lock.lockNamed', { name: lock.name })}
+        disabled={!isOnline || pendingAction !== undefined}
+        onPress={() => sendCommand('lock')}
+        style={[styles.lockButton, !isOnline && styles.disabled]}
+      >
+        <Icon name="lock-closed" size={15} color={gradients.summary.from} />
+        <Text variant="labelStrong" style={styles.lockLabel}>
+          {t('lock.lock')}
         </Text>
-      ) : null}
-    </Stack>
+      </Touchable>
+    </Pulse>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { minHeight: 76, padding: spacing.lg },
   lockButton: {
     flexDirection: 'row',
     alignItems: 'center',

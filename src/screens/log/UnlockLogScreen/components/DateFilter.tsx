@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Calendar } from '@/components/calendar/Calendar';
-import { Chip, Row, Sheet } from '@/components/ui';
+import { Chip, ChipGroup, Sheet } from '@/components/ui';
 import { type DateRange, formatDateRange, listDatePresets, selectRangeDate } from '@/domain/logFilters';
 import { useToday } from '@/hooks/useNow';
 import { useSheet } from '@/hooks/useSheet';
-import { spacing } from '@/theme';
 
 import { FilterChip, FilterSheetButtons } from './FilterControls';
 
@@ -35,7 +34,7 @@ export function DateFilter({ range: { startDate, endDate }, timeZone, onChange }
         title={t('log.filters.dates')}
         message={rangeText ? rangeHint : t('log.filters.pickFirstDay')}
       >
-        <Row wrap justify="center" style={{ columnGap: spacing.sm }}>
+        <ChipGroup centered>
           {listDatePresets(today).map((preset) => {
             const label = formatDateRange(preset, today);
             return (
@@ -48,7 +47,7 @@ export function DateFilter({ range: { startDate, endDate }, timeZone, onChange }
               />
             );
           })}
-        </Row>
+        </ChipGroup>
         <Calendar
           today={today}
           maxDate={today}

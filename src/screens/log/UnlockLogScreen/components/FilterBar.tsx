@@ -29,11 +29,12 @@ interface FilterBarProps {
 export function FilterBar({ home, filters, onChange, onClear }: FilterBarProps) {
   const { t } = useTranslation();
   const { locks = [], members = [] } = useLogFilterOptions(home).data ?? {};
+  const isFiltered = hasActiveFilters(filters);
 
   return (
     <View style={{ paddingHorizontal: spacing.lg }}>
-      <ChipRow>
-        {hasActiveFilters(filters) && <Chip icon="close" label={t('log.filters.clear')} onPress={onClear} />}
+      {/* Wrapping keeps every active filter in view. */}
+      <ChipRow wrap={isFiltered}>
         <LockFilter
           locks={locks}
           selectedId={filters.deviceId}
@@ -72,6 +73,7 @@ export function FilterBar({ home, filters, onChange, onClear }: FilterBarProps) 
           selectedValues={filters.result}
           onChange={(result) => onChange({ result })}
         />
+        {isFiltered && <Chip icon="close" label={t('log.filters.clear')} onPress={onClear} />}
       </ChipRow>
     </View>
   );

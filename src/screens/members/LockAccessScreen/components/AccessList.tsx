@@ -5,12 +5,11 @@ import type { Device, Home } from '@/api/types';
 import { MemberRow } from '@/components/members/MemberRow';
 import { TimeZoneHint } from '@/components/members/TimeZoneHint';
 import { QueryView } from '@/components/QueryView';
-import { ListGroup, ListSkeleton, Notice, Section, Skeleton } from '@/components/ui';
+import { GradientCardSkeleton, ListGroup, ListSkeleton, Notice, Section } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { selectHome } from '@/stores/preferencesStore';
-import { radii } from '@/theme';
 
-import { AccessSummaryCard, SUMMARY_CARD_HEIGHT } from './AccessSummaryCard';
+import { AccessSummaryCard } from './AccessSummaryCard';
 import { MemberAccessCard } from './MemberAccessCard';
 
 export function AccessList({ home, lock }: { home: Home; lock: Device }) {
@@ -29,7 +28,7 @@ export function AccessList({ home, lock }: { home: Home; lock: Device }) {
       query={membersQuery}
       skeleton={
         <>
-          <Skeleton height={SUMMARY_CARD_HEIGHT} radius={radii.card} />
+          <GradientCardSkeleton />
           <ListSkeleton />
         </>
       }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FieldMessage, Row, Stack, Text } from '@/components/ui';
+import { Chip, ChipGroup, FieldMessage, Stack, Text } from '@/components/ui';
 import type { MethodList } from '@/domain/unlockMethods';
 import { useCurrentUser } from '@/hooks/useSession';
-import { spacing } from '@/theme';
 
 interface HolderPickerProps {
   holders: MethodList['holders'];
@@ -20,7 +19,7 @@ export function HolderPicker({ holders, value, error, onChange }: HolderPickerPr
   return (
     <Stack gap="xxs">
       <Text variant="label">{t('methods.form.holder')}</Text>
-      <Row wrap role="radiogroup" aria-label={t('methods.form.holder')} style={{ columnGap: spacing.sm }}>
+      <ChipGroup role="radiogroup" aria-label={t('methods.form.holder')}>
         {options.map(({ userId, displayName }) => (
           <Chip
             key={userId}
@@ -30,7 +29,7 @@ export function HolderPicker({ holders, value, error, onChange }: HolderPickerPr
             onPress={() => onChange(userId)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <FieldMessage
         error={error}
         hint={t(value === null ? 'methods.form.noHolderHint' : 'methods.form.holderHint')}
