@@ -49,7 +49,7 @@ test.describe('with the dev menu', () => {
     await pressButton(page, 'Simulator');
     await page.getByRole('radio', { name: 'Notifications denied' }).click();
     await pressButton(page, 'Simulator');
-    await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
     await captureScreen(page, 'me-notifications-denied');
   });
 });

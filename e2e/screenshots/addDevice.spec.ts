@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { openAppAs, pressButton } from '../support/actions';
-import { createHomeWithLock, createNewDevice, pickDevice, selectFindMethod, startAddingDevice, submitCode, submitWifi } from '../support/addDevice';
+import {
+  createHomeWithLock,
+  createNewDevice,
+  pickDevice,
+  selectFindMethod,
+  startAddingDevice,
+  submitCode,
+  submitWifi,
+} from '../support/addDevice';
 import { API_URL, SIMULATOR_URL, SOCKET_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture';
 import { createAccount } from '../support/clients';

@@ -90,7 +90,7 @@ test('transfer and revocation', async ({ page, demo }) => {
 test('Members as a member', async ({ page, demo }) => {
   await openMembersAs(page, demo.users.Maya);
   await captureScreen(page, 'members-read-only');
-  await pressButton(page, 'Leave this home');
+  await pressButton(page, 'Leave home');
   await expect(page.getByRole('dialog')).toContainText('Right thumb');
   await captureScreen(page, 'members-leave');
   await openAccessAs(page, demo.users.Maya, 'Front door');
@@ -143,6 +143,9 @@ test('Access', async ({ page, demo }) => {
   await addMember(demo.homeId, demo.users.Alex, await createAccount('Noor'));
   await openAccessAs(page, demo.users.Alex, 'Front door');
   await captureScreen(page, 'access');
+  await simulator.updateDevice(demo.devices['Front door'], { online: false });
+  await expect(page.getByText(/follows these times/)).toBeVisible();
+  await captureScreen(page, 'access-lock-offline');
   await pressButton(page, new RegExp(`^When ${LONG_NAME}`));
   await captureScreen(page, 'access-window');
 });

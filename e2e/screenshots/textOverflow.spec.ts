@@ -44,7 +44,11 @@ async function prepareHome(demo: DemoHome, names: typeof DEMO_NAMES) {
   await api.patch(`/devices/${demo.devices['Ceiling light'].id}`, { name: names.lightSwitch });
   await (await createApiClient(demo.users.Maya)).patch('/me', { displayName: names.member });
   const password = '804213';
-  await addActivePassword(demo.users.Alex, lock.id, { label: names.label, password, holderUserId: demo.users.Maya.id });
+  await addActivePassword(demo.users.Alex, lock.id, {
+    label: names.label,
+    password,
+    holderUserId: demo.users.Maya.id,
+  });
   await simulator.attemptUnlock(lock, { method: 'password', password: '000000' });
   await simulator.attemptUnlock(lock, { method: 'password', password });
 }

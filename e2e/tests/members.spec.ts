@@ -91,7 +91,7 @@ test('an owner can leave after transferring ownership', async ({ page, secondPag
   await pressButton(page, /^Make owner/);
   await pressButton(page.getByRole('dialog'), 'Make owner');
   await expect(secondPage.getByRole('button', { name: /^Alex/ })).toContainText('Admin');
-  await pressButton(page, 'Leave this home');
+  await pressButton(page, 'Leave home');
   await pressButton(page, 'Leave');
 
   await expect(getHeading(page, 'Name your home')).toBeVisible();
@@ -112,8 +112,15 @@ test('joining a second home selects it, and leaving returns to the first', async
 
   await openTab(page, 'Me');
   await pressButton(page, /^Members/);
-  await pressButton(page, 'Leave this home');
+  await pressButton(page, 'Leave home');
   await pressButton(page, 'Leave');
-  await pressButton(page, 'Go back');
   await expect(getHeading(page, 'Cabin')).toBeVisible();
+});
+
+test('the Access screen warns that an offline lock keeps its old times', async ({ page, demo }) => {
+  await openAccessAs(page, demo.users.Alex, 'Front door');
+
+  await simulator.updateDevice(demo.devices['Front door'], { online: false });
+
+  await expect(page.getByText(/follows these times once it reconnects/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { getDial, getHeading, holdDial, openAppAs, openTab } from '../support/actions';
+import { getDial, getHeading, holdDial, openAppAs, openTab, pressButton } from '../support/actions';
 import { createApiClient, simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 
@@ -112,4 +112,16 @@ test('acceptance 5: a member without a grant has no dial but can read the log', 
   await expect(page.getByText('You don’t have access to this lock')).toBeVisible();
   await expect(getDial(page)).toHaveCount(0);
   await expect(page.getByText('Password · Gate code').first()).toBeVisible();
+});
+
+test('Lock Detail leads to the dial with its lock’s name in view', async ({ page, demo }) => {
+  const api = await createApiClient(demo.users.Alex);
+  await api.patch(`/devices/${demo.devices['Garden gate'].id}`, { name: 'Garden gate by the wooden shed' });
+  await api.patch(`/devices/${demo.devices['Front door'].id}`, { name: 'Front door by the bicycle shed' });
+  await openAppAs(page, demo.users.Alex);
+  await pressButton(page, /^Garden gate/);
+
+  await pressButton(page, 'Lock or unlock');
+
+  await expect(page.getByRole('radio', { name: /^Garden gate/, checked: true })).toBeInViewport({ ratio: 1 });
 });

@@ -67,13 +67,14 @@ test('a password deleted while the lock is offline shows a warning until it is c
   expect(await tryPassword(lock, CLEANER_PASSWORD)).toBe('denied');
 });
 
-test('the last use leads to the log', async ({ page }) => {
+test('the last use leads to its day in the log', async ({ page }) => {
   await openUnlockMethods(page);
   await pressButton(page, /^Blue fob/);
 
   await pressButton(page, /^Last used/);
 
   await expect(getLogRows(page).first()).toContainText('Card · Blue fob');
+  await expect(page.getByRole('button', { name: /^Dates: / })).toBeVisible();
 });
 
 test.describe('with the dev menu', () => {

@@ -1,14 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Device } from '@/api/types';
 import { Notice } from '@/components/ui';
+import { useDevices } from '@/hooks/useDevices';
 
-/** Warns, before a removal, that the gateway cannot clear the credentials of an offline lock. */
-export function OfflineLocksNotice({ devices }: { devices: Device[] }) {
+interface OfflineLocksNoticeProps {
+  homeId: string;
+  /** Defaults to every lock of the home. */
+  lockIds?: string[];
+  change: 'removal' | 'methodDeletion' | 'accessWindow';
+}
+
+/** Names the locks that are offline, and says what that means for `change`. */
+export function OfflineLocksNotice({ homeId, lockIds, change }: OfflineLocksNoticeProps) {
   const { t } = useTranslation();
-  const names = devices.filter(({ type, online }) => type === 'lock' && !online).map(({ name }) => name);
+  const names = useDevices(homeId, 'lock')
+    .filter(({ id, online }) => !online && (lockIds?.includes(id) ?? true))
+    .map(({ name }) => name);
   if (names.length === 0) return null;
 
-  const message = t('device.remove.offlineWarning', { count: names.length, names: names.join(', ') });
-  return <Notice tone="amber" icon="warning-outline" message={message} />;
+  const message = t(`lock.offlineWarnings.${change}`, { count: names.length, names: names.join(', ') });
+  return <Notice tone="amber" icon="cloud-offline-outline" message={message} />;
 }

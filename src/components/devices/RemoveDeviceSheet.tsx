@@ -28,7 +28,7 @@ export function RemoveDeviceSheet({ device, ...sheetProps }: SheetControlProps &
       loading={removeDevice.isPending}
       onConfirm={removeDevice.mutate}
     >
-      <OfflineLocksNotice devices={[device]} />
+      <OfflineLocksNotice homeId={device.homeId} lockIds={[device.id]} change="removal" />
     </ConfirmSheet>
   );
 }

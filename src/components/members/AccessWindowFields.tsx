@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineLocksNotice } from '@/components/devices/OfflineLocksNotice';
+import { TimeZoneHint } from '@/components/TimeZoneHint';
 import { Chip, ChipGroup, FieldMessage, ListGroup, Stack, ValueRow } from '@/components/ui';
 import type { Member } from '@/domain/access';
 import {
@@ -15,8 +17,6 @@ import { useNow } from '@/hooks/useNow';
 import { useItemSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
 
-import { OfflineLockNotice } from './OfflineLockNotice';
-import { TimeZoneHint } from './TimeZoneHint';
 import { WindowEdgeSheet } from './WindowEdgeSheet';
 
 const EDGES: WindowEdge[] = ['accessStart', 'accessEnd'];
@@ -50,7 +50,7 @@ export function AccessWindowFields({ member, timeZone, onChange }: AccessWindowF
       <ChipGroup>
         <Chip
           role="radio"
-          label={t('members.window.unlimited')}
+          label={t('members.window.always')}
           selected={!member.accessStart && !member.accessEnd}
           disabled={!isOnline}
           onPress={() => onChange({ accessStart: null, accessEnd: null })}
@@ -87,7 +87,7 @@ export function AccessWindowFields({ member, timeZone, onChange }: AccessWindowF
         )}
       />
       <TimeZoneHint timeZone={timeZone} />
-      <OfflineLockNotice homeId={member.homeId} lockIds={member.grantedLockIds} subject="window" />
+      <OfflineLocksNotice homeId={member.homeId} lockIds={member.grantedLockIds} change="accessWindow" />
       {edgeSheet.item && (
         <WindowEdgeSheet
           {...edgeSheet.props}

@@ -9,7 +9,13 @@ import type { SheetControlProps } from '@/hooks/useSheet';
 
 import { RevocationForm } from './RevocationForm';
 
-export function LeaveHomeSheet({ home, ...sheetProps }: SheetControlProps & { home: Home }) {
+interface LeaveHomeFormProps {
+  home: Home;
+  onClose: () => void;
+  onLeft?: () => void;
+}
+
+export function LeaveHomeSheet({ home, onLeft, ...sheetProps }: SheetControlProps & LeaveHomeFormProps) {
   const { t } = useTranslation();
 
   return (
@@ -20,12 +26,12 @@ export function LeaveHomeSheet({ home, ...sheetProps }: SheetControlProps & { ho
       title={t('members.leave.title', { home: home.name })}
       message={t('members.leave.message')}
     >
-      <LeaveHomeForm home={home} onClose={sheetProps.onClose} />
+      <LeaveHomeForm home={home} onClose={sheetProps.onClose} onLeft={onLeft} />
     </Sheet>
   );
 }
 
-function LeaveHomeForm({ home, onClose }: { home: Home; onClose: () => void }) {
+function LeaveHomeForm({ home, onClose, onLeft }: LeaveHomeFormProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const membersQuery = useMembers(home.id);
@@ -33,6 +39,7 @@ function LeaveHomeForm({ home, onClose }: { home: Home; onClose: () => void }) {
 
   function handleRevoked(): void {
     onClose();
+    onLeft?.();
     showToast('success', t('members.leave.done', { home: home.name }));
   }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
+import { OfflineLocksNotice } from '@/components/devices/OfflineLocksNotice';
 import { QueryView } from '@/components/QueryView';
 import { ConfirmSheet, ListSkeleton } from '@/components/ui';
 import type { Member } from '@/domain/access';
@@ -8,7 +9,6 @@ import { useMemberMethods } from '@/hooks/useMembers';
 import type { SheetControlProps } from '@/hooks/useSheet';
 
 import { DeletedMethodList } from './DeletedMethodList';
-import { OfflineLockNotice } from './OfflineLockNotice';
 
 interface RemoveGrantsSheetProps extends SheetControlProps {
   member: Member;
@@ -50,10 +50,10 @@ function AffectedMethods({ member, locks }: Pick<RemoveGrantsSheetProps, 'member
         return (
           <>
             <DeletedMethodList methods={methods} />
-            <OfflineLockNotice
+            <OfflineLocksNotice
               homeId={member.homeId}
               lockIds={methods.map(({ deviceId }) => deviceId)}
-              subject="methods"
+              change="methodDeletion"
             />
           </>
         );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineLocksNotice } from '@/components/devices/OfflineLocksNotice';
 import { QueryView } from '@/components/QueryView';
 import { Button, ButtonRow, ListGroup, ListSkeleton, OptionRow, Stack, Text } from '@/components/ui';
 import type { Member } from '@/domain/access';
@@ -11,7 +12,6 @@ import { useMemberMethods, useRevokeMembership } from '@/hooks/useMembers';
 import { useIsOnline } from '@/stores/connectionStore';
 
 import { DeletedMethodList } from './DeletedMethodList';
-import { OfflineLockNotice } from './OfflineLockNotice';
 
 interface RevocationFormProps {
   member: Member;
@@ -67,10 +67,10 @@ export function RevocationForm({ member, variant, onCancel, onRevoked }: Revocat
           </ListGroup>
         </Stack>
       )}
-      <OfflineLockNotice
+      <OfflineLocksNotice
         homeId={member.homeId}
         lockIds={[...heldMethods, ...selectedPasswords].map(({ deviceId }) => deviceId)}
-        subject="methods"
+        change="methodDeletion"
       />
       <ButtonRow>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />

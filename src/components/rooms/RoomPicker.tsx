@@ -22,16 +22,11 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
   const isOnline = useIsOnline();
   const newRoomSheet = useSheet();
 
-  function handleCreate(roomId: string): void {
-    newRoomSheet.close();
-    onChange(roomId);
-  }
-
   return (
     <Stack gap="md">
       {rooms.length > 0 && (
         <ChipGroup role="radiogroup" aria-label={t('rooms.room')}>
-          {[...rooms, { id: null, name: t('rooms.noRoom') }].map(({ id, name }) => (
+          {[...rooms, { id: null, name: t('home.unassigned') }].map(({ id, name }) => (
             <Chip
               key={id}
               role="radio"
@@ -53,7 +48,7 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
           onPress={newRoomSheet.open}
         />
       </RoomSuggestions>
-      <NewRoomSheet {...newRoomSheet.props} homeId={homeId} onCreate={handleCreate} />
+      <NewRoomSheet {...newRoomSheet.props} homeId={homeId} onCreate={onChange} />
     </Stack>
   );
 }

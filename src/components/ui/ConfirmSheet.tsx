@@ -5,6 +5,8 @@ import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmSheetProps extends SheetProps {
   confirmLabel: string;
+  /** Replaces Cancel where that word would be ambiguous. */
+  cancelLabel?: string;
   onConfirm: () => void;
   loading?: boolean;
 }
@@ -12,6 +14,7 @@ interface ConfirmSheetProps extends SheetProps {
 /** Says what an action will do. It is destructive unless it has a `tone` other than red. */
 export function ConfirmSheet({
   confirmLabel,
+  cancelLabel,
   onConfirm,
   loading,
   tone = 'red',
@@ -23,7 +26,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps} tone={tone}>
       {children}
       <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={sheetProps.onClose} />
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={sheetProps.onClose} />
         <Button
           variant={tone === 'red' ? 'danger' : 'primary'}
           label={confirmLabel}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -18,6 +19,8 @@ interface NameFormProps {
   /** The sheet closes when the promise resolves. */
   onSave: (name: string) => Promise<unknown>;
   onClose: () => void;
+  /** Appears between the input and the buttons. */
+  children?: ReactNode;
 }
 
 /** Edits a single name. */
@@ -33,7 +36,15 @@ export function NameSheet({
   );
 }
 
-function NameForm({ label, field = 'name', limits, initialName = '', onSave, onClose }: NameFormProps) {
+function NameForm({
+  label,
+  field = 'name',
+  limits,
+  initialName = '',
+  onSave,
+  onClose,
+  children,
+}: NameFormProps) {
   const { t } = useTranslation();
   const form = useServerForm({
     schema: z.object({ [field]: createNameSchema(limits) }),
@@ -51,6 +62,7 @@ function NameForm({ label, field = 'name', limits, initialName = '', onSave, onC
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
+      {children}
       <ButtonRow>
         <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         <Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />

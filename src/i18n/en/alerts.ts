@@ -15,7 +15,7 @@ export const alerts = {
   permission: {
     hint: 'Notifications are off, so you may miss a low battery.',
     memberHint: 'Notifications are off, so you may miss a problem with a lock.',
-    actions: { requestable: 'Turn on', blocked: 'Open settings' },
+    actions: { requestable: 'Turn on', blocked: 'Open Settings' },
     granted: 'Notifications are on for this phone.',
   },
   settings: {
@@ -30,7 +30,7 @@ export const alerts = {
       title: 'Denied attempts',
       detail: 'Such as a wrong password',
     },
-    lockProblems: { title: 'Lock problems', detail: 'Jammed, or offline 5 min' },
+    lockProblems: { title: 'Lock problems', detail: 'Jammed or offline' },
     unlocksByOthers: { title: 'Unlocks by others', detail: 'Each time a door opens' },
     scope: 'These apply to all your homes. Battery alerts go only to owners and admins.',
     delivery: {

@@ -17,21 +17,16 @@ export const device = {
     title: 'Settings',
     name: 'Name',
     rename: { lock: 'Rename lock', switch: 'Rename switch' },
-    type: { lock: 'Smart lock', switch: 'Light switch' },
     readOnly: 'Only the owner or an admin can change these.',
   },
   remove: {
     action: { lock: 'Remove lock', switch: 'Remove switch' },
     title: 'Remove {{name}}?',
     message: {
-      lock: 'Fingerprints, passwords and cards added in Porchlight stop working, so have its key at hand. Any added at the lock itself keep working. Its history stays in your Unlock Log.',
-      offlineLock: 'You can no longer open it from the app. Its history stays in your Unlock Log.',
+      lock: 'Fingerprints, passwords and cards added in Porchlight stop working, so have its key at hand. Any added at the lock itself keep working. Its history stays in your unlock log.',
+      offlineLock: 'You can no longer open it from the app. Its history stays in your unlock log.',
       switch: 'Its timers are deleted. It still works at the wall, and you can add it again later.',
     },
-    offlineWarning_one:
-      '{{names}} is offline. Its fingerprints, passwords and cards keep working until you factory reset it.',
-    offlineWarning_other:
-      'These locks are offline: {{names}}. Their fingerprints, passwords and cards keep working until you factory reset them.',
     confirm: 'Remove',
     success: '{{name}} was removed',
   },

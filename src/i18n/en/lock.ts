@@ -5,6 +5,7 @@ export const lock = {
   unlockNamed: 'Unlock {{name}}',
   noResponse: 'Lock did not respond',
   settings: 'Settings of {{name}}',
+  openDial: 'Lock or unlock',
   mode: 'Mode',
   modes: { normal: 'Normal', deadbolt: 'Deadbolt', alwaysOpen: 'Always open' },
   modeAndSync: '{{mode}} mode · synced {{time}}',
@@ -51,8 +52,21 @@ export const lock = {
     access_not_started: 'Your access starts {{time}}.',
     access_ended: 'Your access ended {{time}}. Ask the owner or an admin.',
   },
+  offlineWarnings: {
+    removal_one:
+      '{{names}} is offline. Its fingerprints, passwords and cards keep working until you factory reset it.',
+    removal_other:
+      'These locks are offline: {{names}}. Their fingerprints, passwords and cards keep working until you factory reset them.',
+    methodDeletion_one: '{{names}} is offline. What you delete here still opens it until it reconnects.',
+    methodDeletion_other:
+      'These locks are offline: {{names}}. What you delete here still opens them until they reconnect.',
+    accessWindow_one:
+      '{{names}} is offline. It follows these times once it reconnects. Until then, a fingerprint, password or card that opens it now still does.',
+    accessWindow_other:
+      'These locks are offline: {{names}}. They follow these times once they reconnect. Until then, a fingerprint, password or card that opens them now still does.',
+  },
   latestActivity: 'Latest activity',
-  noActivity: 'No unlocks yet. Every one will be kept here.',
+  noActivity: 'No unlocks yet. They’ll show up here.',
   empty: {
     title: 'No locks yet',
     message: 'With a smart lock you can open the door from here and see who came home.',

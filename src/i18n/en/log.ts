@@ -5,7 +5,7 @@ export const log = {
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count, number}} events',
   newEvents: 'New events',
-  historyStart: 'The log starts on {{date}}. Nothing is ever deleted.',
+  historyStart: 'The log starts on {{date}}.\nNothing is ever deleted.',
   endOfMatches: 'That’s every event that matches.',
   timeZoneNote: 'Times are in {{city}} time.',
   empty: { title: 'No unlocks yet', message: 'Every unlock and every denied attempt will be kept here.' },

@@ -2,10 +2,9 @@ export const me = {
   homes: 'Homes',
   members: 'Members',
   rooms: 'Rooms',
-  joinHome: 'Join a home',
   app: 'App',
   replayGuides: 'Replay guides',
-  guidesReset: 'The guides for devices, rooms and timers will show again',
+  guidesUnavailable: 'The guides show in a home where you are the owner or an admin',
   editName: 'Change your name',
   profile: {
     title: 'Profile',

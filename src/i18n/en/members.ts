@@ -4,10 +4,15 @@ export const members = {
   peopleCount_one: '{{count}} person',
   peopleCount_other: '{{count}} people',
   managersOnly: 'Only the owner or an admin can invite people and change who opens what.',
-  newMember: { message: '{{name}} has joined and can’t open any lock yet.', action: 'Choose locks' },
+  newMember: {
+    message: '{{name}} has joined and can’t open any lock yet.',
+    action: 'Choose locks',
+    welcome:
+      'Welcome! You can use the lights and read the unlock log. To open a door, ask {{owner}} for access.',
+  },
   empty: {
     title: 'Just you so far',
-    message: 'Invite family, a flatmate or a guest. You choose which doors they open, and until when.',
+    message: 'Invite family, a flatmate or a guest. You choose which doors they open and when.',
   },
   unavailable: {
     lostHome: { title: 'You’re no longer in this home', message: 'To come back, you need a new invite.' },
@@ -31,8 +36,7 @@ export const members = {
   },
   window: {
     title: 'When',
-    always: 'Any time',
-    unlimited: 'Always',
+    always: 'Always',
     from: 'From {{start}}',
     until: 'Until {{end}}',
     between: '{{start}} to {{end}}',
@@ -45,9 +49,6 @@ export const members = {
     date: 'Date: {{date}}',
     time: 'Time: {{time}}',
     hint: 'Applies to the app and to their fingerprints, passwords and cards.',
-    timeZoneHint: 'Times are in {{city}} time.',
-    offline_one: '{{locks}} is offline. It follows these times once it reconnects.',
-    offline_other: 'These locks are offline: {{locks}}. They follow these times once they reconnect.',
     endedHint: 'This end time has passed, so they can’t open any lock.',
     invalid: 'Access must end after it starts',
   },
@@ -58,7 +59,7 @@ export const members = {
     logNotice: 'Everyone in the home can read the unlock log: who opened which door, and when.',
     create: 'Create invite code',
     codeMessages: {
-      member: 'They enter this code to join as a member.',
+      member: 'They sign in to Porchlight, tap “I have an invite code” and enter this.',
       admin: 'Whoever enters this code becomes an admin and can open every lock.',
     },
     codeLabel: 'Invite code {{characters}}',
@@ -66,7 +67,7 @@ export const members = {
     share: 'Share code',
     // The code comes first, so that pasting the whole message fills the code field.
     shareText:
-      '{{code}} is your invite code for {{home}} on Porchlight. Sign in to the app and enter it to join. It works once, until {{time}}.',
+      '{{code}} is your invite code for {{home}} on Porchlight. Sign in to the app and tap “I have an invite code”, or “Join a home” on the Me tab. It works once, until {{time}}.',
     copy: 'Copy',
     copied: 'Code copied',
     pending: 'Pending invites',
@@ -114,7 +115,7 @@ export const members = {
     done: '{{name}} was removed',
   },
   leave: {
-    action: 'Leave this home',
+    action: 'Leave home',
     title: 'Leave {{home}}?',
     message: 'You lose access at once. To come back, you need a new invite.',
     confirm: 'Leave',
@@ -131,9 +132,6 @@ export const members = {
     held: 'Will be deleted',
     created: 'Also delete these passwords?',
     protected: 'Ask the owner to delete it',
-    offline_one: '{{locks}} is offline. What you delete here still opens it until it reconnects.',
-    offline_other:
-      'These locks are offline: {{locks}}. What you delete here still opens them until they reconnect.',
   },
   access: {
     title: 'Access',
@@ -149,7 +147,7 @@ export const members = {
     windowLabel: 'When {{name}} has access: {{window}}',
     windowTitle: 'When can {{name}} get in?',
     windowMessage: 'The same times apply to all of their locks.',
-    noMembers: 'Invite someone to give them this lock, for good or for a few days.',
+    noMembers: 'Invite someone to let them in, for good or for a few days.',
     invite: 'Invite',
     unheldMethods: 'Fingerprints, passwords and cards without a holder open this lock too.',
     showMethods: 'See all',

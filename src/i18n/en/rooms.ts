@@ -1,6 +1,5 @@
 export const rooms = {
   room: 'Room',
-  noRoom: 'No room',
   newRoom: 'New room',
   nameLabel: 'Room name',
   addTitle: 'Add a room',

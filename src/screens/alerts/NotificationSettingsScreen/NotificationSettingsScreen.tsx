@@ -4,12 +4,11 @@ import { PermissionHint } from '@/components/alerts/PermissionHint';
 import { IconList } from '@/components/IconList';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { ListGroup, ListSkeleton, Notice, Section, StackHeader, Text } from '@/components/ui';
+import { FieldMessage, ListGroup, ListSkeleton, Notice, Section, StackHeader } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/useNotifications';
 import { useNotificationSettings } from '@/hooks/useNotificationSettings';
-import { spacing } from '@/theme';
 
-import { SettingRow } from './components/SettingRow';
+import { AlertToggleRow } from './components/AlertToggleRow';
 
 const SETTINGS = [
   { name: 'lowBattery', kind: 'low_battery' },
@@ -34,14 +33,12 @@ export function NotificationSettingsScreen() {
           {(settings) => (
             <ListGroup>
               {SETTINGS.map(({ name, kind }) => (
-                <SettingRow key={name} name={name} kind={kind} isEnabled={settings[name]} />
+                <AlertToggleRow key={name} name={name} kind={kind} isEnabled={settings[name]} />
               ))}
             </ListGroup>
           )}
         </QueryView>
-        <Text variant="secondary" style={{ paddingHorizontal: spacing.xs }}>
-          {t('alerts.settings.scope')}
-        </Text>
+        <FieldMessage hint={t('alerts.settings.scope')} />
       </Section>
       <Section title={t('alerts.settings.delivery.title')}>
         <IconList

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeviceSettings } from '@/components/devices/DeviceSettings';
-import { DeviceTypeTile } from '@/components/devices/DeviceTypeTile';
 import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
+import { DeviceIllustration } from '@/components/illustrations/DeviceIllustration';
 import { Screen } from '@/components/Screen';
-import { Badge, ListGroup, ListRow, StackHeader } from '@/components/ui';
+import { SettingsIntro } from '@/components/SettingsIntro';
+import { StackHeader } from '@/components/ui';
+import { joinDetails } from '@/domain/text';
 import { useDevice } from '@/hooks/useDevices';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -15,20 +17,14 @@ export function DeviceSettingsScreen({ route }: ScreenProps<'DeviceSettings'>) {
 
   return (
     <Screen refreshable header={<StackHeader title={t('device.settings.title')} />}>
-      <ListGroup>
-        <ListRow
-          leading={<DeviceTypeTile type={device.type} size={56} />}
-          title={device.name}
-          subtitle={t(`device.settings.type.${device.type}`)}
-          trailing={
-            device.online ? (
-              <Badge tone="green" label={t('device.online')} />
-            ) : (
-              <Badge label={t('device.offline')} />
-            )
-          }
-        />
-      </ListGroup>
+      <SettingsIntro
+        illustration={<DeviceIllustration type={device.type} size={120} />}
+        title={device.name}
+        message={joinDetails(
+          t(`addDevice.type.${device.type}.title`),
+          t(device.online ? 'device.online' : 'device.offline'),
+        )}
+      />
       <DeviceSettings device={device} />
     </Screen>
   );

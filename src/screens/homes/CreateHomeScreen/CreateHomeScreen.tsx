@@ -71,7 +71,7 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
       </Stack>
       <Stack justify="flex-end" style={{ flexGrow: 1 }}>
         <Button
-          variant="text"
+          variant="secondary"
           icon="ticket-outline"
           label={t('members.join.entry')}
           onPress={() => navigation.navigate('JoinHome')}

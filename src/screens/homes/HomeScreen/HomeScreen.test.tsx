@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createLock, createSwitch } from '@tests/support/factories';
+import { createLock, createSwitch, createUser } from '@tests/support/factories';
 import { ErrorReply, FakeServer } from '@tests/support/FakeServer';
-import { advanceTime, pressControl, receiveSocketMessage, renderApp } from '@tests/support/renderApp';
+import { createMember } from '@tests/support/memberFactories';
+import { createMembersServer } from '@tests/support/members';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  receiveSocketMessage,
+  renderApp,
+} from '@tests/support/renderApp';
 
 test('a toggle changes at once and rolls back when the switch does not respond', async () => {
   let sendReply;
@@ -22,6 +30,23 @@ test('a device without a room is under Unassigned', async () => {
   await renderApp(new FakeServer({ devices: [createLock({ roomId: null })] }));
 
   expect(screen.getByRole('heading', { name: 'Unassigned' })).toBeOnTheScreen();
+});
+
+test('the owner is led to the locks of a new member without grants', async () => {
+  await renderApp(createMembersServer(createMember({ grantedLockIds: [] })));
+
+  await pressButton('Choose locks');
+
+  expect(screen.getByRole('heading', { name: 'Maya’s access' })).toBeOnTheScreen();
+});
+
+test('a new member without grants is told whom to ask', async () => {
+  const server = createMembersServer(createMember({ grantedLockIds: [], canEdit: false }));
+  server.user = createUser({ id: 'user-2', displayName: 'Maya' });
+
+  await renderApp(server);
+
+  expect(await screen.findByText(/ask Alex for access/)).toBeOnTheScreen();
 });
 
 test('losing the only home leads to Create Home', async () => {

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
 import { LeaveHomeSheet } from '@/components/members/LeaveHomeSheet';
 import { Screen } from '@/components/Screen';
-import { Button, Intro, Stack, StackHeader } from '@/components/ui';
+import { SettingsIntro } from '@/components/SettingsIntro';
+import { Button, Stack, StackHeader } from '@/components/ui';
 import { useHomes } from '@/hooks/useHomes';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/types';
@@ -31,17 +32,16 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
 
   return (
     <Screen refreshable header={<StackHeader title={t('homeSettings.title')} />}>
+      <SettingsIntro
+        illustration={<PorchIllustration width={168} />}
+        title={home.name}
+        message={t(`homeSettings.role.${home.role}`)}
+      />
       <Stack gap="xl">
-        <Stack gap="sm">
-          <Stack align="center">
-            <PorchIllustration width={168} />
-          </Stack>
-          <Intro title={home.name} message={t(`homeSettings.role.${home.role}`)} />
-        </Stack>
         <HomeFields home={home} />
         <Button
           variant="dangerOutline"
-          label={t(isOwner ? 'homeSettings.delete.action' : 'homeSettings.leave')}
+          label={t(isOwner ? 'homeSettings.delete.action' : 'members.leave.action')}
           disabled={!isOnline}
           onPress={confirmSheet.open}
         />

@@ -36,8 +36,8 @@ export function HomesScreen({ navigation }: ScreenProps<'Homes'>) {
             onPress={() => navigation.navigate('CreateHome')}
           />
           <ListRow
-            icon="enter"
-            title={t('homeSettings.list.join')}
+            icon="ticket"
+            title={t('members.join.title')}
             subtitle={t('homeSettings.list.joinHint')}
             disabled={!isOnline}
             onPress={() => navigation.navigate('JoinHome')}

@@ -9,6 +9,7 @@ import { Card, ListGroup, Row, Section, Stack, StackHeader } from '@/components/
 import { useDevice } from '@/hooks/useDevices';
 import type { ScreenProps } from '@/navigation/types';
 
+import { DialRow } from './components/DialRow';
 import { LockAccessRow } from './components/LockAccessRow';
 import { LockStatusCard } from './components/LockStatusCard';
 import { UnlockLogRow } from './components/UnlockLogRow';
@@ -32,6 +33,7 @@ export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
           </Card>
         </Row>
         <ListGroup>
+          {lock.canUnlock && <DialRow lock={lock} />}
           <UnlockLogRow lock={lock} />
           <UnlockMethodsRow lock={lock} />
           <LockAccessRow lock={lock} />

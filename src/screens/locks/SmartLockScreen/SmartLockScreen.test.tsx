@@ -103,3 +103,23 @@ test('the dial disappears when the access window ends', async () => {
   expect(screen.getByText(/Your access ended/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Unlock Front door' })).toBeNull();
 });
+
+describe('for a member with access to the second lock only', () => {
+  const gardenGate = createLock({ id: 'lock-2', name: 'Garden gate' });
+  const devices = [createLock({ canUnlock: false, unlockRestriction: 'no_grant' }), gardenGate];
+
+  test('the tab opens on that lock', async () => {
+    await openSmartLock({ devices });
+
+    expect(screen.getByRole('button', { name: 'Unlock Garden gate' })).toBeOnTheScreen();
+  });
+
+  test('a grant on the first lock does not change the selection', async () => {
+    const server = await openSmartLock({ devices });
+    server.devices = [createLock({ name: 'Main door' }), gardenGate];
+
+    await receiveSocketMessage(server, 'home.changed', { resource: 'devices' });
+
+    expect(await screen.findByRole('radio', { name: /^Main door/ })).not.toBeChecked();
+  });
+});

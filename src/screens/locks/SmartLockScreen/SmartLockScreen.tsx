@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddDeviceButton } from '@/components/devices/AddDeviceButton';
@@ -7,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { EmptyState, IconButton, TabHeader } from '@/components/ui';
 import { useDevices } from '@/hooks/useDevices';
 import { useCurrentHome } from '@/hooks/useHomes';
-import { usePreferencesStore } from '@/stores/preferencesStore';
+import { selectLock, usePreferencesStore } from '@/stores/preferencesStore';
 
 import { LatestActivity } from './components/LatestActivity';
 import { LockControl } from './components/LockControl';
@@ -21,7 +22,15 @@ export function SmartLockScreen() {
   const home = useCurrentHome();
   const locks = useDevices(home.id, 'lock');
   const selectedLockId = usePreferencesStore((state) => state.selectedLockId);
-  const lock = locks.find(({ id }) => id === selectedLockId) ?? locks[0];
+  const lock =
+    locks.find(({ id }) => id === selectedLockId) ?? locks.find(({ canUnlock }) => canUnlock) ?? locks[0];
+
+  const lockId = lock?.id;
+
+  // Stores the default, so that a change of access never puts another door under the user's finger.
+  useEffect(() => {
+    if (lockId) selectLock(lockId);
+  }, [lockId]);
 
   if (!lock) {
     return (

@@ -26,7 +26,7 @@ test('after a refusal the hint opens the settings of the phone', async () => {
   const { notifications } = await openMeTab({ permission: 'requestable', answer: 'blocked' });
   await pressButton('Turn on');
 
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(notifications.openSettings).toHaveBeenCalled();
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);

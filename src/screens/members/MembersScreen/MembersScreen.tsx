@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +7,11 @@ import { LeaveHomeSheet } from '@/components/members/LeaveHomeSheet';
 import { UnavailableState } from '@/components/members/UnavailableState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { ListGroup, ListRow, Notice, StackHeader } from '@/components/ui';
+import { Button, Notice, StackHeader } from '@/components/ui';
 import { useCurrentHome, useHomes } from '@/hooks/useHomes';
 import { useMembers } from '@/hooks/useMembers';
 import { useSheet } from '@/hooks/useSheet';
+import { useIsOnline } from '@/stores/connectionStore';
 
 import { InviteButton } from './components/InviteButton';
 import { MemberList } from './components/MemberList';
@@ -30,6 +32,8 @@ export function MembersScreen() {
 
 function HomeMembers({ home }: { home: Home }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const membersQuery = useMembers(home.id);
   const leaveSheet = useSheet();
 
@@ -49,17 +53,14 @@ function HomeMembers({ home }: { home: Home }) {
               <Notice message={t('members.managersOnly')} />
             )}
             {home.role !== 'owner' && (
-              <ListGroup>
-                <ListRow
-                  icon="exit-outline"
-                  iconTone="red"
-                  titleTone="red"
-                  title={t('members.leave.action')}
-                  onPress={leaveSheet.open}
-                />
-              </ListGroup>
+              <Button
+                variant="dangerOutline"
+                label={t('members.leave.action')}
+                disabled={!isOnline}
+                onPress={leaveSheet.open}
+              />
             )}
-            <LeaveHomeSheet {...leaveSheet.props} home={home} />
+            <LeaveHomeSheet {...leaveSheet.props} home={home} onLeft={navigation.goBack} />
           </>
         )}
       </QueryView>

@@ -23,7 +23,12 @@ function AddMethod(props: { lock: Device; kind: MethodKind; failedMethodId?: str
   const query = useUnlockMethods(props.lock);
 
   return (
-    <Screen layout="form" header={<StackHeader isModal title={t(`methods.form.titles.${props.kind}`)} />}>
+    <Screen
+      layout="form"
+      header={
+        <StackHeader isModal title={t(`methods.form.titles.${props.kind}`)} subtitle={props.lock.name} />
+      }
+    >
       <QueryView query={query}>{(list) => <MethodForm {...props} list={list} />}</QueryView>
     </Screen>
   );

@@ -41,7 +41,10 @@ function LockMethods({ lock }: { lock: Device }) {
   );
   const addButton = lock.canManage && <IconButton {...addButtonProps} variant="accent" icon="add" />;
   return (
-    <Screen refreshable header={<StackHeader title={t('methods.title')} action={addButton} />}>
+    <Screen
+      refreshable
+      header={<StackHeader title={t('methods.title')} subtitle={lock.name} action={addButton} />}
+    >
       <QueryView query={query}>
         {(list) => (list.items.length > 0 ? <MethodSections lock={lock} list={list} /> : emptyState)}
       </QueryView>

@@ -24,11 +24,6 @@ export function RoomsScreen() {
     <IconButton {...addButtonProps} variant="accent" icon="add" />
   );
 
-  function handleCreate(): void {
-    newRoomSheet.close();
-    showToast('success', t('rooms.added'));
-  }
-
   return (
     <Screen refreshable header={<StackHeader title={t('rooms.title')} action={addButton} />}>
       {isEmpty ? (
@@ -41,7 +36,11 @@ export function RoomsScreen() {
       ) : (
         <RoomList rooms={rooms} devices={devices} canManage={home.canManage} />
       )}
-      <NewRoomSheet {...newRoomSheet.props} homeId={home.id} onCreate={handleCreate} />
+      <NewRoomSheet
+        {...newRoomSheet.props}
+        homeId={home.id}
+        onCreate={() => showToast('success', t('rooms.added'))}
+      />
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
 import { QueryView, RetryNotice } from '@/components/QueryView';
-import { Button, EmptyState, ListSkeleton, Skeleton, Stack, Text } from '@/components/ui';
+import { Button, EmptyState, ListSkeleton, Text } from '@/components/ui';
 import type { InboxQuery } from '@/hooks/useAlerts';
-import { radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface InboxFooterProps {
   query: InboxQuery;
@@ -19,22 +19,10 @@ export function InboxFooter({ query, isEmpty }: InboxFooterProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={{ padding: spacing.lg, paddingBottom: insets.bottom + spacing.xl }}>
-      <QueryView query={query} skeleton={<InboxSkeleton />}>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={5} />}>
         {() => (isEmpty ? <EmptyInbox /> : <PagingStatus query={query} />)}
       </QueryView>
     </View>
-  );
-}
-
-function InboxSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <Stack accessible role="progressbar" aria-label={t('common.loading')} gap="sm">
-      <Skeleton width={72} height={20} />
-      {Array.from({ length: 4 }, (_, index) => (
-        <Skeleton key={index} height={92} radius={radii.card} />
-      ))}
-    </Stack>
   );
 }
 

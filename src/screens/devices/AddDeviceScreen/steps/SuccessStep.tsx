@@ -30,7 +30,7 @@ export function SuccessStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId:
   const footer = (
     <>
       <Button
-        variant="text"
+        variant="secondary"
         label={t('addDevice.success.addAnother')}
         onPress={() => flow.dispatch({ type: 'restartFlow' })}
       />
@@ -62,7 +62,7 @@ function DeviceSummary({ device }: { device: Device }) {
 
   return (
     <ListGroup>
-      <ValueRow label={t('rooms.room')} value={room?.name ?? t('rooms.noRoom')} />
+      <ValueRow label={t('rooms.room')} value={room?.name ?? t('home.unassigned')} />
       <ReadingRow
         label={t('device.wifi')}
         icon={<WifiIcon device={device} />}

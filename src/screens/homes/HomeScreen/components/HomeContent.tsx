@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Home } from '@/api/types';
 import { AddDeviceButton } from '@/components/devices/AddDeviceButton';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
+import { NewMemberNotice } from '@/components/members/NewMemberNotice';
 import { EmptyState } from '@/components/ui';
 import { groupDevicesByRoom } from '@/domain/roomSections';
 import { useDevices } from '@/hooks/useDevices';
@@ -31,6 +32,7 @@ export function HomeContent({ home }: { home: Home }) {
   return (
     <>
       <SummaryCard devices={devices} />
+      <NewMemberNotice homeId={home.id} />
       {sections.map((section, index) => (
         <RoomSectionView
           key={section.roomId}

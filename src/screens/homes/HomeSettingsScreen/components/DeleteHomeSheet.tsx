@@ -4,13 +4,11 @@ import type { Home } from '@/api/types';
 import { OfflineLocksNotice } from '@/components/devices/OfflineLocksNotice';
 import { ExportSheet } from '@/components/events/ExportSheet';
 import { ConfirmSheet, ListGroup, ListRow } from '@/components/ui';
-import { useDevices } from '@/hooks/useDevices';
 import { useDeleteHome } from '@/hooks/useHomes';
 import { type SheetControlProps, useSheet } from '@/hooks/useSheet';
 
 export function DeleteHomeSheet({ home, ...sheetProps }: SheetControlProps & { home: Home }) {
   const { t } = useTranslation();
-  const devices = useDevices(home.id);
   const deleteHome = useDeleteHome(home);
   const exportSheet = useSheet();
 
@@ -25,7 +23,7 @@ export function DeleteHomeSheet({ home, ...sheetProps }: SheetControlProps & { h
         loading={deleteHome.isPending}
         onConfirm={deleteHome.mutate}
       >
-        <OfflineLocksNotice devices={devices} />
+        <OfflineLocksNotice homeId={home.id} change="removal" />
         <ListGroup>
           <ListRow
             icon="share-outline"

@@ -5,10 +5,10 @@ import type { Device, UnlockEvent } from '@/api/types';
 import { EventRow } from '@/components/events/EventRow';
 import { EventSheet } from '@/components/events/EventSheet';
 import { QueryView } from '@/components/QueryView';
-import { ListGroup, Notice, Section, Text, TextButton } from '@/components/ui';
+import { TimeZoneHint } from '@/components/TimeZoneHint';
+import { ListGroup, Notice, Section, TextButton } from '@/components/ui';
 import { formatRelativeDate, getDateKey } from '@/domain/time';
-import { differsFromPhoneTime, getTimeZoneCity } from '@/domain/timeZones';
-import { useNow } from '@/hooks/useNow';
+import { useToday } from '@/hooks/useNow';
 import { useItemSheet } from '@/hooks/useSheet';
 import { useLatestEvents } from '@/hooks/useUnlockEvents';
 
@@ -17,8 +17,7 @@ export function LatestActivity({ lock, timeZone }: { lock: Device; timeZone: str
   const query = useLatestEvents(lock);
   const navigation = useNavigation();
   const eventSheet = useItemSheet<UnlockEvent>();
-  const now = useNow();
-  const today = getDateKey(now, timeZone);
+  const today = useToday(timeZone);
 
   function renderEvent(event: UnlockEvent) {
     const date = getDateKey(event.at, timeZone);
@@ -53,11 +52,7 @@ export function LatestActivity({ lock, timeZone }: { lock: Device; timeZone: str
           )
         }
       </QueryView>
-      {differsFromPhoneTime(timeZone, now) && (
-        <Text variant="caption" centered>
-          {t('log.timeZoneNote', { city: getTimeZoneCity(timeZone) })}
-        </Text>
-      )}
+      <TimeZoneHint timeZone={timeZone} />
       {eventSheet.item && (
         <EventSheet
           {...eventSheet.props}

@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section, showToast } from '@/components/ui';
 import { useReplayGuides } from '@/hooks/useGuides';
+import { useCurrentHome } from '@/hooks/useHomes';
 import { useIsOnline } from '@/stores/connectionStore';
 
 export function AppSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { canManage } = useCurrentHome();
   const isOnline = useIsOnline();
   const replayGuides = useReplayGuides();
 
-  function handleReplay(): void {
-    replayGuides.mutate(undefined, { onSuccess: () => showToast('success', t('me.guidesReset')) });
+  function showGuides(): void {
+    if (!canManage) return showToast('info', t('me.guidesUnavailable'));
+    navigation.navigate('Tabs', { screen: 'Home' });
   }
 
   return (
@@ -27,7 +30,7 @@ export function AppSection() {
           icon="sparkles"
           title={t('me.replayGuides')}
           disabled={!isOnline || replayGuides.isPending}
-          onPress={handleReplay}
+          onPress={() => replayGuides.mutate(undefined, { onSuccess: showGuides })}
         />
       </ListGroup>
     </Section>

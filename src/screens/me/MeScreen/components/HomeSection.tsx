@@ -16,7 +16,7 @@ export function HomeSection() {
     { route: 'Homes', icon: 'home', title: t('me.homes'), count: homes.length },
     { route: 'Members', icon: 'people', title: t('me.members'), count: members?.length },
     { route: 'Rooms', icon: 'grid', title: t('me.rooms'), count: rooms.length },
-    { route: 'JoinHome', icon: 'enter', title: t('me.joinHome'), count: undefined },
+    { route: 'JoinHome', icon: 'ticket', title: t('members.join.title'), count: undefined },
   ] as const;
 
   return (

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Device, Home } from '@/api/types';
+import { OfflineLocksNotice } from '@/components/devices/OfflineLocksNotice';
 import { MemberRow } from '@/components/members/MemberRow';
-import { TimeZoneHint } from '@/components/members/TimeZoneHint';
 import { QueryView } from '@/components/QueryView';
+import { TimeZoneHint } from '@/components/TimeZoneHint';
 import { GradientCardSkeleton, ListGroup, ListSkeleton, Notice, Section } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { selectHome } from '@/stores/preferencesStore';
@@ -44,6 +45,9 @@ export function AccessList({ home, lock }: { home: Home; lock: Device }) {
             </ListGroup>
           </Section>
           <Section title={t('members.title')}>
+            {home.canManage && restrictedMembers.length > 0 && (
+              <OfflineLocksNotice homeId={home.id} lockIds={[lock.id]} change="accessWindow" />
+            )}
             {restrictedMembers.map((member) => (
               <MemberAccessCard key={member.id} member={member} lock={lock} timeZone={home.timeZone} />
             ))}

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Home } from '@/api/types';
 import { MemberRow } from '@/components/members/MemberRow';
-import { ListGroup, Notice, Section } from '@/components/ui';
-import { formatAccessSummary, hasLockGrant, type Member } from '@/domain/access';
+import { NewMemberNotice } from '@/components/members/NewMemberNotice';
+import { ListGroup, Section } from '@/components/ui';
+import { formatAccessSummary, type Member } from '@/domain/access';
 import { useDevices } from '@/hooks/useDevices';
 import { useNow } from '@/hooks/useNow';
-
-const NEW_MEMBER_DURATION_MS = 24 * 60 * 60 * 1000;
 
 export function MemberList({ home, members }: { home: Home; members: Member[] }) {
   const { t } = useTranslation();
@@ -16,12 +15,6 @@ export function MemberList({ home, members }: { home: Home; members: Member[] })
   const now = useNow();
   const locks = useDevices(home.id, 'lock');
   const openEditor = ({ id }: Member) => navigation.navigate('MemberEditor', { membershipId: id });
-  const newMemberWithoutGrants = members.find(
-    (member) =>
-      member.canEdit &&
-      now - Date.parse(member.createdAt) < NEW_MEMBER_DURATION_MS &&
-      !locks.some(({ id }) => hasLockGrant(member, id)),
-  );
 
   return (
     <Section title={home.name} detail={t('members.peopleCount', { count: members.length })}>
@@ -35,13 +28,7 @@ export function MemberList({ home, members }: { home: Home; members: Member[] })
           />
         ))}
       </ListGroup>
-      {newMemberWithoutGrants && locks.length > 0 && (
-        <Notice
-          icon="key-outline"
-          message={t('members.newMember.message', { name: newMemberWithoutGrants.displayName })}
-          action={{ label: t('members.newMember.action'), onPress: () => openEditor(newMemberWithoutGrants) }}
-        />
-      )}
+      <NewMemberNotice homeId={home.id} />
     </Section>
   );
 }

@@ -84,6 +84,9 @@ export function EnrollmentSheet({
   );
   return (
     <Sheet {...sheetProps} title={formatEnrollmentPrompt(method, limits)} message={message}>
+      {!lock.online && (
+        <Notice tone="amber" icon="cloud-offline-outline" message={t('methods.failures.offline')} />
+      )}
       {limits.localEnrollmentKinds.includes(kind) && <Notice message={t('methods.enrollment.localHint')} />}
       {cancelButton}
     </Sheet>

@@ -24,7 +24,7 @@ export function HolderPicker({ holders, value, error, onChange }: HolderPickerPr
           <Chip
             key={userId}
             role="radio"
-            label={userId === user.id ? t('methods.form.you', { name: displayName }) : displayName}
+            label={userId === user.id ? t('members.you', { name: displayName }) : displayName}
             selected={userId === value}
             onPress={() => onChange(userId)}
           />

@@ -53,7 +53,7 @@ export function MethodSections({ lock, list: { items, limits } }: { lock: Device
       {removingCount > 0 && !lock.online && (
         <Notice
           tone="amber"
-          icon="warning"
+          icon="cloud-offline-outline"
           message={t('methods.removalWarning', { count: removingCount, name: lock.name })}
         />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '@/api/types';
 import { Badge, Button, ButtonRow, ConfirmSheet, ListGroup, Notice, Sheet, ValueRow } from '@/components/ui';
 import { METHOD_ICONS } from '@/domain/eventText';
-import { formatInstant, formatTimestamp } from '@/domain/time';
+import { type DateKey, formatInstant, formatTimestamp, getDateKey } from '@/domain/time';
 import {
   formatFailureReason,
   getMethodState,
@@ -57,7 +57,7 @@ export function MethodSheet({ lock, method, visible, onClose }: MethodSheetProps
         {state === 'removing' && (
           <Notice
             tone="amber"
-            icon="warning"
+            icon="warning-outline"
             message={t(lock.online ? 'methods.stillWorksOnline' : 'methods.stillWorks')}
           />
         )}
@@ -100,12 +100,15 @@ function MethodDetails({ method, onLeave }: { method: UnlockMethod; onLeave: () 
   const state = getMethodState(method);
   const { deviceId, kind, holderUserId, lastUsedAt } = method;
 
-  function openLog(): void {
+  // The log has no filter for one method. Its kind, its holder and the day narrow it to the last use.
+  function openLog(date: DateKey): void {
     onLeave();
     navigation.navigate('UnlockLog', {
       deviceId,
       method: [kind],
       actorUserId: holderUserId ? [holderUserId] : undefined,
+      startDate: date,
+      endDate: date,
     });
   }
 
@@ -123,7 +126,7 @@ function MethodDetails({ method, onLeave }: { method: UnlockMethod; onLeave: () 
       <ValueRow
         label={t('methods.details.lastUsed')}
         value={lastUsedAt ? formatTimestamp(lastUsedAt, timeZone, now) : t('methods.details.neverUsed')}
-        onPress={lastUsedAt ? openLog : undefined}
+        onPress={lastUsedAt ? () => openLog(getDateKey(lastUsedAt, timeZone)) : undefined}
       />
     </ListGroup>
   );

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DeviceTypeTile } from '@/components/devices/DeviceTypeTile';
 import { Icon, IconTile, ListGroup, ListRow, Stack, Text } from '@/components/ui';
 import type { RoomSection } from '@/domain/roomSections';
 import { getRoomIcon } from '@/domain/roomSuggestions';
 import { useIsOnline } from '@/stores/connectionStore';
 
 const ROOM_TILE_SIZE = 44;
+// A key instead of a padlock, which would suggest the lock's state.
+const DEVICE_ICONS = { lock: 'key', switch: 'bulb' } as const;
 
 interface RoomCardProps {
   section: RoomSection;
@@ -50,7 +51,7 @@ export function RoomCard({
             key={id}
             leading={
               <Stack align="center" style={{ width: ROOM_TILE_SIZE }}>
-                <DeviceTypeTile type={type} size={30} />
+                <IconTile icon={DEVICE_ICONS[type]} tone="neutral" size={32} round />
               </Stack>
             }
             title={name}

@@ -5,14 +5,14 @@ import { type Alert, ALERT_APPEARANCES } from '@/domain/alerts';
 import { type NotificationSettingName, useUpdateNotificationSetting } from '@/hooks/useNotificationSettings';
 import { useIsOnline } from '@/stores/connectionStore';
 
-interface SettingRowProps {
+interface AlertToggleRowProps {
   name: NotificationSettingName;
   /** Selects the icon. */
   kind: Alert['kind'];
   isEnabled: boolean;
 }
 
-export function SettingRow({ name, kind, isEnabled }: SettingRowProps) {
+export function AlertToggleRow({ name, kind, isEnabled }: AlertToggleRowProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const updateSetting = useUpdateNotificationSetting(name);

@@ -8,5 +8,5 @@ import { useNow } from '@/hooks/useNow';
 export function TimeZoneHint({ timeZone }: { timeZone: string }) {
   const { t } = useTranslation();
   if (!differsFromPhoneTime(timeZone, useNow())) return null;
-  return <FieldMessage hint={t('members.window.timeZoneHint', { city: getTimeZoneCity(timeZone) })} />;
+  return <FieldMessage hint={t('log.timeZoneNote', { city: getTimeZoneCity(timeZone) })} />;
 }

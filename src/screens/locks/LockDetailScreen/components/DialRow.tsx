@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Device } from '@/api/types';
+import { ListRow } from '@/components/ui';
+import { selectHome, selectLock } from '@/stores/preferencesStore';
+
+export function DialRow({ lock }: { lock: Device }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openDial(): void {
+    selectHome(lock.homeId);
+    selectLock(lock.id);
+    navigation.navigate('Tabs', { screen: 'SmartLock' }, { pop: true });
+  }
+
+  return <ListRow icon="key" title={t('lock.openDial')} onPress={openDial} />;
+}
