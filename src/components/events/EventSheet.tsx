@@ -14,6 +14,9 @@ import { getTimeZoneCity } from '@/domain/timeZones';
 import { useToday } from '@/hooks/useNow';
 import type { SheetControlProps } from '@/hooks/useSheet';
 
+/** A button has one line, which a longer name would fill. */
+const MAX_BUTTON_NAME_LENGTH = 12;
+
 interface EventSheetProps extends SheetControlProps {
   event: UnlockEvent;
   timeZone: string;
@@ -64,7 +67,11 @@ export function EventSheet({ event, timeZone, onShowActivity, ...sheetProps }: E
       {actorUserId && actorName && (
         <Button
           variant="secondary"
-          label={t('log.details.showActivity', { name: actorName })}
+          label={
+            actorName.length > MAX_BUTTON_NAME_LENGTH
+              ? t('log.details.showTheirActivity')
+              : t('log.details.showActivity', { name: actorName })
+          }
           onPress={() => showActivity(actorUserId)}
         />
       )}

@@ -8,6 +8,9 @@ import { useIsOnline } from '@/stores/connectionStore';
 import { NewRoomSheet } from './NewRoomSheet';
 import { RoomSuggestions } from './RoomSuggestions';
 
+/** With more rooms, suggestions would crowd the picker. The New room sheet still has them. */
+const MAX_ROOM_COUNT_WITH_SUGGESTIONS = 2;
+
 interface RoomPickerProps {
   homeId: string;
   /** A room's id, or null for no room. */
@@ -22,8 +25,18 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
   const isOnline = useIsOnline();
   const newRoomSheet = useSheet();
 
+  const newRoomChip = (
+    <Chip
+      icon="pencil"
+      iconTone="accent"
+      label={t('rooms.newRoom')}
+      disabled={!isOnline}
+      onPress={newRoomSheet.open}
+    />
+  );
+
   return (
-    <Stack gap="md">
+    <Stack gap="sm">
       {rooms.length > 0 && (
         <ChipGroup role="radiogroup" aria-label={t('rooms.room')}>
           {[...rooms, { id: null, name: t('home.unassigned') }].map(({ id, name }) => (
@@ -39,15 +52,13 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
           ))}
         </ChipGroup>
       )}
-      <RoomSuggestions homeId={homeId} title={t('rooms.addTitle')} onCreate={onChange}>
-        <Chip
-          icon="pencil"
-          iconTone="accent"
-          label={t('rooms.newRoom')}
-          disabled={!isOnline}
-          onPress={newRoomSheet.open}
-        />
-      </RoomSuggestions>
+      {rooms.length > MAX_ROOM_COUNT_WITH_SUGGESTIONS ? (
+        <ChipGroup>{newRoomChip}</ChipGroup>
+      ) : (
+        <RoomSuggestions homeId={homeId} title={t('rooms.addTitle')} onCreate={onChange}>
+          {newRoomChip}
+        </RoomSuggestions>
+      )}
       <NewRoomSheet {...newRoomSheet.props} homeId={homeId} onCreate={onChange} />
     </Stack>
   );

@@ -7,6 +7,9 @@ import { MAX_LABEL_FONT_SCALE, radii, spacing, typography, useTheme } from '@/th
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
 
+const HEIGHT = 52;
+const OUTLINE_WIDTH = 1;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -41,7 +44,7 @@ export function Button({ label, onPress, variant = 'primary', icon, loading, dis
       onPress={() => !loading && onPress()}
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       style={styles.button}
-      contentStyle={styles.content}
+      contentStyle={variant === 'dangerOutline' ? styles.outlinedContent : styles.content}
       labelStyle={[styles.label, !icon && !loading && styles.labelWithoutIcon]}
     >
       {label}
@@ -62,7 +65,8 @@ const styles = StyleSheet.create({
   row: { rowGap: spacing.md, marginHorizontal: -spacing.md / 2 },
   cell: { flexGrow: 1, minWidth: '50%', paddingHorizontal: spacing.md / 2 },
   button: { borderRadius: radii.control },
-  content: { minHeight: 52 },
+  content: { minHeight: HEIGHT },
+  outlinedContent: { minHeight: HEIGHT - 2 * OUTLINE_WIDTH },
   label: { ...typography.bodyStrong, letterSpacing: 0 },
   labelWithoutIcon: { marginHorizontal: spacing.md },
 });

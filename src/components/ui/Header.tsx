@@ -70,7 +70,7 @@ export function TabHeader({ title, action }: { title: ReactNode; action?: ReactN
 }
 
 const styles = StyleSheet.create({
-  stackHeader: { minHeight: 56, paddingHorizontal: spacing.sm },
+  stackHeader: { minHeight: 56, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   tabHeader: {
     minHeight: 64,
     paddingHorizontal: spacing.lg,

@@ -53,6 +53,12 @@ const useStyles = createStyles(({ colors, tones, isDark }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  segment: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: radii.control - 3 },
+  segment: {
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    borderRadius: radii.control - 3,
+  },
   selectedSegment: { backgroundColor: isDark ? tones.neutral.tint : colors.surface, boxShadow: shadows.card },
 }));

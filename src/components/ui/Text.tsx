@@ -26,7 +26,7 @@ export function Text({ variant = 'body', color, tone, centered, tabular, style, 
       {...props}
       style={[
         typography[variant],
-        { color: tone ? tones[tone].text : colors[color ?? defaultColor], flexShrink: 1 },
+        { color: tone ? tones[tone].text : colors[color ?? defaultColor], flexShrink: 1, minWidth: 0 },
         centered && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'], flexShrink: 0 },
         style,

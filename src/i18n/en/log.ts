@@ -66,6 +66,7 @@ export const log = {
     unconfirmed:
       'The lock didn’t answer in time. If it did open, its own report is logged as a separate event.',
     showActivity: 'Show {{name}}’s activity',
+    showTheirActivity: 'Show their activity',
   },
   export: {
     action: 'Export',

@@ -89,7 +89,7 @@ export const members = {
     submit: 'Join home',
   },
   editor: {
-    title: '{{name}}’s access',
+    title: 'Edit Member',
     joined: 'Joined {{date}}',
     role: 'Role',
     locks: 'Can open',

@@ -41,7 +41,7 @@ export const methods = {
     },
     holder: 'Who is it for?',
     someoneElse: 'Someone without the app',
-    holderHint: 'Only people with access to this lock are listed. It stops working when their access ends.',
+    holderHint: 'Only people with access to this lock are listed. It works for as long as they have access.',
     noHolderHint: 'The log shows the label instead of a name. It works until you delete it.',
     password: 'Password',
     passwordLength: 'Use {{minPasswordLength}} to {{maxPasswordLength}} digits',

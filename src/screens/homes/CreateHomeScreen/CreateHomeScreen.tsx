@@ -16,6 +16,7 @@ import {
   StackHeader,
   ValueRow,
 } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { formatTimeZone, getPhoneTimeZone } from '@/domain/timeZones';
 import { createNameSchema } from '@/domain/validation';
 import { useCreateHome } from '@/hooks/useHomes';
@@ -82,6 +83,7 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
         value={timeZone.field.value}
         onSelect={timeZone.field.onChange}
       />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isFirstHome} />
     </Screen>
   );
 }

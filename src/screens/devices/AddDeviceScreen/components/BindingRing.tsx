@@ -4,8 +4,7 @@ import { DeviceIllustration } from '@/components/illustrations/DeviceIllustratio
 import { ProgressRing } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { BINDING_STAGES, type FlowState } from '@/domain/addDeviceFlow';
-
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const STROKE_WIDTH = 6;
 

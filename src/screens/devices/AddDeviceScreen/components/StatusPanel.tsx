@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, type IconName, Intro } from '@/components/ui';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing, type Tone } from '@/theme';
 
 import type { StepAction } from './StepFooter';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 interface StatusPanelProps {
   icon: IconName;

@@ -6,10 +6,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Screen } from '@/components/Screen';
 import { type IconName, Intro, Stack, StackHeader } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
 import { type StepName, Stepper } from './Stepper';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 interface StepScreenProps {
   step: StepName;

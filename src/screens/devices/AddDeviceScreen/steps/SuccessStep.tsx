@@ -12,11 +12,11 @@ import { Button, Icon, Intro, ListGroup, Row, Stack, StackHeader, Text, ValueRow
 import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { useDevice } from '@/hooks/useDevices';
 import { useRooms } from '@/hooks/useHomes';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
 import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 import { useExitFlow } from '../hooks/useExitFlow';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 export function SuccessStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId: string }) {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { Device } from '@/api/types';
 import { DeviceIllustration } from '@/components/illustrations/DeviceIllustration';
 import { Card, Chevron, Row, Stack, Text, Touchable } from '@/components/ui';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme';
 
 import { StepScreen } from '../components/StepScreen';
 import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 const DEVICE_TYPES = ['lock', 'switch'] as const;
 

@@ -19,7 +19,7 @@ export function LockPicker({ locks, selectedLockId }: { locks: Device[]; selecte
   const selectedOffset = offsetsByLockId[selectedLockId] ?? 0;
 
   useEffect(() => {
-    rowRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
+    rowRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN), animated: false });
   }, [selectedOffset]);
 
   function storeOffset(lockId: string, offset: number): void {

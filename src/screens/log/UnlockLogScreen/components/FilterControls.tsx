@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, ButtonRow, Chip } from '@/components/ui';
 import { useIsOnline } from '@/stores/connectionStore';
+
+/** Leaves room for a second chip beside a long name. */
+const MAX_CHIP_WIDTH = 200;
 
 interface FilterChipProps {
   title: string;
@@ -16,14 +20,16 @@ export function FilterChip({ title, value, placeholder = title, onPress }: Filte
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <Chip
-      label={value ?? placeholder}
-      accessibilityLabel={value ? t('log.filters.chipLabel', { filter: title, value }) : placeholder}
-      selected={value !== undefined}
-      disabled={!isOnline}
-      trailingIcon="chevron-down"
-      onPress={onPress}
-    />
+    <View style={{ maxWidth: MAX_CHIP_WIDTH }}>
+      <Chip
+        label={value ?? placeholder}
+        accessibilityLabel={value ? t('log.filters.chipLabel', { filter: title, value }) : placeholder}
+        selected={value !== undefined}
+        disabled={!isOnline}
+        trailingIcon="chevron-down"
+        onPress={onPress}
+      />
+    </View>
   );
 }
 

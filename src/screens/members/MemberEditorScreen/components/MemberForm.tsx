@@ -48,7 +48,7 @@ export function MemberForm(props: MemberActionProps) {
 
   return (
     <Screen
-      header={<StackHeader title={t('members.editor.title', { name: member.displayName })} />}
+      header={<StackHeader title={t('members.editor.title')} subtitle={member.displayName} />}
       footer={
         hasChanges && (
           <Button

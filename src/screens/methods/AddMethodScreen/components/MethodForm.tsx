@@ -16,6 +16,7 @@ import {
   type UnlockMethod,
 } from '@/domain/unlockMethods';
 import { createNameSchema } from '@/domain/validation';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useItemSheet } from '@/hooks/useSheet';
@@ -43,6 +44,7 @@ export function MethodForm({
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const isShortScreen = useIsShortScreen();
   const addMethod = useAddMethod(lock);
   const sheet = useItemSheet<UnlockMethod>();
   const attempt = items.find(({ id }) => id === (sheet.item?.id ?? failedMethodId));
@@ -81,9 +83,11 @@ export function MethodForm({
 
   return (
     <>
-      <Stack align="center">
-        <IconTile icon={METHOD_ICONS[kind]} size={80} />
-      </Stack>
+      {!isShortScreen && (
+        <Stack align="center">
+          <IconTile icon={METHOD_ICONS[kind]} size={80} />
+        </Stack>
+      )}
       <FormTextField
         control={form.control}
         name="label"

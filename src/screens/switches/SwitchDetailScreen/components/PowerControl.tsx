@@ -39,7 +39,9 @@ export function PowerControl({ device }: { device: Device }) {
           <Toggle label={device.name} value={status === 'on'} disabled={!canToggle} onChange={setPower} />
         </Row>
       </Card>
-      {!device.online && <Notice tone="amber" icon="wifi" message={t('timers.switchOffline')} />}
+      {!device.online && (
+        <Notice tone="amber" icon="cloud-offline-outline" message={t('timers.switchOffline')} />
+      )}
     </>
   );
 }

@@ -28,6 +28,7 @@ export function DeleteTimerButton({ device, timer, onDeleted }: DeleteTimerButto
   return (
     <>
       <IconButton
+        variant="accent"
         icon="trash-outline"
         label={t('timers.delete.open')}
         disabled={!isOnline}

@@ -14,7 +14,7 @@ export function LastRunNotice({ timer: { lastRunAt, lastRunStatus, timeZone } }:
 
   return (
     <Notice
-      tone={lastRunStatus === 'missed' ? 'amber' : 'accent'}
+      tone={lastRunStatus === 'missed' ? 'red' : 'accent'}
       message={t(`timers.lastRunDetails.${lastRunStatus}`, {
         day: formatRunDay(lastRunAt, timeZone, now),
         time: formatInstant(lastRunAt, timeZone, 'time'),

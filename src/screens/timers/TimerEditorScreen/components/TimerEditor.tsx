@@ -56,7 +56,7 @@ export function TimerEditor({ device, timerId }: { device: Device; timerId?: str
 
   return (
     <Screen
-      header={<StackHeader isModal title={title} action={deleteButton} />}
+      header={<StackHeader isModal title={title} subtitle={device.name} action={deleteButton} />}
       footer={device.canManage ? saveButton : <Notice message={t('timers.readOnly')} />}
     >
       <Stack gap="md">
