@@ -44,7 +44,6 @@ def require_device(
     device_id: UUID,
     device_type: DeviceType | None = None,
     *,
-    include_removed: bool = False,
     for_update: bool = False,
 ) -> tuple[Device, Membership]:
     """Return a device of one of the user's homes, with the user's membership of that home."""
@@ -55,7 +54,7 @@ def require_device(
     row = session.execute(_DEVICE_QUERY, parameters).one_or_none()
     if row is not None:
         device, membership = row
-        if device_type in (None, device.type) and (include_removed or device.removed_at is None):
+        if device_type in (None, device.type) and device.removed_at is None:
             return device, membership
     raise NotFoundError(device_type or "device")
 
