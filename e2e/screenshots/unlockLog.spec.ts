@@ -31,7 +31,9 @@ test('log filters', async ({ page }) => {
   await page.getByRole('radio', { name: 'All locks' }).click();
   await pressButton(page, 'Dates');
   await page.getByRole('radio', { name: '7 days' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, /^Dates/);
+  await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreen(page, 'log-filter-dates');
   await page.getByRole('radio', { name: '30 days' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

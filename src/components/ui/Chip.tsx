@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, useWindowDimensions, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactNode, Ref } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import {
   createStyles,
@@ -71,8 +71,8 @@ export function Chip({
 }
 
 /** Wraps its chips onto as many lines as they need. */
-export function ChipGroup({ centered, ...props }: Omit<ViewProps, 'style'> & { centered?: boolean }) {
-  return <Row {...props} wrap justify={centered ? 'center' : undefined} style={{ columnGap: spacing.sm }} />;
+export function ChipGroup({ style, ...props }: ComponentProps<typeof Row>) {
+  return <Row {...props} wrap style={[{ columnGap: spacing.sm }, style]} />;
 }
 
 interface ChipRowProps {

@@ -9,7 +9,7 @@ export const alerts = {
   retention: 'Alerts are kept for 90 days.\nThe unlock log keeps every event.',
   empty: {
     title: 'All quiet',
-    message: 'If a lock needs your attention, you’ll see it here.',
+    message: 'A low battery or a denied attempt will show up here.',
     action: 'Choose your alerts',
   },
   permission: {

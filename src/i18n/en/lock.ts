@@ -69,6 +69,6 @@ export const lock = {
   noActivity: 'No unlocks yet. They’ll show up here.',
   empty: {
     title: 'No locks yet',
-    message: 'With a smart lock you can open the door from here and see who came home.',
+    message: 'Add one to open your door from here and see who came home.',
   },
 };

@@ -5,17 +5,16 @@ export const members = {
   peopleCount_other: '{{count}} people',
   managersOnly: 'Only the owner or an admin can invite people and change who opens what.',
   newMember: {
-    message: '{{name}} has joined and can’t open any lock yet.',
+    message: '{{name}} has joined, but can’t open any of your locks yet.',
     action: 'Choose locks',
     welcome:
       'Welcome! You can use the lights and read the unlock log. To open a door, ask {{owner}} for access.',
   },
   empty: {
     title: 'Just you so far',
-    message: 'Invite family, a flatmate or a guest. You choose which doors they open and when.',
+    message: 'Invite family, a flatmate or a guest. You choose their doors and times.',
   },
   unavailable: {
-    lostHome: { title: 'You’re no longer in this home', message: 'To come back, you need a new invite.' },
     missingMember: { title: 'No longer a member', message: 'This person left the home or was removed.' },
     forbidden: {
       title: 'You can’t change this person',

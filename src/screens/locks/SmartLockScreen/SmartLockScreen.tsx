@@ -38,7 +38,7 @@ export function SmartLockScreen() {
         <EmptyState
           illustration={<PorchIllustration badgeIcon="lock-closed" />}
           title={t('lock.empty.title')}
-          message={t('lock.empty.message')}
+          message={t(home.canManage ? 'lock.empty.message' : 'home.empty.memberMessage')}
           action={home.canManage && <AddDeviceButton />}
         />
       </Screen>

@@ -1,4 +1,3 @@
-import { UnavailableState } from '@/components/members/UnavailableState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { showToast, StackHeader } from '@/components/ui';
@@ -7,6 +6,7 @@ import { useMembers } from '@/hooks/useMembers';
 import type { ScreenProps } from '@/navigation/types';
 
 import { MemberForm } from './components/MemberForm';
+import { UnavailableState } from './components/UnavailableState';
 
 export function MemberEditorScreen({ route, navigation }: ScreenProps<'MemberEditor'>) {
   const home = useCurrentHome();

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Home } from '@/api/types';
 import { LeaveHomeSheet } from '@/components/members/LeaveHomeSheet';
-import { UnavailableState } from '@/components/members/UnavailableState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Button, Notice, StackHeader } from '@/components/ui';
-import { useCurrentHome, useHomes } from '@/hooks/useHomes';
+import { useCurrentHome } from '@/hooks/useHomes';
 import { useMembers } from '@/hooks/useMembers';
 import { useSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
@@ -18,20 +15,8 @@ import { MemberList } from './components/MemberList';
 import { PendingInvites } from './components/PendingInvites';
 
 export function MembersScreen() {
-  // Fixed at mount, so that losing this home does not show the members of the next one.
-  const [homeId] = useState(useCurrentHome().id);
-  const home = useHomes().find(({ id }) => id === homeId);
-  if (home) return <HomeMembers home={home} />;
-
-  return (
-    <Screen header={<StackHeader />}>
-      <UnavailableState reason="lostHome" />
-    </Screen>
-  );
-}
-
-function HomeMembers({ home }: { home: Home }) {
   const { t } = useTranslation();
+  const home = useCurrentHome();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const membersQuery = useMembers(home.id);

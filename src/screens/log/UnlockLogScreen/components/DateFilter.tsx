@@ -5,6 +5,7 @@ import { Chip, ChipGroup, Sheet } from '@/components/ui';
 import { type DateRange, formatDateRange, listDatePresets, selectRangeDate } from '@/domain/logFilters';
 import { useToday } from '@/hooks/useNow';
 import { useSheet } from '@/hooks/useSheet';
+import { spacing } from '@/theme';
 
 import { FilterChip, FilterSheetButtons } from './FilterControls';
 
@@ -34,7 +35,8 @@ export function DateFilter({ range: { startDate, endDate }, timeZone, onChange }
         title={t('log.filters.dates')}
         message={rangeText ? rangeHint : t('log.filters.pickFirstDay')}
       >
-        <ChipGroup centered>
+        {/* The margin fits the four presets on one line of a 360-point screen. */}
+        <ChipGroup justify="center" style={{ marginHorizontal: -spacing.sm }}>
           {listDatePresets(today).map((preset) => {
             const label = formatDateRange(preset, today);
             return (

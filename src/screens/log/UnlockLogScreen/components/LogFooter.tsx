@@ -8,6 +8,7 @@ import { QueryView, RetryNotice } from '@/components/QueryView';
 import { Button, EmptyState, IconTile, ListSkeleton, Stack, Text } from '@/components/ui';
 import { hasActiveFilters, type LogFilters } from '@/domain/logFilters';
 import { formatInstant } from '@/domain/time';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLogFilterOptions } from '@/hooks/useUnlockEvents';
 import type { UnlockLogQuery } from '@/hooks/useUnlockLog';
 import { spacing } from '@/theme';
@@ -43,10 +44,13 @@ export function LogFooter({ home, filters, query, isEmpty, onClearFilters }: Log
 
 function EmptyLog({ isFiltered, onClearFilters }: { isFiltered: boolean; onClearFilters: () => void }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const state = isFiltered ? 'noMatches' : 'empty';
   return (
     <EmptyState
-      illustration={<PorchIllustration width={200} badgeIcon={isFiltered ? 'search' : 'time'} />}
+      illustration={
+        <PorchIllustration width={isShortScreen ? 140 : 200} badgeIcon={isFiltered ? 'search' : 'time'} />
+      }
       title={t(`log.${state}.title`)}
       message={t(`log.${state}.message`)}
       action={isFiltered && <Button label={t('log.noMatches.action')} onPress={onClearFilters} />}

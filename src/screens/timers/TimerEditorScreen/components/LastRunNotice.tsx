@@ -15,6 +15,7 @@ export function LastRunNotice({ timer: { lastRunAt, lastRunStatus, timeZone } }:
   return (
     <Notice
       tone={lastRunStatus === 'missed' ? 'red' : 'accent'}
+      icon={lastRunStatus === 'missed' ? 'alert-circle-outline' : undefined}
       message={t(`timers.lastRunDetails.${lastRunStatus}`, {
         day: formatRunDay(lastRunAt, timeZone, now),
         time: formatInstant(lastRunAt, timeZone, 'time'),

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
 import { Button, EmptyState } from '@/components/ui';
 
-/** Replaces a screen's content when its home, its member or the right to edit it is lost while it is open. */
-export function UnavailableState({ reason }: { reason: 'lostHome' | 'missingMember' | 'forbidden' }) {
+/** Replaces the editor when its member, or the right to edit that member, is lost while it is open. */
+export function UnavailableState({ reason }: { reason: 'missingMember' | 'forbidden' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
