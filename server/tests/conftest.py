@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import text
 
@@ -11,6 +13,7 @@ from porchlight.context import ServerContext
 from porchlight.database import Base, create_session_factory
 from porchlight.gateways.service import find_home_gateway
 from porchlight.migration import migrate_database
+from tests.support.database import wait_for_blocked_transaction
 from tests.support.factories import Factory
 from tests.support.live_system import LiveSystem
 
@@ -40,6 +43,23 @@ def session(session_factory):
         ]
         session.execute(text(" ".join(statements)))
         session.commit()
+
+
+@pytest.fixture
+def send_during_transaction(session):
+    """Return a function that starts a request, commits `session` once it blocks, and returns its response."""
+
+    def send_blocked_request(send_request, *args, **kwargs):
+        session.flush()
+        with ThreadPoolExecutor() as executor:
+            future = executor.submit(send_request, *args, **kwargs)
+            try:
+                wait_for_blocked_transaction(session)
+            finally:
+                session.commit()
+            return future.result()
+
+    return send_blocked_request
 
 
 @pytest.fixture

@@ -1,12 +1,10 @@
 import re
-from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from sqlalchemy import select, update
 
 from porchlight.homes.models import Home
 from porchlight.members.models import Membership
-from tests.support.database import wait_for_blocked_transaction
 
 
 @pytest.fixture
@@ -75,18 +73,13 @@ def test_owner_is_refused_and_keeps_every_membership(session, factory, member, m
 
 
 def test_deletion_that_waits_for_an_ownership_transfer_is_refused(
-    session, home, owner, member, member_client
+    session, home, owner, member, member_client, send_during_transaction
 ):
     session.execute(select(Home).filter_by(id=home.id).with_for_update(key_share=True))
     session.execute(update(Membership).filter_by(user_id=owner.id).values(role="admin"))
     session.execute(update(Membership).filter_by(user_id=member.id).values(role="owner"))
 
-    with ThreadPoolExecutor() as executor:
-        deletion = executor.submit(member_client.delete, "/me")
-        wait_for_blocked_transaction(session)
-        session.commit()
-
-    assert deletion.result().status_code == 409
+    assert send_during_transaction(member_client.delete, "/me").status_code == 409
 
 
 def test_deletion_deletes_the_unlock_methods_that_the_user_holds(session, factory, home):
