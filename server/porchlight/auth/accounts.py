@@ -3,6 +3,7 @@
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from porchlight.auth.locking import lock_account
 from porchlight.auth.models import SignInCode, User
 from porchlight.auth.sessions import end_all_sessions
 from porchlight.clock import get_current_time
@@ -23,6 +24,7 @@ def rename_user(session: Session, user: User, display_name: str) -> None:
 
 def delete_account(session: Session, user: User) -> None:
     """Leave every home, end every session and erase the e-mail address. The name stays for the log."""
+    lock_account(session, user.id)
     memberships = _lock_homes_and_list_memberships(session, user)
     if any(membership.role == "owner" for membership in memberships):
         raise ConflictError("owns_home", "First hand over or delete each home that you own")

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
-from porchlight.auth.models import User
+from porchlight.auth.locking import lock_account
 from porchlight.clock import get_current_time
 from porchlight.devices.service import remove_home_devices
 from porchlight.errors import ConflictError
@@ -32,6 +32,7 @@ def list_homes(session: Session, user_id: UUID) -> list[HomeResponse]:
 
 
 def create_home(session: Session, owner_id: UUID, name: str, time_zone: str) -> HomeResponse:
+    lock_account(session, owner_id)
     _check_home_limit(session, owner_id)
     home = Home(name=name, time_zone=time_zone)
     session.add(home)
@@ -60,8 +61,6 @@ def delete_home(session: Session, home: Home) -> None:
 
 
 def _check_home_limit(session: Session, owner_id: UUID) -> None:
-    # The lock on the user's row serializes concurrent creations.
-    session.get_one(User, owner_id, with_for_update={"key_share": True})
     if sum(home.role == "owner" for home in list_homes(session, owner_id)) >= MAX_OWNED_HOMES:
         raise ConflictError(
             "home_limit_reached", f"You can own up to {MAX_OWNED_HOMES} homes. Delete one to create another."

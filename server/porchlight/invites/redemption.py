@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from porchlight.auth.locking import lock_account
 from porchlight.clock import get_current_time
 from porchlight.context import ServerContext
 from porchlight.errors import ApiError, ConflictError
@@ -39,6 +40,7 @@ def redeem_invite(
         raise UnknownInviteError
     refund_attempt(session, counter_keys)
 
+    lock_account(session, user_id)
     lock_home_access(session, invite.home_id)
     session.refresh(invite)
     _require_redeemable(session, invite, user_id)

@@ -3,7 +3,10 @@ import re
 import pytest
 from sqlalchemy import select, update
 
+from porchlight.auth.accounts import delete_account
 from porchlight.homes.models import Home
+from porchlight.homes.service import create_home
+from porchlight.invites.redemption import redeem_invite
 from porchlight.members.models import Membership
 
 
@@ -15,6 +18,12 @@ def member(factory, home):
 @pytest.fixture
 def member_client(factory, member):
     return factory.create_client(member)
+
+
+@pytest.fixture
+def invite_code(factory, owner, owner_client):
+    body = {"homeId": factory.create_home(owner).id, "role": "admin"}
+    return owner_client.post("/invites", json=body).json["code"]
 
 
 def list_membership_statuses(session, user):
@@ -90,3 +99,41 @@ def test_deletion_deletes_the_unlock_methods_that_the_user_holds(session, factor
 
     session.refresh(method)
     assert method.status == "deleted"
+
+
+def test_home_is_not_created_during_the_deletion(session, member, member_client, send_during_transaction):
+    delete_account(session, member)
+
+    response = send_during_transaction(
+        member_client.post, "/homes", json={"name": "Cabin", "timeZone": "UTC"}
+    )
+
+    assert (response.status_code, list_membership_statuses(session, member)) == (401, ["revoked"])
+
+
+def test_invite_is_not_redeemed_during_the_deletion(
+    session, member, member_client, invite_code, send_during_transaction
+):
+    delete_account(session, member)
+
+    response = send_during_transaction(member_client.post, f"/invites/{invite_code}/redeem")
+
+    assert (response.status_code, list_membership_statuses(session, member)) == (401, ["revoked"])
+
+
+def test_deletion_that_waits_for_a_new_home_is_refused(
+    session, member, member_client, send_during_transaction
+):
+    create_home(session, member.id, "Cabin", "UTC")
+
+    assert send_during_transaction(member_client.delete, "/me").status_code == 409
+
+
+def test_deletion_that_waits_for_a_redemption_revokes_its_membership(
+    session, context, member, member_client, invite_code, send_during_transaction
+):
+    redeem_invite(session, context, member.id, invite_code, "192.0.2.1")
+
+    send_during_transaction(member_client.delete, "/me")
+
+    assert list_membership_statuses(session, member) == ["revoked", "revoked"]
