@@ -56,7 +56,7 @@ class GatewayReader:
         yield first_message
         task = self._read_ahead_task
         next_message = task.result() if task and task.done() and not task.exception() else None
-        if isinstance(next_message, CommandResultMessage | EventBatchMessage):
+        if next_message is not None and _can_join_state_report(next_message):
             self._read_ahead_task = None
             yield next_message
 
@@ -68,3 +68,10 @@ class GatewayReader:
                 # The error can quote the message's type, so it is escaped and truncated.
                 details = error.errors(include_url=False, include_context=False, include_input=False)
                 logger.warning("Invalid message from gateway %s: %.500r", self._gateway_id, details)
+
+
+def _can_join_state_report(message: GatewayMessage) -> bool:
+    # The result of a pairing locks the home's row, which must not follow a device's.
+    if isinstance(message, CommandResultMessage):
+        return message.hardware_id is None
+    return isinstance(message, EventBatchMessage)
