@@ -27,9 +27,10 @@ def register_gateway(session: Session, home_id: UUID) -> str:
 
 
 def revoke_gateway(session: Session, gateway: Gateway) -> None:
-    gateway.token_hash = None
     gateway.connection_id = None
     mark_gateway_devices_offline(session, gateway.id)
+    # Updating a unique column blocks the insertion of commands, so it must follow the wait for device rows.
+    gateway.token_hash = None
     publish_gateway_change(session, gateway.id)
 
 

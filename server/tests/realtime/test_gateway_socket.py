@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -115,6 +116,19 @@ def test_revoke_command_closes_the_socket(live_system, app, owner, other_home):
     app.test_cli_runner().invoke(gateway_cli, ["revoke", owner.email, "--home-id", str(other_home.id)])
 
     assert socket.receive_close_code() == 4401
+
+
+def test_revoke_command_does_not_deadlock_with_an_unlock(session, context, app, factory, owner, home):
+    lock = factory.create_lock(home)
+    action = UnlockAction(device_id=lock.id)
+    session.refresh(lock, with_for_update=True)
+
+    with ThreadPoolExecutor() as executor:
+        revocation = executor.submit(app.test_cli_runner().invoke, gateway_cli, ["revoke", owner.email])
+        wait_for_blocked_transaction(session)
+        factory.save_row(build_command(context.keyring, lock.gateway_id, action, get_current_time()))
+
+    assert revocation.result().exit_code == 0
 
 
 def test_register_command_prints_a_working_token(session, app, factory, owner, home):
