@@ -11,7 +11,7 @@ from porchlight.bindings.schemas import (
     SetupCodeResponse,
     ValidateSetupCodeBody,
 )
-from porchlight.members.models import Membership
+from porchlight.homes.locking import require_locked_home
 from porchlight.permissions import (
     require_manager,
     require_membership,
@@ -46,10 +46,11 @@ def validate_setup_code(path: IdPath, body: ValidateSetupCodeBody) -> SetupCodeR
 @blueprint.post("/homes/<uuid:id>/bindings", responses={202: BindingResponse})
 def create_binding(path: IdPath, body: CreateBindingBody) -> tuple[BindingResponse, int]:
     """Start adding a device. Poll the binding for its outcome, which takes at most 2 minutes."""
-    membership = _authorize_code_attempt(path.id)
-    return service.serialize_binding(
-        service.start_binding(get_session(), get_context(), membership, body)
-    ), 202
+    session = get_session()
+    _authorize_code_attempt(path.id)
+    _, membership = require_locked_home(session, get_current_user_id(), path.id)
+    require_manager(membership)
+    return service.serialize_binding(service.start_binding(session, get_context(), membership, body)), 202
 
 
 @blueprint.get("/bindings/<uuid:id>", responses={200: BindingResponse})
@@ -58,11 +59,10 @@ def get_binding(path: IdPath) -> BindingResponse:
     return service.serialize_binding(service.require_binding(get_session(), get_current_user_id(), path.id))
 
 
-def _authorize_code_attempt(home_id: UUID) -> Membership:
+def _authorize_code_attempt(home_id: UUID) -> None:
     session = get_session()
     membership = require_membership(session, get_current_user_id(), home_id)
     require_manager(membership)
     count_attempt(session, get_context(), SETUP_CODE_LIMIT, str(membership.user_id), get_client_address())
     # A refusal rolls back, which must not uncount the attempt.
     session.commit()
-    return membership

@@ -4,11 +4,13 @@ import pytest
 from sqlalchemy import func, select
 
 from porchlight.bindings.routes import SETUP_CODE_LIMIT
-from porchlight.bindings.service import BINDING_TIMEOUT
+from porchlight.bindings.schemas import CreateBindingBody
+from porchlight.bindings.service import BINDING_TIMEOUT, start_binding
 from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
 from porchlight.gateways.connections import open_connection
 from porchlight.gateways.service import find_home_gateway, revoke_gateway
+from porchlight.homes.locking import require_locked_home
 from tests.bindings.support import MANUAL_CODE, QR_CODE, post_binding, validate_code
 
 
@@ -85,6 +87,17 @@ def test_repeated_request_starts_no_second_binding(owner_client, home, session):
 
     assert post_binding(owner_client, home, MANUAL_CODE).json["code"] == "binding_in_progress"
     assert count_commands(session) == 1
+
+
+def test_simultaneous_request_starts_no_second_binding(
+    session, context, owner, owner_client, home, send_during_transaction
+):
+    _, membership = require_locked_home(session, owner.id, home.id)
+    start_binding(session, context, membership, CreateBindingBody(type="lock", setup_code=QR_CODE))
+
+    response = send_during_transaction(post_binding, owner_client, home)
+
+    assert (response.status_code, count_commands(session)) == (409, 1)
 
 
 def test_overdue_binding_does_not_block_a_retry(owner_client, home, time_machine):
