@@ -12,6 +12,7 @@ from websockets.exceptions import WebSocketException
 
 from porchlight_gateway.clock import ServerClock, Stopwatch
 from porchlight_gateway.protocol.base import PROTOCOL_VERSION
+from porchlight_gateway.protocol.bindings import BindingsMessage
 from porchlight_gateway.protocol.connection import (
     HeartbeatAckMessage,
     HeartbeatMessage,
@@ -46,6 +47,7 @@ class ServerClient:
         self._outbox = outbox
         self._listener = listener
         self._send_queue: asyncio.Queue[str] | None = None
+        self._bindings_received = asyncio.Event()
         self._upload_requested = asyncio.Event()
         self._batch_acknowledged = asyncio.Event()
         self._heartbeat_acknowledged = asyncio.Event()
@@ -83,6 +85,7 @@ class ServerClient:
 
     async def _serve_connection(self, socket: ClientConnection) -> None:
         self._send_queue = asyncio.Queue()
+        self._bindings_received.clear()
         try:
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(self._receive_messages(socket))
@@ -107,6 +110,9 @@ class ServerClient:
                 case EventAckMessage():
                     self._outbox.delete_batch(message.batch_id)
                     self._batch_acknowledged.set()
+                case BindingsMessage():
+                    self._listener.handle_server_message(message)
+                    self._bindings_received.set()
                 case _:
                     self._listener.handle_server_message(message)
 
@@ -118,6 +124,8 @@ class ServerClient:
             await self._send_and_wait(heartbeat.model_dump_json(), self._heartbeat_acknowledged)
 
     async def _upload_events(self) -> None:
+        # The server discards a new lock's events until it has the pairing's result, which follows `bindings`.
+        await self._bindings_received.wait()
         while True:
             self._upload_requested.clear()
             while batch_json := self._outbox.read_batch():

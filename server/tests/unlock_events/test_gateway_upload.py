@@ -26,6 +26,10 @@ def accept_gateway(live_system):
         socket.send_message(
             {"type": "welcome", "protocolVersion": PROTOCOL_VERSION, "serverTime": get_current_time()}
         )
+        # Each round trip runs the gateway's event loop, so it has acted on `welcome` before `bindings`.
+        for _ in range(10):
+            connection.ping().wait(TIMEOUT_SECONDS)
+        socket.send_message({"type": "bindings", "bindings": [], "removedDeviceIds": []})
         sockets.put(socket)
         test_finished.wait()
 
@@ -43,6 +47,15 @@ def test_unacknowledged_batch_is_sent_again_after_a_reconnection(accept_gateway)
     socket.connection.close()
 
     assert accept_gateway().receive_message("events") == batch
+
+
+def test_upload_follows_the_replies_to_the_bindings_message(accept_gateway):
+    socket = accept_gateway()
+    socket.receive_message("events")
+
+    socket.connection.close()
+
+    assert accept_gateway().receive_message()["type"] == "state"
 
 
 def test_unknown_server_message_does_not_stop_the_upload(live_system, accept_gateway):
