@@ -14,14 +14,7 @@ from porchlight_gateway.protocol.commands import DeviceErrorCode
 
 # A failed command had no effect. The effect of an expired command is unknown.
 CommandStatus = Literal["pending", "succeeded", "failed", "expired"]
-CommandError = Literal[
-    DeviceErrorCode,
-    UnlockRestriction,
-    "command_pending",
-    "request_expired",
-    "request_id_reused",
-    "server_busy",
-]
+CommandError = Literal[DeviceErrorCode, UnlockRestriction, "request_id_reused", "server_busy"]
 
 METHOD_COMMAND_TYPES = ("add_method", "set_method_state")
 

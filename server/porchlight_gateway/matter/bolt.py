@@ -32,7 +32,7 @@ async def send_unlock(node: LockNode, command_id: UUID, remaining_seconds: float
     record = node.record
     # The earlier command's event would be attributed to this one.
     if record.sent_unlocks and _is_event_expected(record.sent_unlocks[-1]):
-        raise DeviceError("refused")
+        raise DeviceError("command_pending")
     unlock = SentUnlock(
         command_id=command_id, sent_at=datetime.now(UTC), start_event_number=record.next_event_number
     )
@@ -51,12 +51,12 @@ async def send_unlock(node: LockNode, command_id: UUID, remaining_seconds: float
 def _require_deliverable_command(node: LockNode, remaining_seconds: float) -> None:
     node.require_online()
     if not BOLT_COMMAND_NAMES.isdisjoint(node.unanswered_commands.values()):
-        raise DeviceError("offline")
+        raise DeviceError("command_pending")
     # A command without a PIN would count towards the lock's wrong-code lockout.
     if node.attributes.get_lock_attribute(LockAttribute.REQUIRE_PIN_FOR_REMOTE_OPERATION):
         raise DeviceError("refused")
     if remaining_seconds < RETRANSMISSION_SECONDS + MIN_TIMED_REQUEST_TIMEOUT_SECONDS:
-        raise DeviceError("refused")
+        raise DeviceError("request_expired")
 
 
 async def _invoke_timed_command(node: LockNode, command_name: str, remaining_seconds: float) -> None:

@@ -14,6 +14,8 @@ DeviceErrorCode = Literal[
     "deadbolt",
     "jammed",
     "refused",
+    "command_pending",
+    "request_expired",
     "device_not_found",
     "wrong_setup_code",
     "wrong_wifi_password",

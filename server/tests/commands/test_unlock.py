@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import select
@@ -9,6 +10,7 @@ from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
 from porchlight.commands.service import build_command, expire_overdue_commands
 from porchlight.commands.waiters import WaiterRegistry
+from porchlight_gateway.driver import DeviceError
 from porchlight_gateway.protocol.commands import UnlockAction
 from tests.support.database import terminate_other_connections, wait_for_blocked_transaction
 from tests.support.waiting import wait_until
@@ -257,3 +259,16 @@ def test_unlock_succeeds_once_after_the_database_drops_its_connections(
     response = request_unlock(owner_client, lock)
 
     assert (response.status_code, live_system.get_received_commands(lock)) == (200, ["unlock"])
+
+
+@pytest.mark.parametrize("cause", ["command_pending", "request_expired"])
+def test_refusal_by_the_driver_is_answered_and_logged_with_its_cause(
+    live_system, owner_client, monkeypatch, cause
+):
+    lock = live_system.add_lock()
+    monkeypatch.setattr(live_system.driver, "unlock_bolt", AsyncMock(side_effect=DeviceError(cause)))
+
+    response = owner_client.post(f"/devices/{lock.id}/unlock")
+
+    (event,) = owner_client.get(f"/devices/{lock.id}/events").json["items"]
+    assert (response.status_code, response.json["code"], event["reason"]) == (409, cause, cause)

@@ -104,7 +104,7 @@ async def test_unlock_is_not_sent_to_an_unavailable_node(driver, server):
 
 
 async def test_unlock_is_not_sent_without_time_for_retransmission(driver, server):
-    with expect_device_error("refused"):
+    with expect_device_error("request_expired"):
         await send_unlock(driver, remaining_seconds=5.9)
 
     assert server.list_arguments("unlockDoor") == []
@@ -123,7 +123,7 @@ async def test_unlock_is_not_sent_while_an_earlier_command_is_unanswered(driver,
     server.responses["lockDoor"] = NO_RESPONSE
     await cancel_after_request(server, "lockDoor", driver.lock_bolt(LOCK_ID, 10))
 
-    with expect_device_error("offline"):
+    with expect_device_error("command_pending"):
         await send_unlock(driver)
 
     assert server.list_arguments("unlockDoor") == []
@@ -132,7 +132,7 @@ async def test_unlock_is_not_sent_while_an_earlier_command_is_unanswered(driver,
 async def test_unlock_is_not_sent_while_the_previous_event_is_outstanding(driver, server):
     await send_unlock(driver)
 
-    with expect_device_error("refused"):
+    with expect_device_error("command_pending"):
         await send_unlock(driver, uuid4())
 
     assert len(server.list_arguments("unlockDoor")) == 1
