@@ -6,7 +6,7 @@ import threading
 
 from porchlight.auth.sessions import delete_expired_sessions
 from porchlight.auth.sign_in import delete_expired_codes
-from porchlight.commands.service import expire_overdue_commands
+from porchlight.commands.service import delete_obsolete_commands, expire_overdue_commands
 from porchlight.context import ServerContext
 from porchlight.database import SessionFactory, create_session_factory
 from porchlight.devices.state import mark_silent_devices_offline
@@ -28,6 +28,7 @@ JOBS = [
     Job("delete-expired-codes", 600, lambda session, _: delete_expired_codes(session)),
     Job("delete-expired-sessions", 3600, lambda session, _: delete_expired_sessions(session)),
     Job("delete-expired-counters", 3600, lambda session, _: delete_expired_counters(session)),
+    Job("delete-obsolete-commands", 3600, lambda session, _: delete_obsolete_commands(session)),
 ]
 
 logger = logging.getLogger(__name__)

@@ -1,16 +1,22 @@
 """The life cycle of a command."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 from uuid_utils.compat import uuid7
 
 from porchlight import signals
 from porchlight.clock import get_current_time
-from porchlight.commands.models import IS_PENDING_COMMAND, Command, CommandError, CommandStatus
+from porchlight.commands.models import (
+    IS_PENDING_COMMAND,
+    METHOD_COMMAND_TYPES,
+    Command,
+    CommandError,
+    CommandStatus,
+)
 from porchlight.crypto import Keyring
 from porchlight.pubsub import Channel, publish_notification, publish_notifications
 from porchlight_gateway.protocol.commands import (
@@ -19,6 +25,8 @@ from porchlight_gateway.protocol.commands import (
     CommandResultMessage,
     CommissionAction,
 )
+
+RETENTION_PERIOD = timedelta(days=1)
 
 
 def build_command(
@@ -115,6 +123,20 @@ def expire_overdue_commands(session: Session) -> None:
     )
     for command in session.scalars(query).all():
         finish_command(session, command, "expired")
+
+
+def delete_obsolete_commands(session: Session) -> None:
+    """Delete the finished switch and method commands that are past the retention period.
+
+    Bolt commands remain for repeated requests and late events, and commission commands for unpairing.
+    """
+    session.execute(
+        delete(Command).where(
+            Command.type.in_(["set_power", *METHOD_COMMAND_TYPES]),
+            ~IS_PENDING_COMMAND,
+            Command.deadline <= get_current_time() - RETENTION_PERIOD,
+        )
+    )
 
 
 def list_pending_commands(session: Session, gateway_ids: Sequence[UUID]) -> Sequence[Command]:
