@@ -1,8 +1,11 @@
+from datetime import timedelta
+
 from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
-from porchlight.api.request import get_context, get_current_user_id, get_session
+from porchlight.api.request import get_client_address, get_context, get_current_user_id, get_session
 from porchlight.devices.models import Device
-from porchlight.errors import ForbiddenError, NotFoundError
+from porchlight.errors import ConflictError, ForbiddenError, NotFoundError
 from porchlight.permissions import can_delete_method, require_device, require_manager, require_membership
+from porchlight.rate_limits.service import RateLimit, count_attempt
 from porchlight.schemas import IdPath
 from porchlight.unlock_methods import creation, listing, service
 from porchlight.unlock_methods.expected_state import load_holders
@@ -14,6 +17,9 @@ from porchlight.unlock_methods.schemas import (
     MethodResponse,
 )
 from porchlight.unlock_methods.synchronization import send_expected_states
+
+# The response reveals whether a password is on the lock, so an admin could search for another person's.
+PASSWORD_LIMIT = RateLimit("lock-password", timedelta(days=1), max_per_account=1000, max_per_address=3000)
 
 blueprint = create_blueprint("unlock-methods")
 
@@ -32,7 +38,13 @@ def create_method(path: IdPath, body: CreateMethodBody) -> tuple[MethodResponse,
     session = get_session()
     lock, membership = require_device(session, get_current_user_id(), path.id, "lock", for_update=True)
     require_manager(membership)
-    method = creation.create_method(session, get_context().keyring, lock, membership, body)
+    if body.password:
+        count_attempt(session, get_context(), PASSWORD_LIMIT, str(membership.user_id), get_client_address())
+    try:
+        method = creation.create_method(session, get_context().keyring, lock, membership, body)
+    except ConflictError:
+        session.commit()  # The count is the only change so far, and a rollback would discard it.
+        raise
     return listing.serialize_method(session, method, membership), 201
 
 

@@ -1,10 +1,13 @@
 """What `POST /devices/:id/methods` accepts and refuses."""
 
+from dataclasses import replace
+
 import pytest
 from sqlalchemy import select
 
 from dev.simulator.device import LOCK_CAPABILITIES
 from porchlight.commands.models import Command
+from porchlight.unlock_methods import routes
 from porchlight.unlock_methods.creation import hash_password
 from porchlight.unlock_methods.models import UnlockMethod
 from tests.unlock_methods.support import PASSWORD, MethodClient, list_command_types
@@ -147,3 +150,15 @@ def test_locks_own_limit_is_enforced(session, factory, lock, methods, capabiliti
 
     assert methods.post_method().json["message"] == expected_message
     assert list_command_types(session) == []
+
+
+def test_search_for_a_password_is_rate_limited(session, methods, lock, monkeypatch):
+    monkeypatch.setattr(routes, "PASSWORD_LIMIT", replace(routes.PASSWORD_LIMIT, max_per_account=3))
+    methods.create_method()
+    lock.online = False
+    session.commit()
+
+    codes = [methods.post_method(password=guess).json["code"] for guess in ("111111", "222222", PASSWORD)]
+
+    assert codes == ["offline", "offline", "rate_limited"]
+    assert list_command_types(session) == ["add_method"]
