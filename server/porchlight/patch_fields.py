@@ -3,6 +3,7 @@
 from typing import Annotated, TypeVar
 
 from pydantic import BeforeValidator
+from pydantic.json_schema import SkipJsonSchema
 
 Value = TypeVar("Value")
 
@@ -14,4 +15,4 @@ def _reject_null(value: object) -> object:
 
 
 # Usage: `name: Omittable[RoomName] = None`. Defaults are not validated, so None means omitted.
-Omittable = Annotated[Value | None, BeforeValidator(_reject_null)]
+Omittable = Annotated[Value | SkipJsonSchema[None], BeforeValidator(_reject_null)]

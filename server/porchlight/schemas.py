@@ -1,13 +1,16 @@
 """Base models and field types of the HTTP API."""
 
 import unicodedata
+from datetime import date
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, model_validator
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, model_validator
 from pydantic.alias_generators import to_camel
 
+MIN_YEAR = 2000
+MAX_YEAR = 2199
 # Bidirectional embeddings, overrides and isolates reorder the text that surrounds a name.
 BIDIRECTIONAL_CONTROLS = dict.fromkeys([*range(0x202A, 0x202F), *range(0x2066, 0x206A)])
 
@@ -83,3 +86,12 @@ def normalize_code(value: object) -> object:
 
 
 NormalizedCode = BeforeValidator(normalize_code)
+
+
+def require_supported_year(value: date) -> date:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}")
+    return value
+
+
+SupportedYear = AfterValidator(require_supported_year)

@@ -3,27 +3,13 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field
-from pydantic.config import JsonDict
 
 from porchlight.members.models import AssignableRole, MembershipStatus, Role
-from porchlight.schemas import IdPath, RequestBody, ResponseModel
+from porchlight.patch_fields import Omittable
+from porchlight.schemas import IdPath, RequestBody, ResponseModel, SupportedYear
 from porchlight_gateway.protocol.base import MethodKind
 
-MIN_ACCESS_YEAR = 2000
-MAX_ACCESS_YEAR = 2100
-
-
-def normalize_access_time(value: datetime) -> datetime:
-    if not MIN_ACCESS_YEAR <= value.year <= MAX_ACCESS_YEAR:
-        raise ValueError(f"Choose a date between the years {MIN_ACCESS_YEAR} and {MAX_ACCESS_YEAR}")
-    return value.astimezone(UTC)
-
-
-def omit_default(field_schema: JsonDict) -> None:
-    del field_schema["default"]
-
-
-AccessTime = Annotated[AwareDatetime, AfterValidator(normalize_access_time)]
+AccessTime = Annotated[AwareDatetime, SupportedYear, AfterValidator(lambda value: value.astimezone(UTC))]
 
 
 class GrantPath(IdPath):
@@ -33,9 +19,8 @@ class GrantPath(IdPath):
 class UpdateMembershipBody(RequestBody):
     """An omitted field keeps its value. A null `accessStart` or `accessEnd` removes that limit."""
 
-    # Only the fields in `model_fields_set` are read.
-    role: AssignableRole = Field(default="member", json_schema_extra=omit_default)
-    granted_lock_ids: list[UUID] = Field(default_factory=list)
+    role: Omittable[AssignableRole] = None
+    granted_lock_ids: Omittable[list[UUID]] = None
     access_start: AccessTime | None = None
     access_end: AccessTime | None = None
 

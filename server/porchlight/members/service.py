@@ -25,7 +25,7 @@ def update_membership(session: Session, membership: Membership, body: UpdateMemb
             if name != "role" and value:
                 raise InvalidFieldError(to_camel(name), UNRESTRICTED_ROLE_MESSAGE)
         changes |= {"granted_lock_ids": [], "access_start": None, "access_end": None}
-    elif "granted_lock_ids" in changes:
+    elif body.granted_lock_ids is not None:
         changes["granted_lock_ids"] = _validate_lock_ids(session, membership.home_id, body.granted_lock_ids)
 
     access_start = changes.get("access_start", membership.access_start)

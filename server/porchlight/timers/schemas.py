@@ -7,12 +7,10 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from porchlight.patch_fields import Omittable
-from porchlight.schemas import RequestBody, ResponseModel
+from porchlight.schemas import RequestBody, ResponseModel, SupportedYear
 from porchlight.time_zones import TimeZoneName
 from porchlight.timers.models import RunStatus, TimerAction, TimerRepeat
 
-MIN_YEAR = 2000
-MAX_YEAR = 2199
 TIME_OF_DAY_PATTERN = re.compile(r"([01]?[0-9]|2[0-3])[:.]([0-5][0-9])")
 
 
@@ -23,17 +21,11 @@ def normalize_time_of_day(value: str) -> str:
     return f"{match[1]:0>2}:{match[2]}"
 
 
-def require_supported_year(value: date) -> date:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}")
-    return value
-
-
 SortedSet = AfterValidator(lambda values: sorted(set(values)))
 TimeOfDay = Annotated[str, AfterValidator(normalize_time_of_day)]
 Weekdays = Annotated[list[Annotated[int, Field(strict=True, ge=1, le=7)]], Field(fail_fast=True), SortedSet]
 MonthDays = Annotated[list[Annotated[int, Field(strict=True, ge=1, le=31)]], Field(fail_fast=True), SortedSet]
-TimerDate = Annotated[date, AfterValidator(require_supported_year)]
+TimerDate = Annotated[date, SupportedYear]
 
 
 class CreateTimerBody(RequestBody):

@@ -96,6 +96,7 @@ def test_null_clears_a_limit_and_an_omitted_field_keeps_it(owner_client, create_
         ("accessEnd", "2029-12-31T00:00:00Z"),
         ("accessEnd", "2030-03-01T00:00:00"),
         ("accessEnd", "9999-12-31T23:59:59-12:00"),
+        ("accessEnd", "2200-01-01T00:00:00Z"),
         ("status", "active"),
     ],
 )
@@ -105,6 +106,12 @@ def test_invalid_change_names_its_field(owner_client, create_member, field, valu
     response = owner_client.patch(member.path, json={field: value})
 
     assert (response.status_code, list(response.json["fields"])) == (422, [field])
+
+
+def test_access_can_end_in_the_last_supported_year(owner_client, create_member):
+    response = owner_client.patch(create_member().path, json={"accessEnd": "2199-12-31T12:00:00+01:00"})
+
+    assert response.json["accessEnd"] == "2199-12-31T11:00:00Z"
 
 
 def test_restriction_of_an_admin_is_refused(owner_client, create_member, lock):
