@@ -51,3 +51,9 @@ class Device(Entity):
     # When bolt or power last changed.
     state_updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     state_version: Mapped[int] = mapped_column(default=0)
+
+
+# Device rows are locked in id order, after the home's row and before all others, which prevents deadlocks.
+DEVICES_FOR_UPDATE_QUERY = (
+    select(Device).where(Device.removed_at.is_(None)).order_by(Device.id).with_for_update(key_share=True)
+)

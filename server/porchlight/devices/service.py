@@ -1,12 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from porchlight import signals
 from porchlight.clock import get_current_time
-from porchlight.devices.models import Device
+from porchlight.devices.models import DEVICES_FOR_UPDATE_QUERY, Device
 from porchlight.devices.schemas import UpdateDeviceBody
 from porchlight.errors import NotFoundError
 from porchlight.gateways.service import publish_gateway_change
@@ -41,7 +41,7 @@ def update_device(session: Session, device: Device, body: UpdateDeviceBody) -> N
 
 
 def unassign_room_devices(session: Session, room: Room) -> None:
-    for device in _lock_devices(session, Device.room_id == room.id):
+    for device in session.scalars(DEVICES_FOR_UPDATE_QUERY.filter_by(room_id=room.id)).all():
         device.room_id = None
     publish_home_change(session, room.home_id, "devices")
 
@@ -55,11 +55,5 @@ def remove_device(session: Session, device: Device) -> None:
 
 
 def remove_home_devices(session: Session, home_id: UUID) -> None:
-    for device in _lock_devices(session, Device.home_id == home_id, Device.removed_at.is_(None)):
+    for device in session.scalars(DEVICES_FOR_UPDATE_QUERY.filter_by(home_id=home_id)).all():
         remove_device(session, device)
-
-
-def _lock_devices(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Device]:
-    """Lock in id order, as state reports do, so that the two cannot deadlock."""
-    query = select(Device).where(*conditions).order_by(Device.id).with_for_update(key_share=True)
-    return session.scalars(query).all()

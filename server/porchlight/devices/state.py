@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select, update
+from sqlalchemy import any_, bindparam, update
 from sqlalchemy.orm import Session, undefer
 
 from porchlight import signals
 from porchlight.clock import get_current_time
-from porchlight.devices.models import Device
+from porchlight.devices.models import DEVICES_FOR_UPDATE_QUERY, Device
 from porchlight.devices.schemas import DeviceMessageType, DeviceStateMessage
 from porchlight.devices.serializers import create_state_message
 from porchlight.phone_messages import publish_to_members
@@ -17,11 +17,7 @@ from porchlight_gateway.protocol.state import DeviceReport, DeviceState
 
 OFFLINE_TIMEOUT = timedelta(minutes=5)
 
-# Rows are locked in id order, so that concurrent transactions cannot deadlock.
-_DEVICES_QUERY = (
-    select(Device).where(Device.removed_at.is_(None)).order_by(Device.id).with_for_update(key_share=True)
-)
-_REPORTED_DEVICES_QUERY = _DEVICES_QUERY.where(
+_REPORTED_DEVICES_QUERY = DEVICES_FOR_UPDATE_QUERY.where(
     Device.gateway_id == bindparam("sender_id"), Device.id == any_(bindparam("device_ids"))
 ).options(undefer(Device.home_time_zone))
 _HEARTBEAT_STATEMENT = (
@@ -57,13 +53,15 @@ def apply_heartbeat(session: Session, gateway_id: UUID, reachable_device_ids: li
 
 
 def mark_gateway_devices_offline(session: Session, gateway_id: UUID) -> None:
-    devices = session.scalars(_DEVICES_QUERY.where(Device.gateway_id == gateway_id, Device.online)).all()
+    devices = session.scalars(
+        DEVICES_FOR_UPDATE_QUERY.where(Device.gateway_id == gateway_id, Device.online)
+    ).all()
     _set_online(session, devices, online=False)
 
 
 def mark_silent_devices_offline(session: Session) -> None:
     is_silent = Device.online & (Device.last_seen_at <= get_current_time() - OFFLINE_TIMEOUT)
-    query = _DEVICES_QUERY.where(is_silent).with_for_update(key_share=True, skip_locked=True)
+    query = DEVICES_FOR_UPDATE_QUERY.where(is_silent).with_for_update(key_share=True, skip_locked=True)
     _set_online(session, session.scalars(query).all(), online=False)
 
 

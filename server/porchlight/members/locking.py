@@ -6,10 +6,9 @@ removal lock their device, so each of them runs entirely before or after a membe
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from porchlight.devices.models import Device
+from porchlight.devices.models import DEVICES_FOR_UPDATE_QUERY, Device
 from porchlight.homes.locking import lock_home, require_locked_home
 from porchlight.members.models import Membership
 
@@ -31,8 +30,5 @@ def require_membership_for_update(
 
 def _lock_device_rows(session: Session, home_id: UUID) -> None:
     session.execute(
-        select(Device.id)
-        .filter_by(home_id=home_id, type="lock", removed_at=None)
-        .order_by(Device.id)
-        .with_for_update(key_share=True)
+        DEVICES_FOR_UPDATE_QUERY.filter_by(home_id=home_id, type="lock").with_only_columns(Device.id)
     )
