@@ -143,6 +143,11 @@ def can_read_invite_code(actor: Membership, invite: Invite) -> bool:
     return invite.created_by == actor.user_id
 
 
+def can_hold_method(membership: Membership, lock_id: UUID) -> bool:
+    has_grant = can_manage_home(membership) or lock_id in membership.granted_lock_ids
+    return membership.status == "active" and has_grant
+
+
 def can_add_method(actor: Membership, holder: Membership | None) -> bool:
     """`holder` is an active membership, or None for no holder. The caller checks the holder's grant."""
     return can_manage_home(actor) and (

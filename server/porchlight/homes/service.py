@@ -33,7 +33,7 @@ def list_homes(session: Session, user_id: UUID) -> list[HomeResponse]:
 
 def create_home(session: Session, owner_id: UUID, name: str, time_zone: str) -> HomeResponse:
     lock_account(session, owner_id)
-    _check_home_limit(session, owner_id)
+    _enforce_home_limit(session, owner_id)
     home = Home(name=name, time_zone=time_zone)
     session.add(home)
     session.flush()
@@ -60,7 +60,7 @@ def delete_home(session: Session, home: Home) -> None:
         revoke_membership(session, membership)
 
 
-def _check_home_limit(session: Session, owner_id: UUID) -> None:
+def _enforce_home_limit(session: Session, owner_id: UUID) -> None:
     if sum(home.role == "owner" for home in list_homes(session, owner_id)) >= MAX_OWNED_HOMES:
         raise ConflictError(
             "home_limit_reached", f"You can own up to {MAX_OWNED_HOMES} homes. Delete one to create another."

@@ -22,7 +22,7 @@ def list_rooms(session: Session, home_id: UUID) -> Sequence[Room]:
 
 def create_room(session: Session, home_id: UUID, name: str) -> Room:
     rooms = list_rooms(session, home_id)
-    _check_name_available(name, rooms)
+    _require_available_name(name, rooms)
     if len(rooms) >= MAX_ROOMS_PER_HOME:
         raise ConflictError("room_limit_reached", f"A home can have up to {MAX_ROOMS_PER_HOME} rooms")
     room = Room(home_id=home_id, name=name)
@@ -36,7 +36,7 @@ def create_room(session: Session, home_id: UUID, name: str) -> Room:
 def update_room(session: Session, room: Room, body: UpdateRoomBody) -> None:
     other_rooms = _list_other_rooms(session, room)
     if body.name is not None:
-        _check_name_available(body.name, other_rooms)
+        _require_available_name(body.name, other_rooms)
         room.name = body.name
     if body.sort_order is not None:
         _renumber_rooms([*other_rooms[: body.sort_order], room, *other_rooms[body.sort_order :]])
@@ -59,7 +59,7 @@ def _renumber_rooms(rooms: Sequence[Room]) -> None:
         room.sort_order = index
 
 
-def _check_name_available(name: str, other_rooms: Sequence[Room]) -> None:
+def _require_available_name(name: str, other_rooms: Sequence[Room]) -> None:
     folded_name = name.casefold()
     if folded_name == RESERVED_FOLDED_NAME:
         raise InvalidFieldError("name", "Unassigned is for devices without a room. Choose another name.")

@@ -14,8 +14,8 @@ from porchlight.crypto import Keyring
 from porchlight.devices.models import Device
 from porchlight.errors import ConflictError, ForbiddenError, InvalidFieldError
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
-from porchlight.permissions import can_add_method
-from porchlight.unlock_methods.expected_state import can_hold_method, compute_expected_window
+from porchlight.permissions import can_add_method, can_hold_method
+from porchlight.unlock_methods.expected_state import compute_expected_window
 from porchlight.unlock_methods.limits import compute_limits
 from porchlight.unlock_methods.models import METHODS_FOR_UPDATE_QUERY, UnlockMethod
 from porchlight.unlock_methods.schemas import CreateMethodBody, MethodLimitsResponse

@@ -7,7 +7,7 @@ from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
-from porchlight.permissions import can_manage_home
+from porchlight.permissions import can_hold_method, can_manage_home
 from porchlight.unlock_methods.models import LIVE_STATUSES, UnlockMethod
 from porchlight_gateway.protocol.credentials import AccessWindow
 
@@ -36,11 +36,6 @@ def compute_expected_window(method: UnlockMethod, holder: Membership | None) -> 
         # A method whose confirmation never reaches the server then stops working without a command.
         window.end = min(window.end or method.confirmation_deadline, method.confirmation_deadline)
     return window
-
-
-def can_hold_method(membership: Membership, lock_id: UUID) -> bool:
-    has_grant = can_manage_home(membership) or lock_id in membership.granted_lock_ids
-    return membership.status == "active" and has_grant
 
 
 def load_holders(

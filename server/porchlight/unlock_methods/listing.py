@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 from porchlight.auth.models import User
 from porchlight.devices.models import Device
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
-from porchlight.permissions import can_add_method, can_delete_method, can_manage_home
+from porchlight.permissions import can_add_method, can_delete_method, can_hold_method, can_manage_home
 from porchlight.unlock_events.models import UnlockEvent
-from porchlight.unlock_methods.expected_state import can_hold_method, load_holders
+from porchlight.unlock_methods.expected_state import load_holders
 from porchlight.unlock_methods.limits import compute_limits
 from porchlight.unlock_methods.models import IS_LISTED_METHOD, LIVE_STATUSES, MethodStatus, UnlockMethod
 from porchlight.unlock_methods.schemas import (

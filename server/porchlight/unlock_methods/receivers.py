@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 from porchlight import signals
 from porchlight.devices.models import Device
 from porchlight.members.models import Membership
+from porchlight.permissions import can_hold_method
 from porchlight.phone_messages import publish_home_change
-from porchlight.unlock_methods.expected_state import can_hold_method
 from porchlight.unlock_methods.models import IS_LISTED_METHOD, METHODS_FOR_UPDATE_QUERY, UnlockMethod
 from porchlight.unlock_methods.results import apply_method_result
 from porchlight.unlock_methods.service import delete_method, request_sync
