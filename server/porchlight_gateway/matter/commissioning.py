@@ -117,10 +117,10 @@ class NodeCommissioner:
         payloads = ParsedSetupCode.model_validate(result).payloads
         if not payloads or payloads[0].discovery_capabilities & IP_NETWORK_DISCOVERY_FLAG:
             return "device_not_found"
-        if self._connection.server_info.bluetooth_enabled and action.wifi_ssid is None:
-            return "wifi_required"
-        logger.warning("The device needs Matter Server's --bluetooth-adapter and a Wi-Fi password")
-        return "unsupported"
+        if not self._connection.server_info.bluetooth_enabled:
+            logger.warning("The device needs Matter Server's --bluetooth-adapter option")
+            return "no_bluetooth"
+        return "wifi_required" if action.wifi_ssid is None else "open_network"
 
     async def _remove_wifi_entries(self) -> None:
         result = await self._connection.send_command("get_all_credentials")

@@ -21,6 +21,8 @@ DeviceErrorCode = Literal[
     "wrong_wifi_password",
     "network_not_found",
     "wifi_required",
+    "open_network",
+    "no_bluetooth",
     "wrong_device_type",
     "already_bound",
     "unsupported",

@@ -63,6 +63,8 @@ def test_another_gateway_cannot_change_a_binding(live_system, factory, other, bi
     [
         ("wrong_setup_code", "wrong_setup_code"),
         ("wifi_required", "wifi_required"),
+        ("open_network", "open_network"),
+        ("no_bluetooth", "no_bluetooth"),
         ("unsupported", "unsupported"),
         ("offline", "refused"),
         pytest.param(None, "refused", id="success without a hardware id"),

@@ -132,8 +132,8 @@ async def test_failure_gives_its_cause_and_leaves_no_wifi_entry(
     ("parsed_code", "bluetooth_enabled", "wifi_ssid", "expected_code"),
     [
         ({"payloads": [{"discovery_capabilities": 2}]}, True, None, "wifi_required"),
-        ({"payloads": [{"discovery_capabilities": 2}]}, True, "Open network", "unsupported"),
-        ({"payloads": [{"discovery_capabilities": 2}]}, False, None, "unsupported"),
+        ({"payloads": [{"discovery_capabilities": 2}]}, True, "Open network", "open_network"),
+        ({"payloads": [{"discovery_capabilities": 2}]}, False, None, "no_bluetooth"),
         ({"payloads": [{"discovery_capabilities": 6}]}, True, None, "device_not_found"),
         ({"type": "manual"}, True, None, "device_not_found"),
     ],
