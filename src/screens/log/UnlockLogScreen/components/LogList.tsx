@@ -64,7 +64,8 @@ export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: 
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         stickyHeaderIndices={headingIndices}
-        maintainVisibleContentPosition={{ disabled: !isScrolled }}
+        // Never toggled: when it is enabled again, iOS corrects the offset against a recycled view.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: SCROLLED_OFFSET }}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1.5}
