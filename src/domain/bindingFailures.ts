@@ -7,6 +7,7 @@ export const WIFI_FAILURE_FIELDS = {
   wrong_wifi_password: 'wifiPassword',
   network_not_found: 'wifiSsid',
   wifi_required: 'wifiSsid',
+  open_network: 'wifiPassword',
 } as const;
 
 type WifiFailure = keyof typeof WIFI_FAILURE_FIELDS;
@@ -21,6 +22,7 @@ export const FAILURE_RECOVERIES: Record<BindingFailure, 'retry' | 'changeType' |
   wrong_device_type: 'changeType',
   already_bound: 'changeCode',
   wrong_setup_code: 'changeCode',
+  no_bluetooth: 'changeCode',
   unsupported: 'changeCode',
   already_in_home: 'exit',
   binding_in_progress: 'exit',

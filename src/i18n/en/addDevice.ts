@@ -84,6 +84,7 @@ export const addDevice = {
     errors: {
       wrong_wifi_password: 'Wrong Wi-Fi password. Check it and try again.',
       network_not_found: 'Network not found. Check the name, and that it is a 2.4 GHz network.',
+      open_network: 'Enter the password. For a network without one, use the maker’s app first.',
       wifi_required: 'This device is not on your network yet. Enter your Wi-Fi details.',
     },
   },
@@ -125,6 +126,10 @@ export const addDevice = {
     wrong_device_type: {
       title: 'This is not a {{noun}}',
       message: 'The code belongs to a different type of device.',
+    },
+    no_bluetooth: {
+      title: 'Your hub has no Bluetooth',
+      message: 'Connect the device to Wi-Fi in its maker’s app, and get a pairing code there.',
     },
     unsupported: {
       title: 'Your hub can’t add this',
