@@ -1,11 +1,13 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SheetControlProps } from '@/hooks/useSheet';
 import { createStyles, radii, spacing } from '@/theme';
+
+import { createSheetContainer } from './createSheetContainer';
 
 const ANIMATION_CONFIG = { duration: 260 };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -23,17 +25,19 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
   // The library stops responding after dismiss() before the sheet's layout, or present() while it closes.
   const phaseRef = useRef<'closed' | 'mounting' | 'open' | 'closing'>('closed');
   const [phaseChangeCount, setPhaseChangeCount] = useState(0);
+  const [{ Container, setContainerMounted }] = useState(createSheetContainer);
 
   useEffect(() => {
     if (visible && phaseRef.current === 'closed') {
       phaseRef.current = 'mounting';
       Keyboard.dismiss();
+      setContainerMounted(true);
       modalRef.current?.present();
     } else if (!visible && phaseRef.current === 'open') {
       phaseRef.current = 'closing';
       modalRef.current?.dismiss();
     }
-  }, [visible, phaseChangeCount]);
+  }, [visible, phaseChangeCount, setContainerMounted]);
 
   useEffect(() => {
     if (!visible) return;
@@ -56,6 +60,7 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
   function handleDismiss(): void {
     const isDismissedByUser = phaseRef.current === 'open';
     setPhase('closed');
+    setContainerMounted(false);
     if (isDismissedByUser) onClose();
   }
 
@@ -86,16 +91,6 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
   );
 }
 
-/** Keeps VoiceOver out of the screen behind. The property applies only to a view's siblings. */
-function Container({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
-
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -122,7 +117,6 @@ function Handle() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surface,
