@@ -2,12 +2,16 @@
 
 import asyncio
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from typing import Concatenate, ParamSpec, TypeVar
 
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from porchlight.database import SessionFactory
+
+# Busy threads compete with the event loop for the GIL, so more of them delay outgoing commands.
+THREAD_COUNT = 3
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -16,6 +20,7 @@ Result = TypeVar("Result")
 class TransactionRunner:
     def __init__(self, session_factory: SessionFactory) -> None:
         self._session_factory = session_factory
+        self._executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="transaction")
 
     async def run(
         self,
@@ -42,7 +47,7 @@ class TransactionRunner:
                     raise
             return run_transaction()
 
-        transaction = asyncio.get_running_loop().run_in_executor(None, run_with_retry)
+        transaction = asyncio.get_running_loop().run_in_executor(self._executor, run_with_retry)
         try:
             return await asyncio.shield(transaction)
         except asyncio.CancelledError:
