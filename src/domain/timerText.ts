@@ -79,8 +79,10 @@ export function formatNextRun(
   timeZone: string,
   now: number,
   length: 'short' | 'long',
+  currentPower?: boolean,
 ): string {
-  const text = t(`timers.nextRun.${length}.${run.action}`, { time: formatInstant(run.at, timeZone, 'time') });
+  const change = currentPower === (run.action === 'on') ? 'none' : run.action;
+  const text = t(`timers.nextRun.${length}.${change}`, { time: formatInstant(run.at, timeZone, 'time') });
   if (run.at - now < DAY_MS) return text;
 
   const date = getDateKey(run.at, timeZone);

@@ -31,7 +31,7 @@ export function useNextRunText(device: Device, length: 'short' | 'long'): string
   const timers = useSwitchTimers(device).data?.timers ?? [];
   return useTimeText((now) => {
     const run = findNextSwitchRun(timers, now);
-    return run && formatNextRun(run, timeZone, now, length);
+    return run && formatNextRun(run, timeZone, now, length, device.switchState?.power);
   });
 }
 

@@ -27,8 +27,18 @@ export const timers = {
   },
   days: { yesterday: 'yesterday', today: 'today', tomorrow: 'tomorrow' },
   nextRun: {
-    short: { on: 'on at {{time}}', off: 'off at {{time}}', withDay: '{{text}} {{day}}' },
-    long: { on: 'Turns on at {{time}}', off: 'Turns off at {{time}}', withDay: '{{text}} on {{day}}' },
+    short: {
+      on: 'on at {{time}}',
+      off: 'off at {{time}}',
+      none: 'timer at {{time}}',
+      withDay: '{{text}} {{day}}',
+    },
+    long: {
+      on: 'Turns on at {{time}}',
+      off: 'Turns off at {{time}}',
+      none: 'Next timer at {{time}}',
+      withDay: '{{text}} on {{day}}',
+    },
     day: 'Next run {{day}}',
     paused: 'Paused',
     ended: 'Ended',

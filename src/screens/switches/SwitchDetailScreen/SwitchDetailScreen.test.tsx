@@ -66,3 +66,12 @@ test('Add Timer is disabled at the limit', async () => {
   expect(screen.getByText('30 of 30')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add Timer' })).toBeDisabled();
 });
+
+test('a run that leaves the light as it is does not read as a change', async () => {
+  const server = createTimerServer();
+  setTimers(server, [createTimer({ action: 'off', timeOfDay: '23:00' })]);
+
+  await renderApp(server);
+
+  expect(await screen.findByText('Off · timer at 23:00')).toBeOnTheScreen();
+});
