@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -29,6 +30,8 @@ function holdDial(runDuringHold: () => void) {
     handlers.onStart();
   });
 }
+
+beforeAll(() => Ionicons.loadFont());
 
 test('a completed hold unlocks', () => {
   const onAction = renderDial();
