@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Stack, TextButton } from '@/components/ui';
 import type { WifiField } from '@/domain/addDeviceFlow';
@@ -13,6 +15,7 @@ import type { AddDeviceFlow } from '../hooks/useAddDeviceFlow';
 export function WifiStep({ flow }: { flow: AddDeviceFlow }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const passwordRef = useRef<TextInput>(null);
   const { wifi, wifiErrors, deviceType } = flow.state;
 
   function getFieldProps(field: WifiField) {
@@ -37,10 +40,17 @@ export function WifiStep({ flow }: { flow: AddDeviceFlow }) {
       hint={t(`addDevice.wifi.hints.${deviceType}`)}
       footer={<StepFooter flow={flow} action={{ label: t('addDevice.wifi.submit'), onPress: submitWifi }} />}
     >
-      <WifiTextField {...getFieldProps('wifiSsid')} label={t('addDevice.wifi.ssidLabel')} />
+      <WifiTextField
+        {...getFieldProps('wifiSsid')}
+        label={t('addDevice.wifi.ssidLabel')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
       <WifiTextField
         {...getFieldProps('wifiPassword')}
         label={t('addDevice.wifi.passwordLabel')}
+        ref={passwordRef}
         secureTextEntry
         returnKeyType="go"
         onSubmitEditing={submitWifi}
