@@ -70,7 +70,7 @@ class ServerClient:
                     delay_seconds = MIN_RECONNECT_DELAY_SECONDS
                     await self._serve_connection(socket)
             except* (OSError, ValidationError, WebSocketException) as errors:
-                logger.warning("No connection to %s: %r", self._url, errors.exceptions[0])
+                logger.warning("No connection to %s: %.200r", self._url, errors.exceptions[0])
             await asyncio.sleep(delay_seconds * random.uniform(0.5, 1))
             delay_seconds = min(delay_seconds * 2, MAX_RECONNECT_DELAY_SECONDS)
 

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from flask import Response
+from flask import Response, request
 from flask.json.provider import JSONProvider
 from flask.typing import ResponseReturnValue
 from flask_openapi3.openapi import OpenAPI
@@ -35,6 +35,10 @@ class Application(OpenAPI):
         return_value = super().dispatch_request()
         get_session().commit()
         return return_value
+
+    def log_exception(self, exc_info: Any) -> None:  # noqa: ANN401
+        """Log the URL rule instead of the path, which can contain an invite code."""
+        self.logger.error("Exception on %s %s", request.method, request.url_rule, exc_info=exc_info)
 
     def make_response(self, rv: Any) -> Response:  # noqa: ANN401
         """Also accept `model` and `(model, status)`."""

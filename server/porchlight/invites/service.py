@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -80,10 +81,18 @@ def cancel_unauthorized_invites(session: Session, creator: Membership) -> None:
 def serialize_invite(keyring: Keyring, actor: Membership, invite: Invite) -> InviteResponse:
     return InviteResponse(
         id=invite.id,
-        code=keyring.decrypt_text(invite.encrypted_code) if can_read_invite_code(actor, invite) else None,
+        code=_decrypt_code(keyring, invite) if can_read_invite_code(actor, invite) else None,
         home_id=invite.home_id,
         role=invite.role,
         created_by=invite.created_by,
         expires_at=invite.expires_at,
         used_by=invite.used_by,
     )
+
+
+def _decrypt_code(keyring: Keyring, invite: Invite) -> str | None:
+    """Return None for an invite from before a change of SECRET_KEY."""
+    try:
+        return keyring.decrypt_text(invite.encrypted_code)
+    except InvalidToken:
+        return None

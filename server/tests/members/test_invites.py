@@ -1,11 +1,13 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 import pytest
 import time_machine
+from pydantic import SecretStr
 from sqlalchemy import text
 
 from porchlight.clock import get_current_time
-from porchlight.invites import codes
+from porchlight.invites import codes, redemption
 from porchlight.invites.redemption import INVITE_GUESS_LIMIT
 from tests.members.support import get_error, redeem_code
 
@@ -194,3 +196,24 @@ def test_valid_code_neither_counts_as_a_guess_nor_resets_the_count(create_invite
     attempts = [create_invite()["code"], UNKNOWN_CODE, UNKNOWN_CODE]
 
     assert [redeem_code(invitee_client, code).status_code for code in attempts] == [200, 404, 429]
+
+
+def test_invite_from_an_earlier_secret_key_is_listed_without_its_code(
+    app, context, home, owner_client, create_invite
+):
+    create_invite()
+    settings = context.settings.model_copy(update={"secret_key": SecretStr("another-key" * 3)})
+    app.extensions["server_context"] = replace(context, settings=settings)
+
+    (invite,) = owner_client.get(f"/homes/{home.id}/invites").json["items"]
+
+    assert invite["code"] is None
+
+
+def test_failed_redemption_does_not_log_the_code(monkeypatch, caplog, create_invite, invitee_client):
+    code = create_invite()["code"]
+    monkeypatch.delattr(redemption, "hash_code")
+
+    assert redeem_code(invitee_client, code).status_code == 500
+    assert "/redeem" in caplog.text
+    assert code not in caplog.text
