@@ -2,7 +2,14 @@ import { getHeading, openAppAs, pressButton, restartAppOffline } from '../suppor
 import { captureScreen } from '../support/capture';
 import { simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
-import { applyFilter, getLogRows, openLog, scrollLog, scrollLogUntilVisible } from '../support/log';
+import {
+  applyFilter,
+  getLogRows,
+  openLog,
+  scrollLog,
+  scrollLogUntilVisible,
+  waitForCachedLog,
+} from '../support/log';
 
 test.beforeEach(async ({ page, demo }) => {
   await openAppAs(page, demo.users.Alex);
@@ -59,9 +66,7 @@ test('log with a gap', async ({ page, demo }) => {
 });
 
 test('log offline', async ({ page }) => {
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('porchlight.queries')))
-    .toContain('nextCursor');
+  await waitForCachedLog(page);
   await restartAppOffline(page);
   await openLog(page);
   await captureScreen(page, 'log-offline');

@@ -30,3 +30,10 @@ export async function scrollLogUntilVisible(page: Page, target: Locator) {
     await expect(target).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 60_000 });
 }
+
+/** Only a log page has the key `gaps`. */
+export async function waitForCachedLog(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('porchlight.queries')))
+    .toContain('"gaps"');
+}

@@ -3,7 +3,14 @@ import fs from 'node:fs/promises';
 import { getHeading, openAppAs, pressButton, restartAppOffline } from '../support/actions';
 import { createApiClient, simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
-import { applyFilter, getLogRows, openLog, scrollLog, scrollLogUntilVisible } from '../support/log';
+import {
+  applyFilter,
+  getLogRows,
+  openLog,
+  scrollLog,
+  scrollLogUntilVisible,
+  waitForCachedLog,
+} from '../support/log';
 
 // The demo history has no event with this method.
 const MANUAL_UNLOCK = { method: 'manual' };
@@ -115,9 +122,7 @@ test('the export holds exactly the matching events', async ({ page, demo }) => {
 });
 
 test('the first page is readable offline', async ({ page }) => {
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('porchlight.queries')))
-    .toContain('nextCursor');
+  await waitForCachedLog(page);
 
   await restartAppOffline(page);
   await openLog(page);
