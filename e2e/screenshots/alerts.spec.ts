@@ -1,4 +1,10 @@
-import { getHeading, openAppAs, pressButton, restartAppOffline } from '../support/actions';
+import {
+  getHeading,
+  openAppAs,
+  pressButton,
+  restartAppOffline,
+  waitForCachedQuery,
+} from '../support/actions';
 import { API_URL } from '../support/addresses';
 import { getAlertRows, openInbox } from '../support/alerts';
 import { captureFrame, captureScreen } from '../support/capture';
@@ -29,9 +35,7 @@ test('bell, inbox and settings', async ({ page, demo }) => {
   await pressButton(page, 'Turn on');
   await captureScreen(page, 'notification-settings');
 
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('porchlight.queries')))
-    .toContain('lowBattery');
+  await waitForCachedQuery(page, 'lowBattery');
   await restartAppOffline(page);
   await openInbox(page);
   await expect(getAlertRows(page).first()).toBeVisible();

@@ -1,4 +1,11 @@
-import { getHeading, openAppAs, openTab, pressButton, restartAppOffline } from '../support/actions';
+import {
+  getHeading,
+  openAppAs,
+  openTab,
+  pressButton,
+  restartAppOffline,
+  waitForCachedQuery,
+} from '../support/actions';
 import { captureFrame, captureScreen } from '../support/capture';
 import { createAccount, createApiClient, simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
@@ -118,7 +125,7 @@ test('Members while loading, failed, empty and offline', async ({ page }) => {
   await expect(getHeading(page, 'Just you so far')).toBeVisible();
   await captureScreen(page, 'members-empty');
 
-  await page.waitForFunction(() => localStorage.getItem('porchlight.queries')?.includes('grantedLockIds'));
+  await waitForCachedQuery(page, 'grantedLockIds');
   await restartAppOffline(page);
   await openTab(page, 'Me');
   await pressButton(page, /^Members/);

@@ -68,3 +68,8 @@ export async function restartAppOffline(page: Page) {
     isReachable = true;
   };
 }
+
+/** Waits until the offline cache of fetched lists contains `text`. */
+export async function waitForCachedQuery(page: Page, text: string) {
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('porchlight.queries'))).toContain(text);
+}

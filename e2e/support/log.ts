@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { openTab, pressButton } from './actions';
+import { openTab, pressButton, waitForCachedQuery } from './actions';
 
 export function getLogRows(page: Page) {
   return page.getByTestId('log-row');
@@ -33,7 +33,5 @@ export async function scrollLogUntilVisible(page: Page, target: Locator) {
 
 /** Only a log page has the key `gaps`. */
 export async function waitForCachedLog(page: Page) {
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('porchlight.queries')))
-    .toContain('"gaps"');
+  await waitForCachedQuery(page, '"gaps"');
 }

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import moment from 'moment-timezone';
 
-import { getHeading, openAppAs, pressButton, restartAppOffline } from './actions';
+import { getHeading, openAppAs, pressButton, restartAppOffline, waitForCachedQuery } from './actions';
 
 export function getHomeTime() {
   return moment.tz('Europe/Berlin');
@@ -19,7 +19,7 @@ export async function openSwitchAs(page: Page, user: { email: string }, switchNa
 
 /** Waits until the timers are cached, and then restarts the app without the server. */
 export async function reopenSwitchOffline(page: Page, switchName: string) {
-  await page.waitForFunction(() => localStorage.getItem('porchlight.queries')?.includes('timeOfDay'));
+  await waitForCachedQuery(page, 'timeOfDay');
   await restartAppOffline(page);
   await openSwitch(page, switchName);
 }
