@@ -19,16 +19,20 @@ class ReportedGap:
     lock: LockSnapshot
     source_id: str
     record: EventGap
+    # When the gap first reached the server.
+    reported_at: datetime
     # The number of events that precede the gap in its batch.
-    event_index: int
+    event_index: int = 0
 
 
-def record_gap(session: Session, gap: ReportedGap, latest_end_at: datetime) -> None:
+def record_gap(session: Session, gap: ReportedGap, next_event_at: datetime | None = None) -> None:
     """Store `gap` once.
 
-    An unknown or implausible end becomes `latest_end_at`, and such a start the lock's previous event.
+    An unknown or implausible end becomes the earlier of `next_event_at` and `gap.reported_at`, and such a
+    start the time of the lock's previous event.
     """
     lock, start_at, end_at = gap.lock, gap.record.start_at, gap.record.end_at
+    latest_end_at = min(next_event_at or gap.reported_at, gap.reported_at)
     if end_at is None or not lock.bound_at <= end_at <= latest_end_at:
         end_at = latest_end_at
     if start_at is None or not lock.bound_at <= start_at <= end_at:

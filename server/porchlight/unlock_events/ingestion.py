@@ -39,23 +39,27 @@ def ingest_batch(session: Session, gateway_id: UUID, batch: EventBatchMessage) -
 
     attribution_index = AttributionIndex(session, valid_entries)
     events: list[NewUnlockEvent] = []
+    resent_event_ids = set()
     gaps = []
     confirmations = []
     for entry in valid_entries:
         lock, record = locks[entry.device_id], entry.record
+        reported_at = _get_report_time(entry, lock, received_at)
         if isinstance(record, LockEvent):
             attribution = attribution_index.attribute_event(entry, record)
-            events.append(_build_event(lock, entry.source_id, record, attribution, received_at))
+            events.append(_build_event(lock, entry.source_id, record, attribution, reported_at, received_at))
+            if entry.acknowledged_at is not None:
+                resent_event_ids.add(events[-1].id)
             if attribution.command is not None:
                 confirmations.append((attribution.command, record))
         else:
-            gaps.append(ReportedGap(lock, entry.source_id, record, event_index=len(events)))
+            gaps.append(ReportedGap(lock, entry.source_id, record, reported_at, event_index=len(events)))
 
     # Events come first: they bound the gaps, and take precedence over the server's record of a failure.
-    record_events(session, events)
+    record_events(session, events, resent_event_ids)
     for gap in gaps:
         later_times = (event.at for event in events[gap.event_index :] if event.device_id == gap.lock.id)
-        record_gap(session, gap, latest_end_at=next(later_times, received_at))
+        record_gap(session, gap, next_event_at=next(later_times, None))
     for command, record in confirmations:
         _confirm_command(session, command, record)
 
@@ -67,6 +71,13 @@ def _replace_invalid_entry(entry: OutboxEntry | InvalidEntry) -> OutboxEntry:
     logger.warning("Recording an invalid entry of lock %s as a gap", entry.device_id)
     source_id = derive_source_id(entry.model_dump_json())
     return OutboxEntry(device_id=entry.device_id, source_id=source_id, record=EventGap(lost_event_count=1))
+
+
+def _get_report_time(entry: OutboxEntry, lock: LockSnapshot, received_at: datetime) -> datetime:
+    """Return when `entry` first reached the server, which precedes `received_at` if it is resent."""
+    if entry.acknowledged_at is not None and lock.bound_at <= entry.acknowledged_at <= received_at:
+        return entry.acknowledged_at
+    return received_at
 
 
 def _confirm_command(session: Session, command: Command, event: LockEvent) -> None:
@@ -82,17 +93,22 @@ def _confirm_command(session: Session, command: Command, event: LockEvent) -> No
 
 
 def _build_event(
-    lock: LockSnapshot, source_id: str, event: LockEvent, attribution: Attribution, received_at: datetime
+    lock: LockSnapshot,
+    source_id: str,
+    event: LockEvent,
+    attribution: Attribution,
+    reported_at: datetime,
+    received_at: datetime,
 ) -> NewUnlockEvent:
     command = attribution.command
-    at = _find_plausible_time(event.at, command.created_at if command else lock.bound_at, received_at)
+    at = _find_plausible_time(event.at, command.created_at if command else lock.bound_at, reported_at)
     return NewUnlockEvent(
         id=uuid7(),
         home_id=lock.home_id,
         device_id=lock.id,
         source_id=source_id,
         command_id=command.id if command else None,
-        at=at or received_at,
+        at=at or reported_at,
         received_at=received_at,
         is_time_approximate=at is None,
         method=event.method,

@@ -1,6 +1,6 @@
 """The only writer of unlock events: inserts them once and publishes the new ones."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -64,15 +64,18 @@ _INSERT_STATEMENT = text(f"""
 """)
 
 
-def record_events(session: Session, events: list[NewUnlockEvent]) -> None:
-    """Insert `events`, skipping those whose source id or command outcome is already stored."""
+def record_events(session: Session, events: list[NewUnlockEvent], resent_ids: Container[UUID] = ()) -> None:
+    """Insert `events`, skipping those whose source id or command outcome is already stored.
+
+    `events_recorded` omits `resent_ids`, the events that were first stored before a restore.
+    """
     if not events:
         return
     events_json = _events_adapter.dump_json(events, by_alias=False, exclude_none=True).decode()
     inserted_ids = set(session.scalars(_INSERT_STATEMENT, {"events": events_json}))
     new_events = [event for event in events if event.id in inserted_ids]
     _publish_events(session, new_events)
-    signals.events_recorded.send(session, new_events)
+    signals.events_recorded.send(session, [event for event in new_events if event.id not in resent_ids])
 
 
 def _publish_events(session: Session, events: Sequence[UnlockEventResponse]) -> None:

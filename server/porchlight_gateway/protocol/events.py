@@ -47,6 +47,8 @@ class OutboxEntry(ProtocolModel):
     # The unlock method that occupied the event's slot.
     method_id: UUID | None = None
     record: LogRecord
+    # Only on an entry that is resent after a restore: the server time of its first acknowledgement.
+    acknowledged_at: AwareDatetime | None = Field(default=None, exclude_if=lambda value: value is None)
 
 
 class InvalidEntry(ProtocolModel):
@@ -55,6 +57,8 @@ class InvalidEntry(ProtocolModel):
     model_config = ConfigDict(extra="allow")
 
     device_id: UUID
+    # Excluded, because the gap's source id is derived from the serialized entry.
+    acknowledged_at: JsonValue = Field(default=None, exclude=True)
 
 
 BatchEntry = Annotated[OutboxEntry | InvalidEntry | JsonValue, Field(union_mode="left_to_right")]
