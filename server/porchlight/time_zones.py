@@ -1,9 +1,14 @@
-"""The IANA time zone field type."""
+"""The source of time zone rules, and the IANA time zone field type."""
 
+import zoneinfo
 from importlib.resources import files
 from typing import Annotated
 
 from pydantic import AfterValidator
+
+# zoneinfo and pendulum prefer the host's files, which can be older than the app's rules. With an empty
+# search path, both read the tzdata package.
+zoneinfo.reset_tzpath(to=[])
 
 # tzdata's list includes aliases such as Asia/Calcutta, and no host-specific entries such as localtime.
 _NAMES_BY_LOWER_CASE = {name.lower(): name for name in (files("tzdata") / "zones").read_text().split()}
