@@ -1,5 +1,6 @@
 """Base models and field types of the HTTP API."""
 
+import re
 import unicodedata
 from datetime import date
 from functools import cache
@@ -9,10 +10,13 @@ from uuid import UUID
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, model_validator
 from pydantic.alias_generators import to_camel
 
+from porchlight.unicode_text import fold_code, simplify_text
+
 MIN_YEAR = 2000
 MAX_YEAR = 2199
-# Bidirectional embeddings, overrides and isolates reorder the text that surrounds a name.
-BIDIRECTIONAL_CONTROLS = dict.fromkeys([*range(0x202A, 0x202F), *range(0x2066, 0x206A)])
+# Line-breaking hints, and bidirectional controls, which reorder the text that surrounds a name. Other
+# invisible characters stay, because emoji and some scripts need joiners and variation selectors.
+LAYOUT_CONTROL = re.compile("[\u00ad\u200b\u2060\ufeff\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 
 
 class ApiModel(BaseModel):
@@ -63,11 +67,10 @@ def normalize_name(value: object) -> object:
     """Compose accents and collapse whitespace. A name without a visible character becomes empty."""
     if not isinstance(value, str):
         return value
-    name = " ".join(unicodedata.normalize("NFC", value).translate(BIDIRECTIONAL_CONTROLS).split())
-    categories = {unicodedata.category(character) for character in name}
-    if "Cc" in categories:
+    name = " ".join(unicodedata.normalize("NFC", LAYOUT_CONTROL.sub("", value)).split())
+    if any(unicodedata.category(character) == "Cc" for character in name):
         raise ValueError("Use letters, numbers, punctuation or emoji")
-    return name if categories - {"Cf", "Zs"} else ""
+    return name if simplify_text(name) else ""
 
 
 # Usage: Annotated[str, Field(min_length=1, max_length=30), NormalizedName]
@@ -76,13 +79,7 @@ NormalizedName = BeforeValidator(normalize_name)
 
 def normalize_code(value: object) -> object:
     """Remove the spaces and dashes of a typed code, and convert it to upper-case ASCII where possible."""
-    if not isinstance(value, str):
-        return value
-    return "".join(
-        str(unicodedata.decimal(character, character))
-        for character in unicodedata.normalize("NFKC", value).upper()
-        if not character.isspace() and unicodedata.category(character) not in ("Pd", "Cf")
-    )
+    return fold_code(value).replace("-", "") if isinstance(value, str) else value
 
 
 NormalizedCode = BeforeValidator(normalize_code)

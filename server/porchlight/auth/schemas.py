@@ -8,6 +8,7 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
 from porchlight.schemas import NormalizedCode, NormalizedName, RequestBody, ResponseModel
+from porchlight.unicode_text import simplify_text
 
 CODE_LENGTH = 6
 MAX_DISPLAY_NAME_LENGTH = 40
@@ -16,7 +17,7 @@ MAX_DISPLAY_NAME_LENGTH = 40
 def normalize_email(value: str) -> str:
     # A mail header decodes "=?" as the start of an RFC 2047 encoded word, which yields another address.
     with suppress(EmailNotValidError):
-        email = validate_email(value.strip(), check_deliverability=False).normalized.lower()
+        email = validate_email(simplify_text(value), check_deliverability=False).normalized.lower()
         if "=?" not in email:
             return email
     raise ValueError("Enter an e-mail address like name@example.com")

@@ -12,11 +12,7 @@ from porchlight.bindings.schemas import (
     ValidateSetupCodeBody,
 )
 from porchlight.homes.locking import require_locked_home
-from porchlight.permissions import (
-    require_manager,
-    require_membership,
-    require_visible_home,
-)
+from porchlight.permissions import require_manager, require_membership, require_visible_home
 from porchlight.rate_limits.service import RateLimit, count_attempt
 from porchlight.schemas import IdPath
 

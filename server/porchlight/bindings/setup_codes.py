@@ -1,14 +1,13 @@
 """Parses Matter setup codes: the `MT:` QR text and the 11- or 21-digit manual code."""
 
 import re
-import unicodedata
 from dataclasses import dataclass, field
 
 from stdnum import verhoeff
 
 from porchlight.crypto import Keyring
 from porchlight.errors import InvalidFieldError
-from porchlight.schemas import normalize_code
+from porchlight.unicode_text import fold_code
 
 QR_PREFIX = "MT:"
 QR_PAYLOAD_SEPARATOR = "*"
@@ -38,11 +37,11 @@ class SetupCode:
 
 def parse_setup_code(text: str) -> SetupCode:
     """Accept either form in any letter case and with any spacing, or raise InvalidSetupCodeError."""
-    qr_text = _normalize_qr_text(text)
-    if qr_text.startswith(QR_PREFIX):
-        code = _parse_qr_code(qr_text.partition(QR_PAYLOAD_SEPARATOR)[0])
+    folded_text = fold_code(text)
+    if folded_text.startswith(QR_PREFIX):
+        code = _parse_qr_code(folded_text.partition(QR_PAYLOAD_SEPARATOR)[0])
     else:
-        code = _parse_manual_code(str(normalize_code(text)).replace(".", ""))
+        code = _parse_manual_code(re.sub("[-.]", "", folded_text))
     if code.passcode > MAX_PASSCODE or code.passcode in TRIVIAL_PASSCODES:
         raise InvalidSetupCodeError
     return code
@@ -51,15 +50,6 @@ def parse_setup_code(text: str) -> SetupCode:
 def hash_setup_code(keyring: Keyring, code: SetupCode) -> str:
     """Return a hash that is equal for the QR form and the manual form of one code."""
     return keyring.hash_secret("setup-code", f"{code.short_discriminator}:{code.passcode}")
-
-
-def _normalize_qr_text(text: str) -> str:
-    """Unlike `normalize_code`, this keeps dashes, which are base-38 digits."""
-    return "".join(
-        "-" if unicodedata.category(character) == "Pd" else character
-        for character in unicodedata.normalize("NFKC", text).upper()
-        if not character.isspace() and unicodedata.category(character) != "Cf"
-    )
 
 
 def _parse_qr_code(text: str) -> SetupCode:

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from porchlight.database import Entity
 from porchlight.homes.models import Home
+from porchlight.unicode_text import fold_name
 
 
 class Room(Entity):
@@ -19,5 +20,5 @@ class Room(Entity):
 
     @validates("name")
     def update_folded_name(self, _key: str, name: str) -> str:
-        self.folded_name = name.casefold()
+        self.folded_name = fold_name(name)
         return name

@@ -4,10 +4,7 @@ from porchlight.api.blueprints import NO_CONTENT, NoContent, create_blueprint
 from porchlight.api.request import get_current_user_id, get_session
 from porchlight.errors import NotFoundError
 from porchlight.homes.locking import require_locked_home
-from porchlight.permissions import (
-    require_manager,
-    require_visible_home,
-)
+from porchlight.permissions import require_manager, require_visible_home
 from porchlight.rooms import service
 from porchlight.rooms.models import Room
 from porchlight.rooms.schemas import CreateRoomBody, RoomListResponse, RoomResponse, UpdateRoomBody

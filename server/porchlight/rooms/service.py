@@ -11,6 +11,7 @@ from porchlight.errors import ConflictError, InvalidFieldError
 from porchlight.phone_messages import publish_home_change
 from porchlight.rooms.models import Room
 from porchlight.rooms.schemas import MAX_ROOMS_PER_HOME, UpdateRoomBody
+from porchlight.unicode_text import fold_name
 
 # The app lists the devices that have no room under this name.
 RESERVED_FOLDED_NAME = "unassigned"
@@ -60,7 +61,7 @@ def _renumber_rooms(rooms: Sequence[Room]) -> None:
 
 
 def _require_available_name(name: str, other_rooms: Sequence[Room]) -> None:
-    folded_name = name.casefold()
+    folded_name = fold_name(name)
     if folded_name == RESERVED_FOLDED_NAME:
         raise InvalidFieldError("name", "Unassigned is for devices without a room. Choose another name.")
     for room in other_rooms:

@@ -45,10 +45,14 @@ def test_new_account_needs_a_name(request_code, verify_code):
     assert verify_code(request_code()).json["user"]["needsName"] is True
 
 
-def test_email_in_another_case_reaches_the_same_account(factory, request_code, verify_code):
+@pytest.mark.parametrize(
+    "typed_email",
+    [" Ana@Example.COM ", "\u202aana@example.com\u202c", "\uff41na@example.com", "ana\uff20example\uff0ecom"],
+)
+def test_equivalent_email_reaches_the_same_account(factory, request_code, verify_code, typed_email):
     user = factory.create_user(email=EMAIL)
 
-    response = verify_code(request_code(" Ana@Example.COM "), "ANA@example.com")
+    response = verify_code(request_code(typed_email), "ANA@example.com")
 
     assert response.json["user"]["id"] == str(user.id)
 

@@ -39,6 +39,7 @@ def test_published_vector_is_decoded(text, expected_fields):
         ("3497\u2013011\u20112332\u200b", MANUAL_CODE),
         ("".join(chr(0xFF10 + int(digit)) for digit in MANUAL_CODE), MANUAL_CODE),
         ("".join(chr(0x0660 + int(digit)) for digit in MANUAL_CODE), MANUAL_CODE),
+        ("3497\u2212011\u30fc2332", MANUAL_CODE),
         (QR_CODE.lower(), QR_CODE),
         (" MT: \u201324J0 AFN00 KA064 8G00\n", QR_CODE),
         (f"{QR_CODE}*YNJV7VSC00CMVH7SR00", QR_CODE),

@@ -14,20 +14,29 @@ def test_creator_owns_the_home(owner, owner_client):
 
 @pytest.mark.parametrize(
     ("typed_name", "expected_name"),
-    [("  Beach   house ", "Beach house"), ("Cafe\u0301", "Café"), ("🏠" * 40, "🏠" * 40), ("'; --", "'; --")],
+    [
+        ("  Beach   house ", "Beach house"),
+        ("Cafe\u0301", "Café"),
+        ("🏠" * 40, "🏠" * 40),
+        ("'; --", "'; --"),
+        ("\ufeff\u200b Flat\u200e", "Flat"),
+        ("👩\u200d🍳 ❤\ufe0f", "👩\u200d🍳 ❤\ufe0f"),
+    ],
 )
 def test_name_is_normalized(owner_client, typed_name, expected_name):
     assert create_home(owner_client, typed_name).json["name"] == expected_name
 
 
-@pytest.mark.parametrize("name", ["", "   ", "\u200b", "x" * 41, "a\x00b", 7, None])
+@pytest.mark.parametrize(
+    "name", ["", "   ", "\u200b", "\u3164", "\u2800 \ufe0f", "x" * 41, "a\x00b", 7, None]
+)
 def test_invalid_name_returns_422(owner_client, name):
     assert list(create_home(owner_client, name).json["fields"]) == ["name"]
 
 
 @pytest.mark.parametrize(
     ("typed_zone", "expected_zone"),
-    [("Asia/Calcutta", "Asia/Calcutta"), (" america/new york ", "America/New_York")],
+    [("Asia/Calcutta", "Asia/Calcutta"), (" america/new york ", "America/New_York"), ("\u200eUTC", "UTC")],
 )
 def test_time_zone_is_normalized(owner_client, typed_zone, expected_zone):
     assert create_home(owner_client, time_zone=typed_zone).json["timeZone"] == expected_zone

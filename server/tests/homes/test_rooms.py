@@ -30,7 +30,15 @@ def test_new_room_is_last_after_a_deletion(owner_client, home, rooms):
 
 @pytest.mark.parametrize(
     ("existing_name", "typed_name"),
-    [("Office", " office "), ("Café", "CAFE\u0301"), ("Straße", "STRASSE")],
+    [
+        ("Office", " office "),
+        ("Café", "CAFE\u0301"),
+        ("Straße", "STRASSE"),
+        ("Office", "Of\u200dfice\u200e"),
+        ("Room 1", "Room \uff11"),
+        ("Ana's room", "Ana\u2019s room"),
+        ("\u2764", "\u2764\ufe0f"),
+    ],
 )
 def test_equivalent_name_returns_409(owner_client, home, existing_name, typed_name):
     create_room(owner_client, home, existing_name)
@@ -57,7 +65,7 @@ def test_two_homes_can_have_the_same_room_name(factory, owner_client, home):
     assert create_room(owner_client, home, "Office").status_code == 201
 
 
-@pytest.mark.parametrize("name", ["", "  ", "x" * 31, "a\x00b", " UNASSIGNED ", None, 7])
+@pytest.mark.parametrize("name", ["", "  ", "x" * 31, "a\x00b", " UNASSIGNED ", "Unassigned\u200b", None, 7])
 def test_invalid_name_returns_422(owner_client, home, name):
     response = create_room(owner_client, home, name)
 
