@@ -6,6 +6,7 @@ import secrets
 from datetime import timedelta
 
 from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from porchlight.auth.models import SignInCode, User
@@ -13,7 +14,7 @@ from porchlight.auth.schemas import CODE_LENGTH, MAX_DISPLAY_NAME_LENGTH
 from porchlight.clock import get_current_time
 from porchlight.context import ServerContext
 from porchlight.errors import InvalidFieldError, UnavailableError
-from porchlight.mail import MailError
+from porchlight.mail import InvalidRecipientError, MailError
 from porchlight.rate_limits.service import RateLimit, count_attempt, refund_attempt
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -35,23 +36,20 @@ def send_sign_in_code(session: Session, context: ServerContext, email: str, clie
     """E-mail a code that replaces the previous one. Known and unknown addresses are treated alike."""
     counter_keys = count_attempt(session, context, CODE_REQUEST_LIMIT, email, client_address)
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    session.merge(
-        SignInCode(
-            email=email,
-            code_hash=_hash_code(context, email, code),
-            failed_attempt_count=0,
-            expires_at=get_current_time() + CODE_LIFETIME,
-        )
-    )
     # Release the connection and the row locks before the SMTP exchange.
     session.commit()
     try:
         context.mail_sender.send(email, MAIL_SUBJECT, MAIL_BODY.format(code=code))
+    except InvalidRecipientError:
+        message = "We could not send e-mail to this address. Check it, or use another."
+        raise InvalidFieldError("email", message, "email_undeliverable") from None
     except MailError as error:
         logger.error("Sign-in code was not sent: %s", error)
         refund_attempt(session, counter_keys)
         session.commit()
         raise UnavailableError("mail_unavailable", "We could not send the e-mail. Try again soon.") from None
+    # Stored last, so that a failed request leaves the previous code valid.
+    _store_code(session, email, _hash_code(context, email, code))
 
 
 def verify_sign_in_code(
@@ -74,6 +72,16 @@ def verify_sign_in_code(
 
 def delete_expired_codes(session: Session) -> None:
     session.execute(delete(SignInCode).where(SignInCode.expires_at <= get_current_time()))
+
+
+def _store_code(session: Session, email: str, code_hash: str) -> None:
+    expires_at = get_current_time() + CODE_LIFETIME
+    values = {"code_hash": code_hash, "failed_attempt_count": 0, "expires_at": expires_at}
+    session.execute(
+        insert(SignInCode)
+        .values(email=email, **values)
+        .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
+    )
 
 
 def _is_usable(code: SignInCode) -> bool:

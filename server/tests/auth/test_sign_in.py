@@ -1,14 +1,14 @@
-import dataclasses
-import re
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
 
 from porchlight.auth.models import SignInCode
 from porchlight.clock import get_current_time
-from porchlight.mail import MailError
+from porchlight.mail import InvalidRecipientError, MailError
+from tests.support.mail import extract_sign_in_code
 
 EMAIL = "ana@example.com"
 
@@ -17,7 +17,7 @@ EMAIL = "ana@example.com"
 def request_code(anonymous_client, mail_sender):
     def request_code(email=EMAIL):
         assert anonymous_client.post("/auth/code", json={"email": email}).status_code == 200
-        return re.search(r"\d{6}", mail_sender.list_messages()[-1]["body"]).group()
+        return extract_sign_in_code(mail_sender.list_messages()[-1]["body"])
 
     return request_code
 
@@ -154,13 +154,29 @@ def test_invalid_email_returns_422_for_that_field(anonymous_client, email):
     assert (response.status_code, list(response.json["fields"])) == (422, ["email"])
 
 
-def test_mail_failure_returns_503_without_using_up_the_limit(app, context, anonymous_client):
-    class FailingMailSender:
-        def send(self, to, subject, body):
-            raise MailError("connection refused")
-
-    app.extensions["server_context"] = dataclasses.replace(context, mail_sender=FailingMailSender())
+def test_mail_failure_returns_503_without_using_up_the_limit(anonymous_client, mail_sender):
+    mail_sender.send = Mock(side_effect=MailError)
 
     statuses = {anonymous_client.post("/auth/code", json={"email": EMAIL}).status_code for _ in range(6)}
 
     assert statuses == {503}
+
+
+def test_mail_failure_leaves_the_previous_code_valid(
+    anonymous_client, mail_sender, request_code, verify_code
+):
+    code = request_code()
+    mail_sender.send = Mock(side_effect=MailError)
+
+    anonymous_client.post("/auth/code", json={"email": EMAIL})
+
+    assert verify_code(code).status_code == 200
+
+
+def test_undeliverable_address_returns_422_and_is_counted(anonymous_client, mail_sender):
+    mail_sender.send = Mock(side_effect=InvalidRecipientError)
+
+    responses = [anonymous_client.post("/auth/code", json={"email": EMAIL}) for _ in range(6)]
+
+    assert [response.status_code for response in responses] == [422] * 5 + [429]
+    assert list(responses[0].json["fields"]) == ["email"]
