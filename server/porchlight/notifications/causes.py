@@ -1,12 +1,13 @@
 """The text and the cooldown of each kind of alert."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from porchlight.devices.models import Device
 from porchlight.notifications.models import AlertKind
+from porchlight.unlock_events.filters import compute_day_start
 from porchlight.unlock_events.schemas import UnlockEventResponse
 from porchlight_gateway.protocol.events import EventMethod
 
@@ -52,7 +53,7 @@ def describe_low_battery(lock: Device, now: datetime) -> AlertCause:
         title=f"{lock.name} battery is low",
         body=f"{lock.battery}% left. Replace the batteries soon.",
         occurred_at=now,
-        cooldown_ends_at=datetime.combine(tomorrow, time.min, time_zone),
+        cooldown_ends_at=compute_day_start(tomorrow, time_zone),
     )
 
 

@@ -15,10 +15,19 @@ from porchlight.notifications.causes import (
 )
 from porchlight.notifications.recording import record_alerts
 from porchlight.signals import DeviceStateChange
+from porchlight.unlock_events.models import DenialReason
 from porchlight.unlock_events.schemas import UnlockEventResponse
 
 # An event that takes longer to reach the server appears only in the log.
 MAX_EVENT_DELAY = timedelta(minutes=2)
+# The sender had access, and the request never reached the lock. An alert would be a false alarm, and its
+# cooldown would suppress the alert for a wrong password.
+DELIVERY_FAILURE_REASONS: tuple[DenialReason, ...] = (
+    "offline",
+    "command_pending",
+    "request_expired",
+    "server_busy",
+)
 
 
 def connect_receivers() -> None:
@@ -39,10 +48,18 @@ def _record_state_alerts(session: Session, changes: Sequence[DeviceStateChange])
 
 
 def _record_event_alerts(session: Session, events: Sequence[UnlockEventResponse]) -> None:
-    # A batch raises one alert for each lock, result and person, whatever its size.
+    # A batch raises one alert for each lock, result and person. A method without a holder is a person.
     latest_events = {
-        (event.device_id, event.result, event.actor_user_id): event
+        (event.device_id, event.result, event.actor_user_id or event.method_id): event
         for event in events
-        if event.received_at - event.at <= MAX_EVENT_DELAY and event.result != "unconfirmed"
+        if _should_raise_alert(event)
     }
     record_alerts(session, [describe_event(event) for event in latest_events.values()], get_current_time())
+
+
+def _should_raise_alert(event: UnlockEventResponse) -> bool:
+    return (
+        event.received_at - event.at <= MAX_EVENT_DELAY
+        and event.result != "unconfirmed"
+        and event.reason not in DELIVERY_FAILURE_REASONS
+    )

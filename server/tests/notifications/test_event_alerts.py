@@ -69,6 +69,19 @@ def test_own_refused_unlock_does_not_suppress_the_next_alert(
     assert [alert["event"]["method"] for alert in list_alerts(owner_client)] == ["password"]
 
 
+@pytest.mark.parametrize(("is_online", "expected_code"), [(False, "offline"), (True, "request_expired")])
+def test_undelivered_unlock_does_not_replace_the_alert_for_a_wrong_password(
+    lock, report_state, ingest_entries, owner_client, admin_client, is_online, expected_code
+):
+    report_state(lock, online=is_online)
+    response = admin_client.post(f"/devices/{lock.id}/unlock", json={"expiresAt": NOW.isoformat()})
+
+    ingest_entries(build_denial(lock))
+
+    assert response.json["code"] == expected_code
+    assert [alert["event"]["method"] for alert in list_alerts(owner_client)] == ["password"]
+
+
 def test_unlock_raises_no_alert_by_default(lock, ingest_entries, owner_client):
     ingest_entries(build_event(lock))
 
@@ -87,6 +100,16 @@ def test_each_unlock_alerts_subscribers_other_than_its_actor(
 
     assert [alert["title"] for alert in list_alerts(owner_client)] == ["Maya unlocked Front door"] * 2
     assert list_alerts(admin_client) == []
+
+
+def test_each_method_without_a_holder_in_one_batch_alerts(factory, lock, ingest_entries, owner_client):
+    update_settings(owner_client, unlocksByOthers=True)
+    methods = [factory.create_method(lock, label="Leo"), factory.create_method(lock, label="Cleaner", slot=2)]
+
+    ingest_entries(*(build_event(lock, method="password", method_id=method.id) for method in methods))
+
+    titles = {alert["title"] for alert in list_alerts(owner_client)}
+    assert titles == {"Leo unlocked Front door", "Cleaner unlocked Front door"}
 
 
 def test_redelivered_event_alerts_once(lock, ingest_entries, owner_client):
