@@ -22,6 +22,15 @@ def test_validation_error_names_each_field(owner_client):
     assert response.json["fields"] == {"name": "Use at most 40 characters", "timeZone": "This is required"}
 
 
+def test_invalid_optional_field_gets_the_message_of_its_type(owner_client, home):
+    response = owner_client.patch(f"/homes/{home.id}", json={"name": "x" * 41, "timeZone": "Mars"})
+
+    assert response.json["fields"] == {
+        "name": "Use at most 40 characters",
+        "timeZone": "Choose a time zone such as Europe/Berlin",
+    }
+
+
 @pytest.mark.parametrize("path", ["/unknown", "/devices/not-a-uuid"])
 def test_unknown_path_returns_the_error_format(owner_client, path):
     response = owner_client.get(path)

@@ -44,10 +44,10 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def handle_validation_error(error: ValidationError) -> Response:
-    fields = {
-        str(item["loc"][0]) if item["loc"] else "body": _format_validation_message(item)
-        for item in error.errors()[:MAX_REPORTED_FIELDS]
-    }
+    fields: dict[str, str] = {}
+    for item in error.errors()[:MAX_REPORTED_FIELDS]:
+        # A union has an error for each member, and the first is that of the field's own type.
+        fields.setdefault(str(item["loc"][0]) if item["loc"] else "body", _format_validation_message(item))
     field, message = next(iter(fields.items()))
     return _create_response(422, "invalid_input", f"{field}: {message}", fields)
 
