@@ -1,5 +1,4 @@
 import re
-import unicodedata
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
@@ -10,12 +9,13 @@ from porchlight.patch_fields import Omittable
 from porchlight.schemas import RequestBody, ResponseModel, SupportedYear
 from porchlight.time_zones import TimeZoneName
 from porchlight.timers.models import RunStatus, TimerAction, TimerRepeat
+from porchlight.unicode_text import fold_code
 
 TIME_OF_DAY_PATTERN = re.compile(r"([01]?[0-9]|2[0-3])[:.]([0-5][0-9])")
 
 
 def normalize_time_of_day(value: str) -> str:
-    match = TIME_OF_DAY_PATTERN.fullmatch(unicodedata.normalize("NFKC", value).strip())
+    match = TIME_OF_DAY_PATTERN.fullmatch(fold_code(value))
     if match is None:
         raise ValueError("Enter a time from 00:00 to 23:59")
     return f"{match[1]:0>2}:{match[2]}"

@@ -23,6 +23,7 @@ def test_new_timer_defaults_to_today_in_the_home_time_zone(timers):
     [
         ({"timeOfDay": " 7:05 "}, {"timeOfDay": "07:05"}),
         ({"timeOfDay": "１９：３０"}, {"timeOfDay": "19:30"}),
+        ({"timeOfDay": "٠٧:٣٠"}, {"timeOfDay": "07:30"}),
         ({"timeZone": "asia/calcutta"}, {"timeZone": "Asia/Calcutta"}),
         ({"repeat": "weekly", "weekdays": [3, 1, 3]}, {"weekdays": [1, 3]}),
         ({"repeat": "daily", "weekdays": [1], "monthDays": [5]}, {"weekdays": [], "monthDays": []}),
