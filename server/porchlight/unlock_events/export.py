@@ -13,7 +13,7 @@ from porchlight.clock import get_current_time
 from porchlight.database import SessionFactory
 from porchlight.unlock_events.csv_format import HEADER, LogRow, format_rows
 from porchlight.unlock_events.cursors import SortKey
-from porchlight.unlock_events.filters import EventFilter, load_time_zone
+from porchlight.unlock_events.filters import EventFilter, load_home_time_zone
 from porchlight.unlock_events.queries import count_events, list_events, list_gaps
 from porchlight.unlock_events.schemas import UnlockEventResponse
 
@@ -30,7 +30,7 @@ class CsvExport:
 
 def create_export(session: Session, event_filter: EventFilter) -> CsvExport:
     """Events that are received during the download are left out, so that `row_count` stays true."""
-    time_zone = load_time_zone(session, event_filter.home_id)
+    time_zone = load_home_time_zone(session, event_filter.home_id)
     event_count, last_received_at = count_events(session, event_filter)
     all_events = _read_events(sessionmaker(session.get_bind()), event_filter)
     events = (event for event in all_events if event.received_at <= last_received_at)

@@ -64,13 +64,13 @@ def create_event_filter(
     session: Session, home_id: UUID, device_id: UUID | None, query: EventFilterQuery
 ) -> EventFilter:
     # Without dates, the range covers the whole log in any time zone.
-    time_zone = load_time_zone(session, home_id) if query.start_date or query.end_date else UTC
+    time_zone = load_home_time_zone(session, home_id) if query.start_date or query.end_date else UTC
     start_at = compute_day_start(query.start_date or MIN_DATE, time_zone)
     end_at = compute_day_start((query.end_date or MAX_DATE) + ONE_DAY, time_zone)
     return EventFilter(home_id, device_id, query, start_at, end_at)
 
 
-def load_time_zone(session: Session, home_id: UUID) -> ZoneInfo:
+def load_home_time_zone(session: Session, home_id: UUID) -> ZoneInfo:
     return ZoneInfo(session.connection().scalars(_TIME_ZONE_QUERY, {"home_id": home_id}).one())
 
 

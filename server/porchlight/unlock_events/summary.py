@@ -18,7 +18,7 @@ from porchlight.unlock_events.filters import (
     ONE_DAY,
     EventFilter,
     compute_day_start,
-    load_time_zone,
+    load_home_time_zone,
 )
 from porchlight.unlock_events.models import BUCKET_DURATION, BUCKETS_PER_DAY, EventResult
 from porchlight.unlock_events.schemas import EventDayResponse, EventFilterQuery, EventSummaryResponse
@@ -37,7 +37,7 @@ class DaySegment(NamedTuple):
 
 
 def summarize_events(session: Session, event_filter: EventFilter) -> EventSummaryResponse:
-    time_zone = load_time_zone(session, event_filter.home_id)
+    time_zone = load_home_time_zone(session, event_filter.home_id)
     dates = _list_dates(event_filter.query, today=get_current_time().astimezone(time_zone).date())
     segments = [segment for day in dates for segment in _split_at_utc_midnight(day, time_zone)]
     counts = _count_events(session, event_filter, segments)
