@@ -17,6 +17,7 @@ from porchlight.gateways.service import find_home_gateway
 from porchlight.mail import SmtpMailSender
 from porchlight.notifications.push import SocketPushSender
 from porchlight.realtime.server import run_realtime
+from porchlight.restore.cli import finish_restore
 from porchlight.scheduler import run_scheduler
 
 
@@ -73,3 +74,4 @@ def start_scheduler() -> None:
 
 
 cli.add_command(gateway_cli)
+cli.add_command(finish_restore)

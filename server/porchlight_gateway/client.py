@@ -107,10 +107,15 @@ class ServerClient:
                 case HeartbeatAckMessage():
                     self.clock.synchronize(message.server_time, self._heartbeat_stopwatch)
                     self._heartbeat_acknowledged.set()
+                    # Entries expire only while connected, since an outage of the server may end in a restore.
+                    self._outbox.delete_expired_entries(message.server_time)
                 case EventAckMessage():
-                    self._outbox.delete_batch(message.batch_id)
+                    self._outbox.acknowledge_batch(message.batch_id, self.clock.get_time())
                     self._batch_acknowledged.set()
                 case BindingsMessage():
+                    # Later, the acknowledgement of a batch in transit would skip the requeued entries.
+                    if not self._bindings_received.is_set():
+                        self._outbox.apply_restore_id(message.restore_id)
                     self._listener.handle_server_message(message)
                     self._bindings_received.set()
                 case _:

@@ -15,6 +15,7 @@ from porchlight.devices.models import Device
 from porchlight.devices.state import mark_gateway_devices_offline
 from porchlight.errors import UnauthorizedError
 from porchlight.gateways.models import Gateway
+from porchlight.restore.models import Restore
 from porchlight_gateway.protocol.bindings import BindingsMessage, DeviceBinding
 
 
@@ -86,4 +87,5 @@ def create_bindings_message(session: Session, gateway_id: UUID) -> BindingsMessa
             if device.removed_at is None
         ],
         removed_device_ids=[*(device.id for device in devices if device.removed_at), *abandoned_device_ids],
+        restore_id=session.scalar(select(Restore.id).order_by(Restore.created_at.desc()).limit(1)),
     )

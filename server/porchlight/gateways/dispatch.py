@@ -10,6 +10,7 @@ from porchlight.commands.service import apply_command_result
 from porchlight.crypto import Keyring
 from porchlight.devices.state import apply_heartbeat, apply_reports
 from porchlight.gateways.connections import GatewayConnection, renew_connection
+from porchlight.restore.suspension import mask_suspended_windows
 from porchlight.unlock_events.ingestion import ingest_batch
 from porchlight.unlock_methods.inventory import apply_credentials_report
 from porchlight.unlock_methods.results import record_enrollment_progress
@@ -47,7 +48,7 @@ def _handle_message(
         case EnrollmentProgressMessage():
             record_enrollment_progress(session, gateway_id, message)
         case CredentialsMessage():
-            apply_credentials_report(session, gateway_id, message)
+            apply_credentials_report(session, gateway_id, mask_suspended_windows(session, message))
         case CommissioningProgressMessage():
             record_binding_stage(session, gateway_id, message)
         case EventBatchMessage():

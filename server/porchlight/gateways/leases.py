@@ -7,10 +7,9 @@ from sqlalchemy import any_, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
-from porchlight.devices.state import mark_gateway_devices_offline
 from porchlight.gateways.connections import GatewayConnection
 from porchlight.gateways.models import Gateway
-from porchlight.gateways.service import publish_gateway_change
+from porchlight.gateways.service import disconnect_gateway
 
 LEASE_DURATION = timedelta(seconds=30)
 LEASE_RENEWAL_INTERVAL_SECONDS = 10
@@ -36,8 +35,5 @@ def close_expired_connections(session: Session) -> None:
         Gateway.connection_id.is_not(None), Gateway.last_seen_at <= get_current_time() - LEASE_DURATION
     )
     while gateway := session.scalar(query.limit(1)):
-        gateway.connection_id = None
-        mark_gateway_devices_offline(session, gateway.id)
-        # If the socket is still open, this closes it, and the gateway reconnects with a snapshot.
-        publish_gateway_change(session, gateway.id)
+        disconnect_gateway(session, gateway)
         session.commit()

@@ -27,10 +27,15 @@ def register_gateway(session: Session, home_id: UUID) -> str:
 
 
 def revoke_gateway(session: Session, gateway: Gateway) -> None:
-    gateway.connection_id = None
-    mark_gateway_devices_offline(session, gateway.id)
+    disconnect_gateway(session, gateway)
     # Updating a unique column blocks the insertion of commands, so it must follow the wait for device rows.
     gateway.token_hash = None
+
+
+def disconnect_gateway(session: Session, gateway: Gateway) -> None:
+    """Mark the gateway's devices offline. On commit, its socket closes if it is still open."""
+    gateway.connection_id = None
+    mark_gateway_devices_offline(session, gateway.id)
     publish_gateway_change(session, gateway.id)
 
 

@@ -27,6 +27,8 @@ class BindingsMessage(ProtocolModel):
     type: Literal["bindings"] = "bindings"
     bindings: list[DeviceBinding]
     removed_device_ids: list[UUID]
+    # The latest restore of the server's database. A gateway resends its retained entries when it changes.
+    restore_id: UUID | None = None
 
 
 class CommissioningProgressMessage(ProtocolModel):

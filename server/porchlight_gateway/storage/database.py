@@ -42,6 +42,13 @@ CREATE TABLE outbox (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     entry TEXT NOT NULL
 );
+CREATE TABLE acknowledgements (
+    batch_id INTEGER PRIMARY KEY,
+    acknowledged_at REAL NOT NULL
+);
+CREATE INDEX acknowledgements_acknowledged_at ON acknowledgements (acknowledged_at);
+CREATE TABLE server (restore_id TEXT);
+INSERT INTO server DEFAULT VALUES;
 PRAGMA user_version = 1;
 COMMIT;
 """

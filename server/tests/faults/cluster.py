@@ -35,8 +35,8 @@ class Cluster(DevServer):
         self.database_url = create_libpq_url(settings.database_url)
         self._smtp_port = smtp_port
 
-    def start_process(self, name):
-        environment = self.create_environment() | {
+    def create_environment(self):
+        return super().create_environment() | {
             "SECRET_KEY": self.settings.secret_key.get_secret_value(),
             "LISTEN_HOST": self.settings.listen_host,
             "SMTP_HOST": "127.0.0.1",
@@ -45,6 +45,12 @@ class Cluster(DevServer):
             "SMTP_USERNAME": "",
             "SMTP_FROM": "hello@example.com",
         }
+
+    def run_command(self, name):
+        subprocess.run([PORCHLIGHT_EXECUTABLE, name], env=self.create_environment(), check=True)
+
+    def start_process(self, name):
+        environment = self.create_environment()
         if name == "second-realtime":
             environment["REALTIME_PORT"] = str(self.second_realtime_port)
         with self.get_log_path(name).open("ab") as log_file:

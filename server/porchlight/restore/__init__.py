@@ -1,0 +1,1 @@
+"""Makes a database that was restored from a dump safe to serve."""
