@@ -113,7 +113,7 @@ class ServerClient:
                     self._outbox.acknowledge_batch(message.batch_id, self.clock.get_time())
                     self._batch_acknowledged.set()
                 case BindingsMessage():
-                    # Later, the acknowledgement of a batch in transit would skip the requeued entries.
+                    # Only before the upload starts, or a pending `events.ack` would skip requeued entries.
                     if not self._bindings_received.is_set():
                         self._outbox.apply_restore_id(message.restore_id)
                     self._listener.handle_server_message(message)

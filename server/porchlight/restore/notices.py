@@ -31,7 +31,7 @@ Please sign in and do the following:
 3. Check each lock's fingerprints, passwords and cards. Newer ones are now called "Added at the lock" and \
 belong to nobody, so delete them and add them again.
 4. Invite anyone who is missing. Old invite codes no longer work.
-5. If a device is missing, factory reset it and add it again.
+5. If a device is missing, factory reset it and add it again. A missing lock's log is lost.
 6. If you had made someone else the owner, do so again.
 
 The backup has these people. It may be out of date.

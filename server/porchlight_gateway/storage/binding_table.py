@@ -1,5 +1,6 @@
 """The mapping between the server's device ids and the driver's hardware ids."""
 
+import json
 import sqlite3
 from dataclasses import dataclass
 from uuid import UUID
@@ -27,7 +28,9 @@ class BindingTable:
         return next(iter(self._select_bindings("device_id = ?", str(device_id))), None)
 
     def find_by_hardware_id(self, hardware_id: str) -> Binding | None:
-        return next(iter(self._select_bindings("hardware_id = ?", hardware_id)), None)
+        """Omit a binding that the server lost in a restore, so that its hardware can be bound again."""
+        condition = "hardware_id = ? AND is_known_to_server IS NOT FALSE"
+        return next(iter(self._select_bindings(condition, hardware_id)), None)
 
     def add_binding(self, binding: Binding) -> None:
         """Insert `binding`, replacing an earlier binding of the same hardware."""
@@ -39,6 +42,7 @@ class BindingTable:
             )
 
     def apply_message(self, message: BindingsMessage) -> None:
+        device_ids = [*(binding.device_id for binding in message.bindings), *message.removed_device_ids]
         with self._connection:
             self._connection.executemany(
                 "INSERT OR IGNORE INTO bindings (device_id, hardware_id, event_cursor) VALUES (?, ?, ?)",
@@ -50,6 +54,14 @@ class BindingTable:
             self._connection.executemany(
                 "UPDATE bindings SET is_removed = 1 WHERE device_id = ?",
                 [(str(device_id),) for device_id in message.removed_device_ids],
+            )
+            self._connection.execute(
+                """
+                WITH known_ids AS (SELECT value FROM json_each(?))
+                UPDATE bindings SET is_known_to_server = device_id IN known_ids
+                WHERE coalesce(is_known_to_server, FALSE) != (device_id IN known_ids)
+                """,
+                (json.dumps(device_ids, default=str),),
             )
 
     def delete_binding(self, device_id: UUID) -> None:

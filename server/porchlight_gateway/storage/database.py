@@ -16,6 +16,8 @@ CREATE TABLE bindings (
     hardware_id TEXT NOT NULL UNIQUE,
     event_cursor TEXT,
     is_removed INTEGER NOT NULL DEFAULT 0,
+    -- Whether the latest `bindings` message names the device. NULL until one has.
+    is_known_to_server INTEGER,
     has_inventory INTEGER NOT NULL DEFAULT 0
 );
 CREATE TABLE slots (

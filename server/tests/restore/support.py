@@ -8,11 +8,12 @@ from tests.support.waiting import wait_until
 
 
 class RestorableServer:
-    """Dumps and restores the database of a live system that has one lock, and runs the scheduler."""
+    """Dumps and restores the database of a live system with at least one lock, and runs the scheduler."""
 
-    def __init__(self, live_system, context, session_factory, finish_restore):
+    def __init__(self, live_system, context, session, session_factory, finish_restore):
         self._system = live_system
         self._context = context
+        self._session = session
         self._session_factory = session_factory
         self._finish_restore = finish_restore
 
@@ -22,6 +23,12 @@ class RestorableServer:
 
     def stop_scheduler(self):
         self._scheduler.stop()
+
+    def add_lock(self):
+        lock = self._system.add_lock()
+        # An open transaction would block pg_restore.
+        self._session.commit()
+        return lock
 
     def create_dump(self):
         self.wait_for_synchronization()
@@ -44,7 +51,7 @@ class RestorableServer:
         # The socket is ordered, so this report follows that of the credentials.
         lock = self._query_scalar(select(Device))
         self._system.update_simulated_device(lock, battery=lock.battery - 1)
-        wait_until(lambda: self._query_scalar(select(Device.battery)) < lock.battery)
+        wait_until(lambda: self._query_scalar(select(Device.battery).filter_by(id=lock.id)) < lock.battery)
         wait_until(lambda: not self._system.call_on_loop(self._system.gateway_database.outbox.read_batch))
         due_methods_query = select(UnlockMethod).where(UnlockMethod.next_sync_at.is_not(None))
         wait_until(lambda: not self._query_scalar(due_methods_query))

@@ -13,7 +13,9 @@ from porchlight.notifications.models import Alert
 from porchlight.unlock_methods.jobs import JOBS
 from porchlight_gateway import client
 from porchlight_gateway.storage import outbox
+from tests.bindings.support import bind_device
 from tests.restore.support import RestorableServer
+from tests.support.backups import dump_database
 from tests.support.waiting import wait_until
 from tests.unlock_events.support import LogClient, get_values, parse_gap_ranges
 from tests.unlock_methods.support import MethodClient, SimulatedDoor, update_membership
@@ -22,11 +24,8 @@ HOUR = timedelta(hours=1)
 
 
 @pytest.fixture
-def lock(live_system, session):
-    lock = live_system.add_lock()
-    # An open transaction would block pg_restore.
-    session.commit()
-    return lock
+def lock(server):
+    return server.add_lock()
 
 
 @pytest.fixture
@@ -51,7 +50,9 @@ def server(live_system, context, session_factory, finish_restore, factory, owner
         owner_client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {factory.create_token(owner)}"
 
     monkeypatch.setattr(scheduler, "JOBS", [replace(job, interval_seconds=0.05) for job in JOBS])
-    server = RestorableServer(live_system, context, session_factory, finish_restore_and_sign_in)
+    server = RestorableServer(
+        live_system, context, factory.session, session_factory, finish_restore_and_sign_in
+    )
     server.start_scheduler()
     yield server
     server.stop_scheduler()
@@ -156,6 +157,21 @@ def test_window_narrowed_after_the_dump_stays_on_the_lock(
     assert door.enter_password() == "denied"
 
 
+def test_password_with_an_unconfirmed_window_in_the_dump_is_disabled(
+    server, settings, door, methods, owner_client, member, membership
+):
+    methods.create_active_password(member)
+    server.stop_scheduler()
+    update_membership(owner_client, membership, accessEnd=get_current_time() + HOUR)
+    dump = dump_database(settings.database_url)
+    update_membership(owner_client, membership, accessEnd=get_current_time() - HOUR)
+    server.start_scheduler()
+
+    server.restore_dump(dump)
+
+    assert door.enter_password() == "denied"
+
+
 @pytest.mark.parametrize("role", ["member", "admin"])
 def test_password_of_a_suspended_person_keeps_working(
     server, door, methods, owner_client, member, membership, role
@@ -193,3 +209,15 @@ def test_window_set_after_the_restore_reaches_the_lock(
 
     server.wait_for_synchronization()
     assert door.enter_password() == "denied"
+
+
+def test_lock_added_after_the_dump_can_be_added_again_after_a_reset(
+    server, live_system, owner_client, home, lock
+):
+    dump = server.create_dump()
+    new_lock = live_system.get_simulated_device(server.add_lock())
+    server.restore_dump(dump)
+
+    live_system.update_simulated_device(new_lock, commissioned=False)
+
+    assert bind_device(owner_client, home, new_lock.setup_code)["status"] == "succeeded"
