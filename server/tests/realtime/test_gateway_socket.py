@@ -118,6 +118,16 @@ def test_revoke_command_closes_the_socket(live_system, app, owner, other_home):
     assert socket.receive_close_code() == 4401
 
 
+def test_gateway_of_a_deleted_home_is_listed_until_it_is_revoked(app, owner_client, home):
+    runner = app.test_cli_runner()
+    owner_client.delete(f"/homes/{home.id}")
+    assert runner.invoke(gateway_cli, ["list"]).stdout == f"{home.id}  {home.name} (deleted)\n"
+
+    runner.invoke(gateway_cli, ["revoke", "--home-id", str(home.id)])
+
+    assert runner.invoke(gateway_cli, ["list"]).stdout == ""
+
+
 def test_revoke_command_does_not_deadlock_with_an_unlock(session, context, app, factory, owner, home):
     lock = factory.create_lock(home)
     action = UnlockAction(device_id=lock.id)
