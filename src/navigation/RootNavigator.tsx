@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useReducer } from 'react';
 
 import { NotificationListener } from '@/components/alerts/NotificationListener';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useHomeLoss } from '@/hooks/useHomeLoss';
 import { useLiveSync } from '@/hooks/useLiveSync';
 import { useHomeStore } from '@/stores/homeStore';
@@ -34,10 +34,10 @@ export function RootNavigator() {
   // The key unmounts a phase's screens and sheets in the render in which their user or home disappears.
   return (
     <NavigationContainer key={`${phase}:${resetCount}`} theme={createNavigationTheme(theme)}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <StackNavigator phase={phase} />
         {phase === 'ready' && <NotificationListener />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -26,9 +26,15 @@ export function Sheet({ visible, onClose, illustration, children, ...introProps 
           role="dialog"
           aria-modal
           aria-label={introProps.title}
-          onAccessibilityEscape={onClose}
+          collapsable={false}
           gap="lg"
-          style={{ padding: spacing.xl, paddingTop: spacing.sm, paddingBottom: insets.bottom + spacing.xl }}
+          style={{
+            padding: spacing.xl,
+            paddingTop: spacing.sm,
+            paddingBottom: insets.bottom + spacing.xl,
+            // The second press of a double tap would repeat the action during the closing animation.
+            pointerEvents: visible ? 'auto' : 'none',
+          }}
         >
           {illustration && <Stack align="center">{illustration}</Stack>}
           <Intro {...introProps} compact />

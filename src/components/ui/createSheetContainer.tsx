@@ -1,25 +1,18 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { SheetLayer } from './SheetProvider';
+
 /**
- * Returns the root view of one sheet and a function that unmounts it. The library restores the portal of
- * a dismissed sheet whose owner renders at that moment, and props no longer reach that portal.
+ * Returns the root component of one sheet and a function that unmounts it. The library restores the portal
+ * of a dismissed sheet whose owner renders at that moment, and props no longer reach that portal.
  */
-export function createSheetContainer() {
+export function createSheetContainer(name: string) {
   const useIsMounted = create<boolean>(() => false);
 
   function Container({ children }: PropsWithChildren) {
-    if (!useIsMounted()) return null;
-    // Keeps VoiceOver out of the screen behind. The property applies only to a view's siblings.
-    return (
-      <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-        {children}
-      </View>
-    );
+    return useIsMounted() ? <SheetLayer name={name}>{children}</SheetLayer> : null;
   }
 
   return { Container, setContainerMounted: (isMounted: boolean) => useIsMounted.setState(isMounted) };
 }
-
-const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
