@@ -1,4 +1,4 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { t } from 'i18next';
@@ -9,7 +9,7 @@ import { ApiError } from '@/api/errors';
 import type { Device } from '@/api/types';
 import { COMMAND_TIMEOUT_MS } from '@/config/timings';
 import type { BoltAction } from '@/domain/dialState';
-import { getServerTimeMs, useIsOnline } from '@/stores/connectionStore';
+import { getMinServerTimeMs, useIsOnline } from '@/stores/connectionStore';
 import { applyDeviceState } from '@/stores/homeStore';
 
 /** The deadline starts here, so time spent in the network counts against it. */
@@ -17,7 +17,7 @@ async function sendBoltCommand(api: ApiClient, lockId: string, action: BoltActio
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS);
   const lifetimeMs = action === 'logAttempt' ? -COMMAND_TIMEOUT_MS : COMMAND_TIMEOUT_MS;
-  const expiresAt = new Date(getServerTimeMs() + lifetimeMs).toISOString();
+  const expiresAt = new Date(getMinServerTimeMs() + lifetimeMs).toISOString();
   try {
     return await unwrapResponse(
       api.POST(`/devices/{id}/${action === 'lock' ? 'lock' : 'unlock'}`, {
@@ -48,6 +48,7 @@ function usePendingVariables<Variables>(mutationKey: string[]): Variables | unde
 /** Never optimistic: only the lock's report changes the displayed bolt. */
 export function useBoltCommand(lockId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const mutationKey = ['bolt', lockId];
   const { mutate } = useMutation({
     mutationKey,
@@ -58,7 +59,17 @@ export function useBoltCommand(lockId: string) {
     },
     onError: () => void notificationAsync(NotificationFeedbackType.Error),
   });
-  return { sendCommand: mutate, pendingAction: usePendingVariables<BoltAction>(mutationKey) };
+
+  /** Two presses can arrive before a render disables the control, and each would get its own request id. */
+  function sendCommand(action: BoltAction): void {
+    const pendingCount = queryClient.isMutating({
+      mutationKey,
+      predicate: ({ state }) => state.variables === action,
+    });
+    if (pendingCount === 0) mutate(action);
+  }
+
+  return { sendCommand, pendingAction: usePendingVariables<BoltAction>(mutationKey) };
 }
 
 /** Shows the requested power while the request is pending, and the reported power afterwards. */
