@@ -30,12 +30,15 @@ interface LiveSyncOptions {
 export function startLiveSync({ services, api, queryClient, token }: LiveSyncOptions): () => void {
   // Incremented when a connection ends, so that its snapshot cannot change the next one's status.
   let connectionNumber = 0;
+  // Stays true through `inactive`, during which iOS resumes the app and reports the lost socket.
+  let isInBackground = AppState.currentState === 'background';
 
   const socket = new PhoneSocket({
     token,
     openSocket: () => services.createSocket(services.socketUrl),
     onMessage: handleMessage,
-    onDisconnect: () => endConnection('offline'),
+    // The system closes a suspended app's socket, which says nothing about the server.
+    onDisconnect: () => (isInBackground ? interruptConnection() : endConnection('offline')),
     onUnauthorized: () => void clearSession(services, queryClient),
   });
 
@@ -44,8 +47,12 @@ export function startLiveSync({ services, api, queryClient, token }: LiveSyncOpt
     useConnectionStore.setState({ status });
   }
 
-  function reconnect(): void {
+  function interruptConnection(): void {
     endConnection(useConnectionStore.getState().status === 'offline' ? 'offline' : 'connecting');
+  }
+
+  function reconnect(): void {
+    interruptConnection();
     socket.connect();
   }
 
@@ -91,11 +98,10 @@ export function startLiveSync({ services, api, queryClient, token }: LiveSyncOpt
     publishSocketMessage(message);
   }
 
-  let previousAppState = AppState.currentState;
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'inactive') return;
-    if (appState === 'active' && previousAppState === 'background') reconnect();
-    previousAppState = appState;
+    if (appState === 'active' && isInBackground) reconnect();
+    isInBackground = appState === 'background';
   });
 
   let previousNetwork: string | undefined;
