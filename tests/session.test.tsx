@@ -6,7 +6,14 @@ import { useHomeStore } from '@/stores/homeStore';
 import { createFakeNotifications } from './support/createFakeNotifications';
 import { createLock, createUser } from './support/factories';
 import { FakeServer } from './support/FakeServer';
-import { advanceTime, pressButton, readStorage, renderApp, restartApp } from './support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  readStorage,
+  renderApp,
+  restartApp,
+} from './support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
@@ -20,6 +27,20 @@ async function signOutWithoutReply() {
   return server;
 }
 
+async function signInAs(server: FakeServer, user) {
+  server.user = user;
+  server.setReply('POST /auth/code', {}).setReply('POST /auth/verify', { token: 'token-2', user });
+  fireEvent.changeText(screen.getByLabelText('E-mail'), user.email);
+  await pressButton('Send me a code');
+  fireEvent.changeText(screen.getByLabelText('Code'), '012345');
+  await advanceTime();
+}
+
+async function openNotificationSettings() {
+  await pressButton('Me');
+  await pressButton(/^Notification/);
+}
+
 test('signing out clears the phone before the server replies', async () => {
   await signOutWithoutReply();
 
@@ -31,6 +52,25 @@ test('the sign-out request carries the deleted token', async () => {
   const server = await signOutWithoutReply();
 
   expect(server.getRequests('POST /auth/sign-out')[0].headers.get('Authorization')).toBe('Bearer token-1');
+});
+
+test('a reply that arrives after a sign-out is not shown to the next account', async () => {
+  let sendReply;
+  const server = new FakeServer()
+    .setReply('GET /me/notification-settings', { lowBattery: true })
+    .setReply('PATCH /me/notification-settings', new Promise((resolve) => (sendReply = resolve)));
+  await renderApp(server);
+  await openNotificationSettings();
+  await pressControl('switch', 'Low battery');
+  await act(async () => server.socket.onclose({ code: 4401 }));
+  sendReply({ lowBattery: false });
+  await advanceTime();
+
+  server.setReply('GET /me/notification-settings', new Promise(() => {}));
+  await signInAs(server, createUser({ id: 'user-2', email: 'sam@example.com' }));
+  await openNotificationSettings();
+
+  expect(screen.queryByRole('switch', { name: 'Low battery' })).toBeNull();
 });
 
 test('a slow first snapshot does not ask for the saved name again', async () => {

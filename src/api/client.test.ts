@@ -3,12 +3,13 @@ import { REQUEST_TIMEOUT_MS } from '@/config/timings';
 import { createApiClient, unwrapResponse } from './client';
 import { NetworkError } from './errors';
 
-function requestUser(response: Response) {
+function requestUser(response: Response, options = {}) {
   const api = createApiClient({
     apiUrl: 'http://api.test',
     fetch: async () => response,
     getToken: () => 'token-1',
     onUnauthorized: jest.fn(),
+    ...options,
   });
   return unwrapResponse(api.GET('/me'));
 }
@@ -25,4 +26,10 @@ test('a body that never completes is a NetworkError after the timeout', async ()
 
 test('the page of a captive portal is a NetworkError', async () => {
   await expect(requestUser(new Response('<html>'))).rejects.toBeInstanceOf(NetworkError);
+});
+
+test('a reply to an earlier session is discarded', async () => {
+  const getToken = jest.fn(() => 'token-2').mockReturnValueOnce('token-1');
+
+  await expect(requestUser(new Response('{}'), { getToken })).rejects.toBeInstanceOf(NetworkError);
 });

@@ -30,8 +30,11 @@ export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized }: Api
     const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await fetch(request, { signal: controller.signal });
-      // A late reply to an earlier session must not end the current one.
-      if (response.status === 401 && token === getToken()) onUnauthorized();
+      const currentToken = getToken();
+      // A late reply to an earlier session must neither end the current one nor reach its cache.
+      if (token && currentToken && token !== currentToken)
+        throw new Error('The session changed during the request');
+      if (response.status === 401 && token && currentToken) onUnauthorized();
       return response;
     } finally {
       clearTimeout(timeoutId);
@@ -41,8 +44,11 @@ export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized }: Api
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
 }
 
-/** On Android, expo/fetch never settles the body of a request that was aborted after its headers arrived. */
-function waitForBody<Result>(request: Promise<Result>, timeoutMs: number): Promise<Result> {
+/** expo/fetch has no read timeout, and on Android it never settles a body that failed after its headers. */
+export function waitForBody<Result>(
+  request: Promise<Result>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
     const rejectRequest = (cause?: unknown) =>
       reject(new NetworkError(`No complete response arrived within ${timeoutMs} ms`, { cause }));
@@ -54,7 +60,7 @@ function waitForBody<Result>(request: Promise<Result>, timeoutMs: number): Promi
 /** Returns the response body, or throws ApiError or NetworkError. */
 export async function unwrapResponse<Data>(
   request: Promise<ApiResult<Data>>,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  timeoutMs?: number,
 ): Promise<Data> {
   const { data, error, response } = await waitForBody(request, timeoutMs);
   if (response.ok) return data as Data;

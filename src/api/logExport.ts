@@ -1,7 +1,7 @@
 import type { LogFilters } from '@/domain/logFilters';
 import type { SharedFile } from '@/services/fileSharing/types';
 
-import { type ApiClient, unwrapResponse } from './client';
+import { type ApiClient, unwrapResponse, waitForBody } from './client';
 import { NetworkError } from './errors';
 
 const LINE_FEED = 0x0a;
@@ -40,9 +40,7 @@ export async function downloadLog(
   // The first line holds the column names.
   let receivedCount = -1;
   while (reader) {
-    const { done, value: bytes } = await reader.read().catch((error: unknown) => {
-      throw new NetworkError('The export stream failed', { cause: error });
-    });
+    const { done, value: bytes } = await waitForBody(reader.read());
     if (done) break;
     file.appendBytes(bytes);
     receivedCount += countLines(bytes);

@@ -30,6 +30,7 @@ export function useLogExport(home: Home, filters: LogFilters) {
       try {
         await downloadLog(api, { homeId: home.id, filters, file, signal, onProgress: setProgress });
       } catch (error) {
+        controllerRef.current.abort();
         file.discard();
         throw error;
       }

@@ -28,10 +28,15 @@ export function useRequestCode() {
 export function useVerifyCode() {
   const api = useApi();
   const services = useServices();
+  const queryClient = useQueryClient();
   return useMutation({
     meta: { handledErrors: 'fields' },
     mutationFn: (body: Schemas['VerifyCodeBody']) => unwrapResponse(api.POST('/auth/verify', { body })),
-    onSuccess: (session) => startSession(services, session),
+    onSuccess(session) {
+      // A reply to the previous account can reach the cache after its sign-out.
+      queryClient.removeQueries();
+      return startSession(services, session);
+    },
   });
 }
 
