@@ -4,7 +4,7 @@ import { lightTones } from '@/theme/colors';
 
 import { getHeading, openAppAs, openTab, pressButton } from '../support/actions';
 import { getAlertRows, openInbox } from '../support/alerts';
-import { simulator } from '../support/clients';
+import { createApiClient, simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 
 const BATTERY_TITLE = 'Front door battery is low';
@@ -21,7 +21,18 @@ async function allowNotifications(page: Page) {
   await openTab(page, 'Home');
 }
 
-test.beforeEach(({ page, demo }) => openAppAs(page, demo.users.Alex));
+/** Returns a zone whose current hour is 12. The sign of an `Etc/GMT` name is the inverse of its offset. */
+function getMiddayTimeZone(): string {
+  const hourCount = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hourCount < 0 ? '' : '+'}${hourCount}`;
+}
+
+test.beforeEach(async ({ page, demo }) => {
+  // The home's midnight during a test would allow a second battery alert.
+  const api = await createApiClient(demo.users.Alex);
+  await api.patch(`/homes/${demo.homeId}`, { timeZone: getMiddayTimeZone() });
+  await openAppAs(page, demo.users.Alex);
+});
 
 test('acceptance 11: a battery of 15 turns the card icon red and sends one push alert', async ({
   page,

@@ -18,6 +18,10 @@ async function listTimers(demo, switchName: string) {
   return (await api.get(`/switches/${demo.devices[switchName].id}/timers`)).items;
 }
 
+function getHomeDate(): string {
+  return getHomeTime().format('YYYY-MM-DD');
+}
+
 /** Returns the next three Mondays and Wednesdays at 07:00 in Berlin. */
 function listExpectedRuns() {
   return Array.from({ length: 15 }, (_, dayCount) =>
@@ -34,6 +38,7 @@ test.describe('on a phone in another time zone', () => {
     page,
     demo,
   }) => {
+    const initialDate = getHomeDate();
     await openSwitchAs(page, demo.users.Alex, 'Desk lamp');
     await expect(page.getByText('No timers yet')).toBeVisible();
     await pressButton(page, 'Add Timer');
@@ -42,7 +47,6 @@ test.describe('on a phone in another time zone', () => {
     await typeTime(page, '0700');
     await selectDays(page, 'Weekly', ['Monday', 'Wednesday']);
 
-    await expect(page.getByRole('button', { name: /^Starts/ })).toContainText('Today');
     await expect(getPreview(page)).toContainText('Next 3 runs · Berlin time');
     // The expected runs are computed on each attempt, since 07:00 can pass during the test.
     await expect(async () => {
@@ -52,9 +56,12 @@ test.describe('on a phone in another time zone', () => {
 
     await pressButton(page, 'Save timer');
     await expect(page.getByText('Mon, Wed · Berlin time')).toBeVisible();
-    expect(await listTimers(demo, 'Desk lamp')).toMatchObject([
+    const timers = await listTimers(demo, 'Desk lamp');
+    expect(timers).toMatchObject([
       { action: 'on', timeOfDay: '07:00', repeat: 'weekly', weekdays: [1, 3], timeZone: 'Europe/Berlin' },
     ]);
+    // The two dates differ if midnight passes during the test.
+    expect([initialDate, getHomeDate()]).toContain(timers[0].startDate);
   });
 });
 

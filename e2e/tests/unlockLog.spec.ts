@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import fs from 'node:fs/promises';
 
 import { getHeading, openAppAs, pressButton, restartAppOffline } from '../support/actions';
@@ -98,14 +99,14 @@ test('tapping a bar shows only that day', async ({ page, demo }) => {
   const { days } = await api.get(
     `/homes/${demo.homeId}/events/summary?deviceId=${demo.devices['Front door'].id}`,
   );
-  const { successCount, deniedCount } = days.at(-2);
+  // Unlike "Yesterday", the name of this day does not change if midnight passes during the test.
+  const { date, successCount, deniedCount } = days.at(-4);
 
-  await page
-    .getByRole('checkbox', { name: /unlocked/ })
-    .nth(-2)
-    .click();
+  await page.getByRole('checkbox', { name: new RegExp(moment.utc(date).format(' D MMMM:')) }).click();
 
-  await expect(page.getByRole('button', { name: 'Dates: Yesterday' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: `Dates: ${moment.utc(date).format('D MMM')}` }),
+  ).toBeVisible();
   await expect(getLogRows(page)).toHaveCount(successCount + deniedCount);
 });
 
