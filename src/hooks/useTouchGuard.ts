@@ -14,12 +14,12 @@ export function useTouchGuard<State>(state: State, timeoutMs: number) {
   }, []);
 
   function beginTouch(): void {
-    touchRef.current = { state, startTimeMs: Date.now() };
+    touchRef.current = { state, startTimeMs: performance.now() };
   }
 
   function isTouchValid(): boolean {
     const touch = touchRef.current;
-    return touch !== null && touch.state === state && Date.now() - touch.startTimeMs <= timeoutMs;
+    return touch !== null && touch.state === state && performance.now() - touch.startTimeMs <= timeoutMs;
   }
 
   return { beginTouch, isTouchValid };
