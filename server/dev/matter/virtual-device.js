@@ -7,7 +7,7 @@ import { OnOffPlugInUnitDevice } from '@matter/main/devices/on-off-plug-in-unit'
 import { networkInterfaces } from 'node:os';
 import { createInterface } from 'node:readline';
 
-import { setReachable } from './packet-loss.js';
+import * as networkFaults from './network-faults.js';
 import { createLockEndpoint, createLockOperations } from './virtual-lock.js';
 
 const TEST_VENDOR_ID = VendorId(0xfff1);
@@ -42,7 +42,7 @@ node.lifecycle.commissioned.on(() => {
 await node.start();
 
 const operations = {
-  setReachable,
+  ...networkFaults,
   isFactoryNew: () => isFactoryNew,
   setState: (state) => endpoint.set(state),
   ...(type === 'lock' ? createLockOperations(endpoint) : { getPower: () => endpoint.state.onOff.onOff }),

@@ -1,6 +1,14 @@
-"""Sends lock and unlock commands only while their retransmissions would end before their deadline."""
+"""Sends lock and unlock commands that no network delay can execute after their deadline.
+
+Matter Server sends a timed request and then, once the lock has replied, the command. The lock rejects a
+command that arrives more than the timed request's timeout after the timed request. A command is therefore
+on time or rejected if Matter Server can no longer send it from one such timeout before the deadline.
+Matter Server cannot cancel a command, so it is killed at that time unless the lock has answered.
+"""
 
 import asyncio
+import threading
+from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -10,22 +18,28 @@ from porchlight_gateway.matter.clusters import Cluster, LockAttribute
 from porchlight_gateway.matter.lock_node import LockNode
 from porchlight_gateway.matter.store import SentUnlock
 
-# A command is two messages. RETRANSMISSION_SECONDS is reserved for the first, the timed request. The lock
-# itself rejects the second if it follows the first by more than the timed request's timeout.
-RETRANSMISSION_SECONDS = 5
-MIN_TIMED_REQUEST_TIMEOUT_SECONDS = 1
+TIMED_REQUEST_TIMEOUT_SECONDS = 3
+# Covers the scheduling of the kill, and the drift of the lock's timer.
+KILL_MARGIN_SECONDS = 0.5
+# With less time to answer, a healthy lock could cause a kill.
+MIN_RESPONSE_SECONDS = 2.5
 # The time in which an unlock's event can still occur: the deadline and the motor's travel.
 UNLOCK_EVENT_TIMEOUT = timedelta(seconds=20)
 EVENT_POLL_INTERVAL_SECONDS = 1
 SENT_UNLOCK_HISTORY_SIZE = 20
 BOLT_COMMAND_NAMES = frozenset({"lockDoor", "unlockDoor"})
 
+# Takes the delay in seconds after which Matter Server is killed.
+KillScheduler = Callable[[float], threading.Timer]
 
-async def send_lock(node: LockNode, remaining_seconds: float) -> None:
-    await _invoke_timed_command(node, "lockDoor", remaining_seconds)
+
+async def send_lock(node: LockNode, remaining_seconds: float, schedule_kill: KillScheduler) -> None:
+    await _invoke_timed_command(node, "lockDoor", remaining_seconds, schedule_kill)
 
 
-async def send_unlock(node: LockNode, command_id: UUID, remaining_seconds: float) -> None:
+async def send_unlock(
+    node: LockNode, command_id: UUID, remaining_seconds: float, schedule_kill: KillScheduler
+) -> None:
     """The preceding probe has read all earlier events, so the next unlock by this controller is ours."""
     stopwatch = Stopwatch()
     _require_deliverable_command(node, remaining_seconds)
@@ -38,8 +52,9 @@ async def send_unlock(node: LockNode, command_id: UUID, remaining_seconds: float
     )
     record.sent_unlocks = [*record.sent_unlocks, unlock][-SENT_UNLOCK_HISTORY_SIZE:]
     node.save_record()
+    remaining_seconds -= stopwatch.get_elapsed_seconds()
     try:
-        await _invoke_timed_command(node, "unlockDoor", remaining_seconds - stopwatch.get_elapsed_seconds())
+        await _invoke_timed_command(node, "unlockDoor", remaining_seconds, schedule_kill)
     except DeviceError:
         unlock.is_resolved = True
         node.save_record()
@@ -55,14 +70,26 @@ def _require_deliverable_command(node: LockNode, remaining_seconds: float) -> No
     # A command without a PIN would count towards the lock's wrong-code lockout.
     if node.attributes.get_lock_attribute(LockAttribute.REQUIRE_PIN_FOR_REMOTE_OPERATION):
         raise DeviceError("refused")
-    if remaining_seconds < RETRANSMISSION_SECONDS + MIN_TIMED_REQUEST_TIMEOUT_SECONDS:
+    if _compute_kill_delay(remaining_seconds) < MIN_RESPONSE_SECONDS:
         raise DeviceError("request_expired")
 
 
-async def _invoke_timed_command(node: LockNode, command_name: str, remaining_seconds: float) -> None:
+async def _invoke_timed_command(
+    node: LockNode, command_name: str, remaining_seconds: float, schedule_kill: KillScheduler
+) -> None:
+    """Only a definite outcome cancels the kill. The command survives a cancellation or a closed socket."""
     _require_deliverable_command(node, remaining_seconds)
-    timeout_ms = int((remaining_seconds - RETRANSMISSION_SECONDS) * 1000)
-    await node.invoke_command(Cluster.DOOR_LOCK, command_name, {}, timeout_ms)
+    kill_timer = schedule_kill(_compute_kill_delay(remaining_seconds))
+    try:
+        await node.invoke_command(Cluster.DOOR_LOCK, command_name, {}, TIMED_REQUEST_TIMEOUT_SECONDS * 1000)
+    except DeviceError:
+        kill_timer.cancel()
+        raise
+    kill_timer.cancel()
+
+
+def _compute_kill_delay(remaining_seconds: float) -> float:
+    return remaining_seconds - TIMED_REQUEST_TIMEOUT_SECONDS - KILL_MARGIN_SECONDS
 
 
 def _is_event_expected(unlock: SentUnlock) -> bool:

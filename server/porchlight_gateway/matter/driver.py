@@ -47,9 +47,10 @@ class MatterSession:
 
 
 class MatterDriver:
-    def __init__(self, socket_path: Path, store: NodeStore) -> None:
+    def __init__(self, socket_path: Path, store: NodeStore, schedule_kill: bolt.KillScheduler) -> None:
         self._socket_path = socket_path
         self._store = store
+        self._schedule_kill = schedule_kill
         self._session: MatterSession | None = None
 
     async def run(self, listener: DriverListener) -> None:
@@ -76,11 +77,12 @@ class MatterDriver:
         return await self._require_node(hardware_id).probe_state()
 
     async def unlock_bolt(self, hardware_id: str, command_id: UUID, remaining_seconds: float) -> None:
-        await bolt.send_unlock(self._require_lock(hardware_id).node, command_id, remaining_seconds)
+        node = self._require_lock(hardware_id).node
+        await bolt.send_unlock(node, command_id, remaining_seconds, self._schedule_kill)
 
     async def lock_bolt(self, hardware_id: str, remaining_seconds: float) -> None:
         node = self._require_lock(hardware_id).node
-        await bolt.send_lock(node, remaining_seconds)
+        await bolt.send_lock(node, remaining_seconds, self._schedule_kill)
         await _report_resulting_state(node)
 
     async def set_power(self, hardware_id: str, power: bool) -> None:

@@ -1,4 +1,5 @@
 import asyncio
+import threading
 from contextlib import closing
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -47,9 +48,19 @@ def listener():
 
 
 @pytest.fixture
-async def start_driver(server, listener, state_directory):
+def kill_timers():
+    """The kills of Matter Server that the driver has scheduled. No timer is started."""
+    return []
+
+
+@pytest.fixture
+async def start_driver(server, listener, state_directory, kill_timers):
     """Each call stops the previous driver and starts one on the same state, like a gateway restart."""
     tasks = []
+
+    def schedule_kill(delay_seconds):
+        kill_timers.append(threading.Timer(delay_seconds, pytest.fail))
+        return kill_timers[-1]
 
     async def stop_drivers():
         for task in tasks:
@@ -59,7 +70,7 @@ async def start_driver(server, listener, state_directory):
     async def start_driver():
         await stop_drivers()
         cleanup_count = len(server.list_arguments("get_all_credentials"))
-        driver = MatterDriver(state_directory / "socket", store)
+        driver = MatterDriver(state_directory / "socket", store, schedule_kill)
         tasks.append(asyncio.create_task(driver.run(listener)))
         await wait_for_condition(lambda: len(server.list_arguments("get_all_credentials")) > cleanup_count)
         return driver

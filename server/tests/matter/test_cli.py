@@ -1,7 +1,6 @@
 import fcntl
 import json
 import os
-import stat
 
 import pytest
 from click.testing import CliRunner
@@ -82,25 +81,9 @@ def test_state_directory_that_is_a_file_is_refused(monkeypatch, state_directory)
     assert "is not a writable directory" in CliRunner().invoke(cli, ["run"]).output
 
 
-def test_matter_server_starts_with_the_safe_settings(monkeypatch, state_directory):
-    calls = []
-    monkeypatch.setattr(os, "execvpe", lambda *arguments: calls.append(arguments))
-    monkeypatch.setenv("MATTER_NETWORK_TIMING_DEFAULTCONNECTIONTIMEOUT", "90s")
-
-    CliRunner().invoke(cli, ["matter-server", "--bluetooth-adapter", "0"])
-
-    ((_, arguments, environment),) = calls
-    private_directory = state_directory / "matter-server"
-    assert f"--listen-address={private_directory}/socket" in arguments
-    assert stat.S_IMODE(private_directory.stat().st_mode) == 0o700
-    assert arguments[-2:] == ["--bluetooth-adapter", "0"]
-    assert environment["MATTER_NETWORK_TIMING_DEFAULTCONNECTIONTIMEOUT"] == "3s"
-    assert "GATEWAY_TOKEN" not in environment
-
-
 def test_missing_matter_server_names_the_tested_version():
     package = json.loads((SERVER_DIRECTORY / "dev" / "matter" / "package.json").read_text())
 
-    result = CliRunner().invoke(cli, ["matter-server"])
+    result = CliRunner().invoke(cli, ["run"])
 
     assert f"npm install --global matter-server@{package['dependencies']['matter-server']}" in result.output

@@ -19,11 +19,15 @@ async def send_unlock(driver, command_id=COMMAND_ID, remaining_seconds=10):
     await driver.unlock_bolt(LOCK_ID, command_id, remaining_seconds)
 
 
+def list_kill_delays(kill_timers):
+    return [timer.interval for timer in kill_timers if not timer.finished.is_set()]
+
+
 async def read_command_ids(driver):
     return [record.command_id for record in await read_records(driver)]
 
 
-async def test_timed_request_leaves_time_for_retransmission(driver, server):
+async def test_bolt_command_is_a_timed_invoke(driver, server):
     await driver.lock_bolt(LOCK_ID, 9)
 
     assert server.list_arguments("lockDoor") == [
@@ -33,9 +37,38 @@ async def test_timed_request_leaves_time_for_retransmission(driver, server):
             "cluster_id": 257,
             "command_name": "lockDoor",
             "payload": {},
-            "timed_request_timeout_ms": 4000,
+            "timed_request_timeout_ms": 3000,
         }
     ]
+
+
+@pytest.mark.parametrize("command_name", ["lockDoor", "unlockDoor"])
+async def test_unanswered_command_is_killed_one_timed_request_before_its_deadline(
+    driver, server, kill_timers, command_name
+):
+    server.responses[command_name] = NO_RESPONSE
+    command = driver.lock_bolt(LOCK_ID, 10) if command_name == "lockDoor" else send_unlock(driver)
+
+    await cancel_after_request(server, command_name, command)
+
+    (arguments,) = server.list_arguments(command_name)
+    (kill_delay_seconds,) = list_kill_delays(kill_timers)
+    assert kill_delay_seconds + arguments["timed_request_timeout_ms"] / 1000 < 10
+
+
+async def test_answered_command_kills_nothing(driver, kill_timers):
+    await send_unlock(driver)
+
+    assert list_kill_delays(kill_timers) == []
+
+
+async def test_refused_command_kills_nothing(driver, server, kill_timers):
+    server.responses["unlockDoor"] = REFUSAL
+
+    with expect_device_error("refused"):
+        await send_unlock(driver)
+
+    assert list_kill_delays(kill_timers) == []
 
 
 async def test_event_of_our_unlock_carries_its_command_id(driver, server):
@@ -103,7 +136,7 @@ async def test_unlock_is_not_sent_to_an_unavailable_node(driver, server):
     assert server.list_arguments("unlockDoor") == []
 
 
-async def test_unlock_is_not_sent_without_time_for_retransmission(driver, server):
+async def test_unlock_is_not_sent_without_time_for_an_answer(driver, server):
     with expect_device_error("request_expired"):
         await send_unlock(driver, remaining_seconds=5.9)
 
@@ -169,7 +202,7 @@ async def test_transport_failure_is_an_unknown_outcome_and_is_not_retried(driver
     assert len(server.list_arguments("unlockDoor")) == 1
 
 
-async def test_disconnection_during_an_unlock_is_an_unknown_outcome(driver, server):
+async def test_disconnection_during_an_unlock_is_an_unknown_outcome(driver, server, kill_timers):
     server.responses["unlockDoor"] = NO_RESPONSE
     unlock_task = asyncio.create_task(send_unlock(driver))
     await wait_for_condition(lambda: server.list_arguments("unlockDoor"))
@@ -178,6 +211,7 @@ async def test_disconnection_during_an_unlock_is_an_unknown_outcome(driver, serv
 
     with pytest.raises(TimeoutError):
         await unlock_task
+    assert len(list_kill_delays(kill_timers)) == 1
 
 
 @pytest.mark.parametrize(("power", "command_name"), [(True, "on"), (False, "off")])

@@ -96,6 +96,7 @@ def virtual_devices(api, deployment, running_devices):
     yield running_devices
     deployment.start_missing_processes()
     running_devices["lock"].call_operation("setReachable", True)
+    running_devices["lock"].call_operation("endDelay")
     for device in api.request_json("GET", f"/homes/{api.home_id}/devices")["items"]:
         api.request_json("DELETE", f"/devices/{device['id']}")
     for device in running_devices.values():

@@ -5,6 +5,9 @@ import json
 import os
 import select
 import subprocess
+from pathlib import Path
+
+import psutil
 
 from dev.settings import SERVER_DIRECTORY
 from tests.matter_integration.home_api import poll_until
@@ -15,21 +18,21 @@ COMMANDS = {
     "api": ["porchlight", "api"],
     "realtime": ["porchlight", "realtime"],
     "scheduler": ["porchlight", "scheduler"],
-    "matter-server": [
+    "gateway": [
         "porchlight-gateway",
-        "matter-server",
+        "run",
         f"--primary-interface={NETWORK_INTERFACE}",
         # Accept the virtual devices' test certificates, without an online look-up.
         "--enable-test-net-dcl",
         "--dcl-offline",
     ],
-    "gateway": ["porchlight-gateway", "run"],
 }
 
 
 class Deployment:
     def __init__(self, variables, log_directory):
         self.variables = variables
+        self.state_directory = Path(variables["GATEWAY_STATE_DIRECTORY"])
         self._log_directory = log_directory
         self._processes = {}
 
@@ -56,10 +59,12 @@ class Deployment:
             finally:
                 process.kill()
 
-    def get_process_id(self, name):
-        return self._processes[name].pid
+    def get_matter_server_process(self):
+        (process,) = psutil.Process(self._processes["gateway"].pid).children()
+        return process
 
     def read_log(self, name):
+        """The gateway's log includes the output of Matter Server."""
         return (self._log_directory / name).read_text(errors="replace")
 
 

@@ -1,7 +1,5 @@
 from pathlib import Path
 
-import psutil
-
 from dev.simulator.setup_codes import encode_qr_code
 
 
@@ -51,6 +49,4 @@ def test_removed_lock_is_bound_again_without_its_history(api, bind_device, lock,
 
 
 def test_matter_server_opens_no_tcp_port(api, deployment):
-    connections = psutil.Process(deployment.get_process_id("matter-server")).net_connections("tcp")
-
-    assert connections == []
+    assert deployment.get_matter_server_process().net_connections("tcp") == []

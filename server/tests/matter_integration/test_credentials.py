@@ -16,7 +16,7 @@ def test_password_is_added_used_and_revoked(lock, virtual_lock, owner, deploymen
     assert virtual_lock.attempt_unlock(PASSWORD) == "denied"
     assert lock.wait_for_events(2) == [("password", "success", "Alex"), ("password", "denied", None)]
     assert virtual_lock.call_operation("getUserCount") == 0
-    assert PASSWORD not in deployment.read_log("gateway") + deployment.read_log("matter-server")
+    assert PASSWORD not in deployment.read_log("gateway")
 
 
 def test_password_follows_its_holders_access(api, lock, virtual_lock, factory, home):

@@ -1,11 +1,12 @@
 import json
-from pathlib import Path
+from concurrent.futures import ThreadPoolExecutor
 
+import psutil
 import pytest
 from websockets.sync.client import unix_connect
 
-from porchlight_gateway.matter.bolt import MIN_TIMED_REQUEST_TIMEOUT_SECONDS, RETRANSMISSION_SECONDS
 from porchlight_gateway.matter.server_process import get_socket_path
+from tests.matter_integration.home_api import poll_until
 from tests.support.sockets import JsonSocket
 
 # Above the 15 s in which a send fails, and below the 90 s for which the default settings hold a command.
@@ -36,7 +37,7 @@ class MatterServerClient(JsonSocket):
 
 @pytest.fixture
 def matter_client(deployment, lock):
-    socket_path = get_socket_path(Path(deployment.variables["GATEWAY_STATE_DIRECTORY"]))
+    socket_path = get_socket_path(deployment.state_directory)
     with unix_connect(str(socket_path), "ws://localhost/ws", max_size=None) as connection:
         client = MatterServerClient(connection)
         client.receive_response()
@@ -57,16 +58,45 @@ def test_unlock_of_an_unreachable_lock_never_opens_it(lock, virtual_lock):
     assert lock.wait_for_events(2) == [("remote", "denied", "Alex")] * 2
 
 
-def test_matter_server_stops_retransmitting_before_the_deadline(matter_client, lock, virtual_lock):
-    virtual_lock.call_operation("setReachable", False)
+@pytest.mark.parametrize("message_name", ["timedRequest", "statusResponse", "invokeRequest"])
+def test_message_delayed_past_the_deadline_never_opens_the_lock(lock, virtual_lock, message_name):
+    virtual_lock.call_operation("startDelay", message_name)
 
-    matter_client.send_unlock()
-    with pytest.raises(TimeoutError):
-        matter_client.receive_response(RETRANSMISSION_SECONDS + MIN_TIMED_REQUEST_TIMEOUT_SECONDS)
-    virtual_lock.call_operation("setReachable", True)
+    assert lock.send_command("unlock").status_code == 504
+    virtual_lock.call_operation("endDelay")
+    # The driver sends this only after the unlock's exchange has ended.
+    poll_until(lambda: lock.send_command("lock").is_success)
 
-    assert "error_code" in matter_client.receive_response()
     assert virtual_lock.call_operation("getUnlockCommandCount") == 0
+    assert lock.wait_for_events(1) == [("remote", "unconfirmed", "Alex")]
+
+
+def test_gateway_crash_ends_a_delayed_unlock(deployment, lock, virtual_lock):
+    matter_server = deployment.get_matter_server_process()
+    virtual_lock.call_operation("startDelay", "timedRequest")
+
+    with ThreadPoolExecutor() as executor:
+        executor.submit(lock.send_command, "unlock")
+        poll_until(lambda: virtual_lock.call_operation("getDelayedDatagramCount"))
+        deployment.kill_process("gateway")
+    virtual_lock.call_operation("endDelay")
+
+    assert not matter_server.is_running() or matter_server.status() == psutil.STATUS_ZOMBIE
+    deployment.start_process("gateway")
+    poll_until(lambda: lock.send_command("lock").is_success)
+    assert virtual_lock.call_operation("getUnlockCommandCount") == 0
+
+
+def test_retransmitted_unlock_opens_the_lock_once(lock, virtual_lock):
+    virtual_lock.call_operation("startDelay", "timedRequest")
+
+    with ThreadPoolExecutor() as executor:
+        response = executor.submit(lock.send_command, "unlock")
+        poll_until(lambda: virtual_lock.call_operation("getDelayedDatagramCount") >= 3)
+        virtual_lock.call_operation("endDelay")
+
+    assert response.result().is_success
+    assert virtual_lock.call_operation("getUnlockCommandCount") == 1
 
 
 def test_matter_server_holds_no_command_for_an_unreachable_lock(matter_client, lock, virtual_lock):

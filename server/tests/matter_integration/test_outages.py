@@ -8,12 +8,15 @@ def test_events_during_a_process_outage_are_logged_once_each(
     lock.add_password("246810", owner)
     virtual_lock.call_operation("unlockManually")
     lock.wait_for_events(1)
-    deployment.kill_process(process_name)
+    if process_name == "gateway":
+        deployment.kill_process("gateway")
+    else:
+        deployment.get_matter_server_process().kill()
     lock.wait_for_online(False)
 
     for password in ("246810", "246810", "000000"):
         virtual_lock.attempt_unlock(password)
-    deployment.start_process(process_name)
+    deployment.start_missing_processes()
     lock.wait_for_events(4)
     virtual_lock.call_operation("unlockManually")
 
