@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from typing import Protocol
+from typing import Literal, Protocol
 from uuid import UUID
 
 from porchlight_gateway.protocol.base import DeviceType, MethodKind
@@ -10,6 +10,10 @@ from porchlight_gateway.protocol.bindings import CommissioningStage
 from porchlight_gateway.protocol.commands import CommissionAction, DeviceErrorCode
 from porchlight_gateway.protocol.events import LogRecord
 from porchlight_gateway.protocol.state import DeviceState
+
+# `own`: a command of this gateway created the credential. `foreign`: no addition of ours can have created it.
+# `unknown`: it was enrolled at the lock, which does not say whether that was for `enroll_credential`.
+CredentialOrigin = Literal["own", "foreign", "unknown"]
 
 
 class DeviceError(Exception):
@@ -37,6 +41,17 @@ class CommissionedDevice:
     event_cursor: str | None
 
 
+@dataclass(frozen=True)
+class StoredCredential:
+    kind: MethodKind
+    is_enabled: bool
+    origin: CredentialOrigin
+
+
+# The credentials of one lock, by slot.
+Inventory = dict[int, StoredCredential]
+
+
 class DriverListener(Protocol):
     """Callbacks that a driver invokes on the gateway's event loop."""
 
@@ -47,7 +62,7 @@ class DriverListener(Protocol):
         """`read_events` may return new records."""
 
     def handle_credentials_change(self, hardware_id: str) -> None:
-        """A credential was added or removed at the lock, or by another controller."""
+        """A credential was added, removed, enabled or disabled at the lock, or by another controller."""
 
 
 class DeviceDriver(Protocol):
@@ -88,7 +103,7 @@ class DeviceDriver(Protocol):
     async def remove_device(self, hardware_id: str) -> None:
         """Unpair the device, so that it can be commissioned again."""
 
-    async def list_credentials(self, hardware_id: str) -> dict[int, MethodKind]:
+    async def list_credentials(self, hardware_id: str) -> Inventory:
         """Return every occupied slot, from 1 to the capacity, including those of other controllers.
 
         A credential keeps its slot, and one that replaces it at the lock must get a different slot.

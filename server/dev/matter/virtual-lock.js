@@ -105,12 +105,16 @@ export function createLockOperations(endpoint) {
   return {
     getUnlockCommandCount: () => unlockCommandCount,
     getUserCount: () => endpoint.state.doorLock.users.length,
+    isUserDisabled: bindToLock(
+      (lock, userIndex) => lock.auth.findUser(userIndex).userStatus === UserStatus.OccupiedDisabled,
+    ),
     isLocked: () => endpoint.state.doorLock.lockState === DoorLock.LockState.Locked,
     attemptUnlock: bindToLock(attemptUnlock),
     unlockManually: bindToLock((lock) => unlockBolt(lock, { operationSource: OperationSource.Manual })),
     unlockFromVendorApp: bindToLock((lock) => unlockBolt(lock, VENDOR_SOURCE)),
     addVendorCredential: bindToLock(addVendorCredential),
     clearUserFromVendorApp: bindToLock(clearUserFromVendorApp),
+    enableUserFromVendorApp: bindToLock(enableUserFromVendorApp),
     raiseJamAlarm: bindToLock((lock) => {
       lock.events.doorLockAlarm.emit({ alarmCode: DoorLock.AlarmCode.LockJammed }, lock.context);
     }),
@@ -181,6 +185,12 @@ function clearUserFromVendorApp(lock, userIndex) {
   }
   auth.removeUser(userIndex);
   emitUserChange(lock, DataOperationType.Clear, userIndex);
+}
+
+function enableUserFromVendorApp(lock, userIndex) {
+  const { auth } = lock;
+  auth.replaceUser(userIndex, { ...auth.findUser(userIndex), userStatus: UserStatus.OccupiedEnabled });
+  emitUserChange(lock, DataOperationType.Modify, userIndex);
 }
 
 function emitUserChange(lock, dataOperationType, userIndex, credentialFields) {

@@ -10,7 +10,7 @@ from pydantic import Field, computed_field
 
 from dev.simulator.setup_codes import encode_manual_code, encode_qr_code
 from porchlight.clock import get_current_time
-from porchlight_gateway.driver import EventPage
+from porchlight_gateway.driver import CredentialOrigin, EventPage, Inventory, StoredCredential
 from porchlight_gateway.protocol.base import Bolt, DeviceType, LockMode, MethodKind, ProtocolModel
 from porchlight_gateway.protocol.events import EventGap, EventMethod, LockDenialReason, LockEvent, LogRecord
 from porchlight_gateway.protocol.state import DeviceState, LockCapabilities
@@ -31,6 +31,8 @@ class Credential(ProtocolModel):
     kind: MethodKind
     password: str | None = None
     enabled: bool = True
+    # Created by a command of the gateway.
+    is_own: bool = False
 
 
 class ReceivedCommand(ProtocolModel):
@@ -99,6 +101,12 @@ class SimulatedDevice(ProtocolModel):
         self.credentials[slot] = credential
         return slot
 
+    def build_inventory(self) -> Inventory:
+        return {
+            slot: StoredCredential(credential.kind, credential.enabled, self._get_origin(credential))
+            for slot, credential in self.credentials.items()
+        }
+
     def attempt_unlock(
         self,
         method: EventMethod,
@@ -139,6 +147,11 @@ class SimulatedDevice(ProtocolModel):
             records[f"{self.log_id}:{number}"] = self.events[number - oldest_number]
         del self.events[:-EVENT_BUFFER_SIZE]
         return EventPage(records, str(self.event_count))
+
+    def _get_origin(self, credential: Credential) -> CredentialOrigin:
+        if credential.is_own:
+            return "own"
+        return "unknown" if credential.kind in self.capabilities.local_enrollment_kinds else "foreign"
 
     def _find_matching_slot(self, method: EventMethod, password: str | None, slot: int | None) -> int | None:
         for stored_slot, credential in self.credentials.items():

@@ -8,7 +8,7 @@ from uuid import UUID
 from dev.simulator.commissioning import commission_simulated_device
 from dev.simulator.device import Credential, SimulatedDevice
 from dev.simulator.registry import DeviceRegistry
-from porchlight_gateway.driver import CommissionedDevice, DeviceError, DriverListener, EventPage
+from porchlight_gateway.driver import CommissionedDevice, DeviceError, DriverListener, EventPage, Inventory
 from porchlight_gateway.protocol.base import MethodKind
 from porchlight_gateway.protocol.bindings import CommissioningStage
 from porchlight_gateway.protocol.commands import CommissionAction
@@ -69,9 +69,8 @@ class SimulatedDriver:
         async with self._execute_command(hardware_id, "remove") as device:
             device.commissioned = False
 
-    async def list_credentials(self, hardware_id: str) -> dict[int, MethodKind]:
-        credentials = self._get_reachable_device(hardware_id).credentials
-        return {slot: credential.kind for slot, credential in credentials.items()}
+    async def list_credentials(self, hardware_id: str) -> Inventory:
+        return self._get_reachable_device(hardware_id).build_inventory()
 
     async def add_password(self, hardware_id: str, slot: int, password: str, *, enabled: bool) -> None:
         async with self._execute_command(hardware_id, "add_password") as device:
@@ -79,7 +78,9 @@ class SimulatedDriver:
                 raise DeviceError("slot_occupied")
             if any(credential.password == password for credential in device.credentials.values()):
                 raise DeviceError("duplicate_credential")
-            device.credentials[slot] = Credential(kind="password", password=password, enabled=enabled)
+            device.credentials[slot] = Credential(
+                kind="password", password=password, enabled=enabled, is_own=True
+            )
 
     async def enroll_credential(
         self, hardware_id: str, slot: int, kind: MethodKind, report_progress: Callable[[int, int], None]
@@ -99,7 +100,7 @@ class SimulatedDriver:
             if is_local:
                 slot = device.add_local_credential(Credential(kind=kind))
             else:
-                device.credentials[slot] = Credential(kind=kind)
+                device.credentials[slot] = Credential(kind=kind, is_own=True)
         return slot
 
     async def set_credential_enabled(self, hardware_id: str, slot: int, *, enabled: bool) -> None:

@@ -22,6 +22,7 @@ from porchlight.unlock_methods.service import (
 from porchlight_gateway.protocol.credentials import CredentialsMessage, ReportedCredential
 
 EXTERNAL_METHOD_LABEL = "Added at the lock"
+DISABLED_EXTERNAL_METHOD_LABEL = "Added at the lock (turned off)"
 # A command that is in transit explains most differences, and its result arrives within this delay.
 CORRECTION_DELAY = timedelta(seconds=1)
 
@@ -45,7 +46,7 @@ def apply_credentials_report(session: Session, gateway_id: UUID, message: Creden
     memberships = load_holders(session, lock.home_id, methods)
     for method in methods:
         if credential := known_credentials[method.id]:
-            _record_presence(session, method, credential.slot)
+            _record_presence(session, method, credential)
             expected_window = compute_expected_window(method, memberships.get(method.holder_user_id))
             if _is_managed(method) and credential.window != expected_window:
                 _schedule_correction(method)
@@ -82,10 +83,16 @@ def _schedule_correction(method: UnlockMethod) -> None:
     method.next_sync_at = min(method.next_sync_at or correction_time, correction_time)
 
 
-def _record_presence(session: Session, method: UnlockMethod, slot: int) -> None:
-    if not method.is_on_lock or method.slot != slot:
+def _get_external_label(credential: ReportedCredential) -> str:
+    return DISABLED_EXTERNAL_METHOD_LABEL if credential.is_disabled else EXTERNAL_METHOD_LABEL
+
+
+def _record_presence(session: Session, method: UnlockMethod, credential: ReportedCredential) -> None:
+    label = _get_external_label(credential) if method.is_external else method.label
+    if not method.is_on_lock or (method.slot, method.label) != (credential.slot, label):
         method.is_on_lock = True
-        method.slot = slot
+        method.slot = credential.slot
+        method.label = label
         publish_method_change(session, method)
 
 
@@ -101,10 +108,15 @@ def _create_external_methods(
     session: Session, lock: Device, credentials: Iterable[ReportedCredential]
 ) -> None:
     statement = insert(UnlockMethod).values(
-        device_id=lock.id, label=EXTERNAL_METHOD_LABEL, status="active", is_external=True, is_confirmed=True
+        device_id=lock.id, status="active", is_external=True, is_confirmed=True
     )
     rows = [
-        {"id": credential.method_id, "kind": credential.kind, "slot": credential.slot}
+        {
+            "id": credential.method_id,
+            "kind": credential.kind,
+            "slot": credential.slot,
+            "label": _get_external_label(credential),
+        }
         for credential in credentials
     ]
     # A conflicting id belongs to another lock.

@@ -5,12 +5,13 @@ from collections.abc import Callable, Iterable
 from itertools import chain, count
 from uuid import UUID
 
+from porchlight_gateway.credentials.failed_additions import abandon_addition
 from porchlight_gateway.credentials.reconciler import CredentialReconciler
 from porchlight_gateway.credentials.window_clock import WindowClock
 from porchlight_gateway.driver import DeviceDriver, DeviceError
 from porchlight_gateway.event_collector import EventCollector
 from porchlight_gateway.protocol.commands import AddMethodAction, SetMethodStateAction
-from porchlight_gateway.protocol.credentials import AccessWindow, EnrollmentProgressMessage
+from porchlight_gateway.protocol.credentials import EnrollmentProgressMessage
 from porchlight_gateway.protocol.messages import GatewayMessage
 from porchlight_gateway.storage.binding_table import Binding
 from porchlight_gateway.storage.slot_table import SlotTable
@@ -51,7 +52,7 @@ class CredentialEditor:
             if not self._slots.has_inventory(binding.device_id):
                 await self._reconciler.reconcile_lock(binding)
             self._slots.claim_slot(binding.device_id, action.confirmed_slot, action.kind, method_id)
-        self._store_state(method_id, action.window)
+        self._store_state(action)
         if action.window is None:
             await self._cancel_additions(binding.device_id, [method_id])
         entry = self._slots.find_entry(method_id)
@@ -64,7 +65,7 @@ class CredentialEditor:
     async def remove_all_methods(self, binding: Binding) -> None:
         """Clear our credentials from a removed lock, including those still being added."""
         await self._cancel_additions(binding.device_id, self._reconciler.running_additions[binding.device_id])
-        if self._slots.get_method_ids(binding.device_id):
+        if any(not entry.is_external for entry in self._slots.list_entries(binding.device_id)):
             await self._reconciler.reconcile_lock(binding)
 
     async def _run_addition(self, binding: Binding, action: AddMethodAction) -> int:
@@ -75,7 +76,7 @@ class CredentialEditor:
         try:
             slot = await self._write_credential(binding.hardware_id, reserved_slot, action)
         except DeviceError:
-            self._slots.begin_removal(action.method_id, slot=None)
+            abandon_addition(self._slots, action.method_id, self._clock.get_time())
             raise
         async with self._reconciler.mutexes[binding.device_id]:
             if slot != reserved_slot:
@@ -85,7 +86,7 @@ class CredentialEditor:
             await self._reconciler.reconcile_lock(binding)
             self._require_synchronized(action.method_id, is_present=True)
         except BaseException:
-            self._store_state(action.method_id, window=None)
+            self._slots.mark_unconfirmed(action.method_id)
             raise
         return slot
 
@@ -115,13 +116,15 @@ class CredentialEditor:
 
         return await self._driver.enroll_credential(hardware_id, slot, action.kind, report_progress)
 
-    def _store_state(self, method_id: UUID, window: AccessWindow | None) -> None:
-        if window is not None:
+    def _store_state(self, action: SetMethodStateAction) -> None:
+        if action.window is not None:
             self._clock.save_reading()
-            self._slots.set_window(method_id, window)
-        # The reconciler removes a cancelled addition, after finding the slot that it filled.
-        elif (entry := self._slots.find_entry(method_id)) and entry.state != "adding":
-            self._slots.begin_removal(method_id, entry.slot)
+            self._slots.set_window(action.method_id, action.window)
+        elif action.confirmed_slot is None:
+            self._slots.mark_unconfirmed(action.method_id)
+        # The reconciler removes an interrupted addition, after finding the slot that it filled.
+        elif (entry := self._slots.find_entry(action.method_id)) and entry.state != "adding":
+            self._slots.begin_removal(action.method_id, entry.slot)
 
     def _require_synchronized(self, method_id: UUID, *, is_present: bool) -> None:
         has_entry = self._slots.find_entry(method_id) is not None

@@ -7,19 +7,22 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
+from porchlight_gateway.credentials.failed_additions import (
+    can_become_external,
+    resolve_interrupted_addition,
+    resolve_unconfirmed_credentials,
+)
 from porchlight_gateway.credentials.reporter import CredentialReporter
 from porchlight_gateway.credentials.window_clock import WindowClock
-from porchlight_gateway.driver import DeviceDriver, DeviceError
+from porchlight_gateway.driver import DeviceDriver, DeviceError, Inventory
 from porchlight_gateway.event_collector import EventCollector
 from porchlight_gateway.protocol.base import MethodKind
 from porchlight_gateway.storage.binding_table import Binding
-from porchlight_gateway.storage.slot_table import SlotEntry, SlotTable
+from porchlight_gateway.storage.slot_table import SlotTable
 
 LIST_TIMEOUT_SECONDS = 60
 CHANGE_TIMEOUT_SECONDS = 20
 EARLY_COLLECTION_TIMEOUT_SECONDS = 5
-
-Inventory = dict[int, MethodKind]
 
 logger = logging.getLogger(__name__)
 
@@ -54,36 +57,37 @@ class CredentialReconciler:
             entries = [
                 entry for entry in self._slots.list_entries(device_id) if entry.method_id not in running_ids
             ]
+            read_time = self._clock.get_time()
             async with asyncio.timeout(LIST_TIMEOUT_SECONDS):
                 inventory = dict(await self._driver.list_credentials(binding.hardware_id))
             for entry in entries:
                 if entry.state == "adding":
-                    self._slots.begin_removal(
-                        entry.method_id, self._find_added_slot(device_id, entry, inventory)
-                    )
+                    resolve_interrupted_addition(self._slots, device_id, entry, inventory, read_time)
                 elif entry.state == "present" and binding.is_removed:
                     self._slots.begin_removal(entry.method_id, entry.slot)
+            # A new credential of such a kind may be the result of the running enrollment.
+            enrolling_kinds = {
+                entry.kind for entry in self._slots.list_entries(device_id) if entry.is_enrolling
+            }
+            resolve_unconfirmed_credentials(self._slots, device_id, inventory, enrolling_kinds, read_time)
+            self._record_enabled_states(device_id, inventory)
             await self._clear_credentials(binding, inventory)
-            await self._apply_windows(binding, inventory)
-            await self._update_table(binding, inventory)
+            await self._apply_enabled_states(binding, inventory)
+            await self._update_table(binding, inventory, enrolling_kinds)
             self._reporter.report_changes(device_id)
 
-    def _find_added_slot(self, device_id: UUID, entry: SlotEntry, inventory: Inventory) -> int | None:
-        """Return the slot that an interrupted addition filled, if it filled one."""
-        if entry.slot is None or _is_on_lock(entry, inventory):
-            return entry.slot
-        known_slots = {other.slot for other in self._slots.list_entries(device_id)}
-        new_slots = [
-            slot for slot, kind in inventory.items() if kind == entry.kind and slot not in known_slots
-        ]
-        # Only an enrollment lets the lock choose the slot.
-        return new_slots[0] if entry.kind != "password" and len(new_slots) == 1 else None
+    def _record_enabled_states(self, device_id: UUID, inventory: Inventory) -> None:
+        """Another app can enable or disable any credential."""
+        for entry in self._slots.list_entries(device_id):
+            credential = entry.find_credential(inventory)
+            if credential and entry.state != "adding" and credential.is_enabled != entry.is_enabled:
+                self._slots.set_enabled(entry.method_id, is_enabled=credential.is_enabled)
 
     async def _clear_credentials(self, binding: Binding, inventory: Inventory) -> None:
         slots = [
             entry.slot
             for entry in self._slots.list_entries(binding.device_id)
-            if entry.slot and entry.state == "removing" and _is_on_lock(entry, inventory)
+            if entry.slot and entry.state == "removing" and entry.find_credential(inventory)
         ]
         if not slots:
             return
@@ -95,46 +99,47 @@ class CredentialReconciler:
                 await self._driver.clear_credential(binding.hardware_id, slot)
                 del inventory[slot]
 
-    async def _apply_windows(self, binding: Binding, inventory: Inventory) -> None:
+    async def _apply_enabled_states(self, binding: Binding, inventory: Inventory) -> None:
         for method_id, device_id in self._slots.find_unsynchronized_methods(self._clock.get_time()).items():
             # A command may have changed the entry while the lock handled the previous one.
             entry = self._slots.find_entry(method_id) if device_id == binding.device_id else None
-            if not (entry and entry.slot and entry.state == "present" and _is_on_lock(entry, inventory)):
+            if not (entry and entry.slot and entry.find_credential(inventory)):
                 continue
-            is_enabled = entry.window.contains_time(self._clock.get_time())
+            is_enabled = entry.state == "present" and entry.window.contains_time(self._clock.get_time())
+            if entry.state not in ("present", "unconfirmed") or is_enabled == entry.is_enabled:
+                continue
             self._clock.save_reading()
             self._slots.set_enabled(method_id, is_enabled=None)
             async with _tolerate_failure(binding, f"Updating slot {entry.slot}", CHANGE_TIMEOUT_SECONDS):
                 await self._driver.set_credential_enabled(binding.hardware_id, entry.slot, enabled=is_enabled)
                 self._slots.set_enabled(method_id, is_enabled=is_enabled)
 
-    async def _update_table(self, binding: Binding, inventory: Inventory) -> None:
+    async def _update_table(
+        self, binding: Binding, inventory: Inventory, enrolling_kinds: set[MethodKind | None]
+    ) -> None:
         """Delete the entries that left the lock and add its unknown credentials, after collecting events."""
         device_id = binding.device_id
         entries = self._slots.list_entries(device_id)
         absent_entries = [
-            entry for entry in entries if entry.state != "adding" and not _is_on_lock(entry, inventory)
+            entry
+            for entry in entries
+            if entry.state not in ("adding", "abandoned") and not entry.find_credential(inventory)
         ]
+        disabled_entries = [entry for entry in entries if can_become_external(entry, inventory)]
         known_credentials = {(entry.slot, entry.kind) for entry in entries}
-        # A new credential of such a kind may be the result of the running enrollment.
-        enrolling_kinds = {entry.kind for entry in entries if entry.state == "adding" and entry.slot} - {
-            "password"
-        }
         new_credentials = {
-            slot: kind
-            for slot, kind in inventory.items()
-            if (slot, kind) not in known_credentials and kind not in enrolling_kinds
+            slot: credential
+            for slot, credential in inventory.items()
+            if (slot, credential.kind) not in known_credentials and credential.kind not in enrolling_kinds
         }
-        if absent_entries or new_credentials:
+        if absent_entries or disabled_entries or new_credentials:
             await self._collector.collect_events(device_id)
         for entry in absent_entries:
             self._slots.delete_entry(entry.method_id)
+        for entry in disabled_entries:
+            self._slots.mark_external(entry.method_id)
         if not binding.is_removed and (new_credentials or not self._slots.has_inventory(device_id)):
             self._slots.record_inventory(device_id, new_credentials)
-
-
-def _is_on_lock(entry: SlotEntry, inventory: Inventory) -> bool:
-    return entry.slot in inventory and entry.kind in (None, inventory[entry.slot])
 
 
 @asynccontextmanager

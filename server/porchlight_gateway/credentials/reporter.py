@@ -25,8 +25,9 @@ class CredentialReporter:
                 method_id=entry.method_id,
                 slot=entry.slot,
                 kind=entry.kind,
-                window=None if entry.state == "removing" else entry.window,
+                window=None if entry.state in ("removing", "unconfirmed") else entry.window,
                 is_preexisting=entry.state == "preexisting",
+                is_disabled=entry.is_external and entry.is_enabled is False,
             )
             for entry in self._slots.list_entries(device_id)
             if entry.slot and entry.kind and entry.state != "adding"

@@ -6,7 +6,7 @@ import time
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
-from porchlight_gateway.driver import DeviceError
+from porchlight_gateway.driver import DeviceError, Inventory
 from porchlight_gateway.matter import user_commands
 from porchlight_gateway.matter.clusters import (
     CredentialType,
@@ -32,12 +32,12 @@ class CredentialManager:
         self._mutex = asyncio.Lock()
         self._next_scan_time = time.monotonic()
 
-    async def list_credentials(self) -> dict[int, MethodKind]:
+    async def list_credentials(self) -> Inventory:
         async with self._synchronize_slot_map():
             self._slot_map.assign_free_slots(self._node.attributes.build_capabilities().method_capacity)
             # After the assignment, so that a slot is listed as free before another credential gets it.
             self._slot_map.discard_removed_entries(self._node.uncollected_event_number)
-            return {entry.slot: entry.kind for entry in self._slot_map.list_current_entries() if entry.slot}
+            return self._slot_map.build_inventory()
 
     async def verify_slots(self) -> None:
         """Scan the users if events are missing. Without a scan, the events after them have no slot."""
@@ -59,6 +59,7 @@ class CredentialManager:
             entry = SlotEntry(
                 credential=credential,
                 creator_fabric_index=node.fabric_index,
+                is_enabled=enabled,
                 slot=slot,
                 start_event_number=node.record.next_event_number,
             )
@@ -82,10 +83,7 @@ class CredentialManager:
             initial_entries = self._slot_map.list_current_entries()
         logger.info("Waiting for a %s to be enrolled at node %d", kind, node.node_id)
         while True:
-            with suppress(TimeoutError):
-                async with asyncio.timeout(ENROLLMENT_POLL_INTERVAL_SECONDS):
-                    await node.user_scan_requested.wait()
-            node.user_scan_requested.set()
+            await self._wait_for_next_scan()
             async with self._synchronize_slot_map():
                 for entry in self._slot_map.list_current_entries():
                     if entry.kind == kind and entry not in initial_entries:
@@ -98,6 +96,7 @@ class CredentialManager:
             if holder is None:
                 raise DeviceError("refused")
             await user_commands.set_user_enabled(self._node, holder, enabled=enabled)
+            self._slot_map.set_user_enabled(holder.user_index, is_enabled=enabled)
 
     async def clear_credential(self, slot: int) -> None:
         node = self._node
@@ -148,6 +147,7 @@ class CredentialManager:
             raise DeviceError("refused")
         user = await user_commands.get_user(self._node, entry.user_index)
         if entry.is_held_by(user):
+            entry.apply_user(user)
             return user
         entry.mark_removed(self._node.record.next_event_number)
         self._node.user_scan_requested.set()
@@ -164,10 +164,19 @@ class CredentialManager:
                 return credential
         raise DeviceError("refused")
 
+    async def _wait_for_next_scan(self) -> None:
+        """A cancellation requests a scan too, which finds what was enrolled since the last one."""
+        try:
+            with suppress(TimeoutError):
+                async with asyncio.timeout(ENROLLMENT_POLL_INTERVAL_SECONDS):
+                    await self._node.user_scan_requested.wait()
+        finally:
+            self._node.user_scan_requested.set()
+
     async def _accept_enrollment(self, entry: SlotEntry, slot: int) -> int:
         holder = await self._find_holder(entry)
         # An access window for this credential would also disable and enable the user's other ones.
-        if holder is None or holder.credentials != [entry.credential]:
+        if holder is None or entry.has_shared_user:
             raise DeviceError("refused")
         if entry.slot is None:
             self._require_free_slot(slot)

@@ -12,7 +12,7 @@ from pydantic import JsonValue, ValidationError
 from websockets.asyncio.client import unix_connect
 from websockets.exceptions import WebSocketException
 
-from porchlight_gateway.driver import CommissionedDevice, DeviceError, DriverListener, EventPage
+from porchlight_gateway.driver import CommissionedDevice, DeviceError, DriverListener, EventPage, Inventory
 from porchlight_gateway.matter import bolt
 from porchlight_gateway.matter.clusters import Cluster
 from porchlight_gateway.matter.commissioning import NodeCommissioner
@@ -106,10 +106,9 @@ class MatterDriver:
             session.fabric.unregister_node(node)
             await session.commissioner.remove_node(node)
 
-    async def list_credentials(self, hardware_id: str) -> dict[int, MethodKind]:
-        if not self._list_method_kinds(hardware_id):
-            return {}
-        return await self._require_lock(hardware_id).credentials.list_credentials()
+    async def list_credentials(self, hardware_id: str) -> Inventory:
+        lock = self._require_lock(hardware_id)
+        return await lock.credentials.list_credentials() if self._list_method_kinds(hardware_id) else {}
 
     async def add_password(self, hardware_id: str, slot: int, password: str, *, enabled: bool) -> None:
         self._require_method_kind(hardware_id, "password")

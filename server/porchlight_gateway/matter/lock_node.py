@@ -100,7 +100,7 @@ class LockNode(MatterNode):
         self.record.next_event_number = events[-1].event_number + 1
         self.save_record()
         self.report_state()
-        if missing_number is not None or any(self._is_foreign_change(event) for event in lock_events):
+        if missing_number is not None or any(self._requires_user_scan(event) for event in lock_events):
             self.user_scan_requested.set()
             if self.is_registered:
                 self._context.listener.handle_credentials_change(self.record.hardware_id)
@@ -114,6 +114,12 @@ class LockNode(MatterNode):
             self.record.slot_map.apply_foreign_change(event)
         if sent_unlock := self.find_sent_unlock(event):
             sent_unlock.is_resolved = True
+
+    def _requires_user_scan(self, event: NodeEvent) -> bool:
+        """An operation by a disabled credential reveals a change that the lock did not report."""
+        if event.event_id == LockEventId.OPERATION:
+            return self.record.slot_map.matches_disabled_entry(event)
+        return self._is_foreign_change(event)
 
     def _is_foreign_change(self, event: NodeEvent) -> bool:
         return event.event_id == LockEventId.USER_CHANGE and not self._is_own_event(event)

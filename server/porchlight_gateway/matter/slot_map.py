@@ -6,7 +6,14 @@ clear ours and reuse its index, and the gateway would then attribute or clear a 
 
 from pydantic import BaseModel, Field
 
-from porchlight_gateway.matter.clusters import WILDCARD_INDEX, CredentialType, DataOperation, LockDataType
+from porchlight_gateway.driver import CredentialOrigin, Inventory, StoredCredential
+from porchlight_gateway.matter.clusters import (
+    WILDCARD_INDEX,
+    CredentialType,
+    DataOperation,
+    LockDataType,
+    UserStatus,
+)
 from porchlight_gateway.matter.messages import Credential, LockEventData, LockUser, NodeEvent
 from porchlight_gateway.protocol.base import MethodKind
 
@@ -32,6 +39,9 @@ class SlotEntry(BaseModel):
     user_index: int | None = None
     # Set if the driver created the user.
     creator_fabric_index: int | None = None
+    # The status of its user, and whether that user has other credentials.
+    is_enabled: bool = True
+    has_shared_user: bool = False
     slot: int | None = None
     start_event_number: int
     end_event_number: int | None = None
@@ -39,6 +49,17 @@ class SlotEntry(BaseModel):
     @property
     def kind(self) -> MethodKind:
         return METHOD_KINDS[self.credential.credential_type]
+
+    @property
+    def origin(self) -> CredentialOrigin:
+        if self.creator_fabric_index is not None:
+            return "own"
+        return "foreign" if self.kind == "password" or self.has_shared_user else "unknown"
+
+    def apply_user(self, user: LockUser) -> None:
+        self.user_index = user.user_index
+        self.is_enabled = user.user_status != UserStatus.DISABLED
+        self.has_shared_user = user.credentials != [self.credential]
 
     def is_held_by(self, user: LockUser) -> bool:
         return (
@@ -81,6 +102,21 @@ class SlotMap(BaseModel):
     def find_current_entry(self, slot: int) -> SlotEntry | None:
         return next((entry for entry in self.list_current_entries() if entry.slot == slot), None)
 
+    def build_inventory(self) -> Inventory:
+        return {
+            entry.slot: StoredCredential(entry.kind, entry.is_enabled, entry.origin)
+            for entry in self.list_current_entries()
+            if entry.slot
+        }
+
+    def set_user_enabled(self, user_index: int, *, is_enabled: bool) -> None:
+        for entry in self.list_current_entries():
+            if entry.user_index == user_index:
+                entry.is_enabled = is_enabled
+
+    def matches_disabled_entry(self, event: NodeEvent) -> bool:
+        return any(not entry.is_enabled and entry.matches_operation(event) for entry in self.entries)
+
     def find_event_slot(self, event: NodeEvent, method: str) -> int | None:
         """Return the slot of the only credential that can have caused `event`."""
         if self.missing_event_number is not None and event.event_number > self.missing_event_number:
@@ -117,7 +153,7 @@ class SlotMap(BaseModel):
         for entry in self.list_current_entries():
             holder = holders.get(entry.credential)
             if holder is not None and entry.is_held_by(holder):
-                entry.user_index = holders.pop(entry.credential).user_index
+                entry.apply_user(holders.pop(entry.credential))
             else:
                 entry.mark_removed(next_event_number)
         if self.missing_event_number is not None:
@@ -125,11 +161,11 @@ class SlotMap(BaseModel):
                 if entry.end_event_number is not None:
                     entry.mark_removed(self.missing_event_number)
             self.missing_event_number = None
-        self.entries += [
-            SlotEntry(credential=credential, user_index=user.user_index, start_event_number=next_event_number)
-            for credential, user in holders.items()
-            if credential.credential_type in METHOD_KINDS
-        ]
+        for credential, user in holders.items():
+            if credential.credential_type in METHOD_KINDS:
+                entry = SlotEntry(credential=credential, start_event_number=next_event_number)
+                entry.apply_user(user)
+                self.entries.append(entry)
 
     def assign_free_slots(self, capacity: int) -> None:
         """Number from `capacity` downwards, away from the slots that the gateway takes next."""

@@ -6,12 +6,15 @@ from datetime import UTC, datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
+from porchlight_gateway.driver import Inventory, StoredCredential
 from porchlight_gateway.protocol.base import MethodKind
 from porchlight_gateway.protocol.credentials import AccessWindow
 
 # `adding` and `removing` are stored before the lock changes, so that a restart can finish the work.
 # `external` and `preexisting` credentials are not ours; the latter were found by the first read of the lock.
-SlotState = Literal["adding", "present", "removing", "external", "preexisting"]
+# An `unconfirmed` credential may be the result of a failed addition, and must stop working.
+# An `abandoned` entry has no slot. It records a failed enrollment, which can finish until its window ends.
+SlotState = Literal["adding", "present", "removing", "unconfirmed", "abandoned", "external", "preexisting"]
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,14 @@ class SlotEntry:
     def is_external(self) -> bool:
         return self.state in ("external", "preexisting")
 
+    @property
+    def is_enrolling(self) -> bool:
+        return self.state == "adding" and self.slot is not None and self.kind != "password"
+
+    def find_credential(self, inventory: Inventory) -> StoredCredential | None:
+        credential = inventory.get(self.slot) if self.slot else None
+        return credential if credential and self.kind in (None, credential.kind) else None
+
 
 class SlotTable:
     def __init__(self, connection: sqlite3.Connection) -> None:
@@ -43,16 +54,19 @@ class SlotTable:
 
     def get_method_ids(self, device_id: UUID) -> dict[int, UUID]:
         """Return the method id of each slot that holds a credential of ours."""
-        entries = self.list_entries(device_id)
-        return {entry.slot: entry.method_id for entry in entries if entry.slot and not entry.is_external}
+        return {
+            entry.slot: entry.method_id
+            for entry in self.list_entries(device_id)
+            if entry.slot and entry.state in ("present", "removing")
+        }
 
     def find_unsynchronized_methods(self, time: datetime) -> dict[UUID, UUID]:
         """Return the device id of each method whose confirmed state is not the one expected at `time`."""
         rows = self._connection.execute(
             """
             SELECT method_id, device_id FROM slots
-            WHERE state IN ('adding', 'removing') OR is_enabled IS NOT
-                (coalesce(access_start <= :time, 1) AND coalesce(:time < access_end, 1))
+            WHERE state IN ('adding', 'removing', 'unconfirmed') OR state IN ('present', 'abandoned')
+                AND is_enabled IS NOT (coalesce(access_start <= :time, 1) AND coalesce(:time < access_end, 1))
             """,
             {"time": _format_time(time)},
         )
@@ -113,17 +127,52 @@ class SlotTable:
             "UPDATE slots SET state = 'removing', slot = ? WHERE method_id = ?", (slot, str(method_id))
         )
 
+    def abandon_addition(self, method_id: UUID, enrollment_end: datetime) -> None:
+        """Remove an addition that filled no slot. An enrollment leaves an `abandoned` entry."""
+        entry = self.find_entry(method_id)
+        if entry and entry.is_enrolling:
+            self._write(
+                "INSERT INTO slots (method_id, device_id, kind, state, access_end)"
+                " SELECT ?, device_id, kind, 'abandoned', ? FROM slots WHERE method_id = ?",
+                (str(uuid4()), _format_time(enrollment_end), str(method_id)),
+            )
+        self.begin_removal(method_id, slot=None)
+
+    def mark_unconfirmed(self, method_id: UUID) -> None:
+        self._write(
+            "UPDATE slots SET state = 'unconfirmed' WHERE method_id = ? AND state = 'present'",
+            (str(method_id),),
+        )
+
+    def add_unconfirmed_entry(self, device_id: UUID, slot: int, kind: MethodKind) -> None:
+        self._write(
+            "INSERT INTO slots (method_id, device_id, slot, kind, state) VALUES (?, ?, ?, ?, 'unconfirmed')",
+            (str(uuid4()), str(device_id), slot, kind),
+        )
+
+    def mark_external(self, method_id: UUID) -> None:
+        """Give an `unconfirmed` entry a new method id, so that its failed method counts as removed."""
+        self._write(
+            "UPDATE slots SET method_id = ?, state = 'external', access_start = NULL, access_end = NULL"
+            " WHERE method_id = ? AND state = 'unconfirmed'",
+            (str(uuid4()), str(method_id)),
+        )
+
     def delete_entry(self, method_id: UUID) -> None:
         self._write("DELETE FROM slots WHERE method_id = ?", (str(method_id),))
 
-    def record_inventory(self, device_id: UUID, kinds_by_slot: dict[int, MethodKind]) -> None:
+    def record_inventory(self, device_id: UUID, inventory: Inventory) -> None:
         """Add an entry with a new method id for each unknown slot, and fill in unknown kinds."""
         state = "external" if self.has_inventory(device_id) else "preexisting"
         with self._connection:
             self._connection.executemany(
-                "INSERT INTO slots (device_id, slot, kind, method_id, state) VALUES (?, ?, ?, ?, ?)"
+                "INSERT INTO slots (device_id, slot, kind, is_enabled, method_id, state)"
+                " VALUES (?, ?, ?, ?, ?, ?)"
                 " ON CONFLICT (device_id, slot) DO UPDATE SET kind = excluded.kind WHERE kind IS NULL",
-                [(str(device_id), slot, kind, str(uuid4()), state) for slot, kind in kinds_by_slot.items()],
+                [
+                    (str(device_id), slot, credential.kind, credential.is_enabled, str(uuid4()), state)
+                    for slot, credential in inventory.items()
+                ],
             )
             self._connection.execute(
                 "UPDATE bindings SET has_inventory = 1 WHERE device_id = ?", (str(device_id),)

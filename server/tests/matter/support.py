@@ -45,5 +45,9 @@ async def read_records(driver, cursor=None):
     return list((await driver.read_events(LOCK_ID, cursor)).records.values())
 
 
+async def list_kinds(driver):
+    return {slot: credential.kind for slot, credential in (await driver.list_credentials(LOCK_ID)).items()}
+
+
 def expect_device_error(code):
     return pytest.raises(DeviceError, match=f"^{code}$")

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.matter.payloads import LOCK_ID, PIN, REFUSAL, create_credential
-from tests.matter.support import read_records
+from tests.matter.support import list_kinds, read_records
 
 pytestmark = pytest.mark.anyio
 
@@ -55,7 +55,7 @@ async def test_reused_indexes_end_the_attribution_at_the_change(start_driver, se
     server.lock.record_unlock(**KEYPAD_UNLOCK)
     driver = await start_driver()
 
-    assert await driver.list_credentials(LOCK_ID) == {10: "password"}
+    assert await list_kinds(driver) == {10: "password"}
     assert await read_slots(driver) == [SLOT, 10]
 
 

@@ -14,7 +14,7 @@ from tests.matter.payloads import (
     create_credential,
 )
 from tests.matter.scripted_server import NO_RESPONSE
-from tests.matter.support import cancel_after_request, expect_device_error
+from tests.matter.support import cancel_after_request, expect_device_error, list_kinds
 
 pytestmark = pytest.mark.anyio
 
@@ -38,7 +38,7 @@ async def test_password_is_sent_as_base64_with_a_new_user(driver, server, enable
         "userStatus": expected_status,
         "userType": None,
     }
-    assert await driver.list_credentials(LOCK_ID) == {4: "password"}
+    assert await list_kinds(driver) == {4: "password"}
 
 
 async def test_password_skips_an_index_that_was_taken_without_an_event(driver, server):
@@ -65,7 +65,7 @@ async def test_rejected_password_occupies_no_slot(driver, server, response, expe
     with expect_device_error(expected_code):
         await add_password(driver)
 
-    assert await driver.list_credentials(LOCK_ID) == {}
+    assert await list_kinds(driver) == {}
 
 
 async def test_occupied_slot_is_not_overwritten(driver, server):
@@ -84,7 +84,7 @@ async def test_lock_without_the_user_feature_takes_no_password(start_driver, ser
     with expect_device_error("unsupported"):
         await add_password(driver)
 
-    assert await driver.list_credentials(LOCK_ID) == {}
+    assert await list_kinds(driver) == {}
     assert server.list_arguments("setCredential") == []
 
 
@@ -94,7 +94,7 @@ async def test_password_whose_response_was_lost_is_found_after_a_restart(driver,
         await add_password(driver, slot=3)
     server.lock.store_credential(5, FIRST_PIN, OWN_FABRIC_INDEX)
 
-    assert await (await start_driver()).list_credentials(LOCK_ID) == {3: "password"}
+    assert await list_kinds(await start_driver()) == {3: "password"}
 
 
 async def test_clearing_waits_for_a_cancelled_addition(driver, server):
@@ -138,7 +138,7 @@ async def test_password_stays_listed_when_the_lock_refuses_to_clear_it(driver, s
     with expect_device_error("refused"):
         await driver.clear_credential(LOCK_ID, 1)
 
-    assert await driver.list_credentials(LOCK_ID) == {1: "password"}
+    assert await list_kinds(driver) == {1: "password"}
 
 
 async def test_each_vendor_credential_has_a_stable_slot(driver, start_driver, server):
@@ -149,7 +149,7 @@ async def test_each_vendor_credential_has_a_stable_slot(driver, start_driver, se
     server.lock.store_credential(1, create_credential(FINGERPRINT, 1))
 
     driver = await start_driver()
-    assert await driver.list_credentials(LOCK_ID) == {10: "password", 9: "card", 8: "fingerprint"}
+    assert await list_kinds(driver) == {10: "password", 9: "card", 8: "fingerprint"}
 
 
 async def test_slots_stay_within_the_capacity(driver, server):
@@ -185,7 +185,7 @@ async def test_vendor_credential_that_silently_replaced_ours_is_not_cleared(driv
     await driver.clear_credential(LOCK_ID, 1)
 
     assert server.lock.list_credentials() == [FIRST_PIN]
-    assert await driver.list_credentials(LOCK_ID) == {10: "password"}
+    assert await list_kinds(driver) == {10: "password"}
 
 
 async def test_vendor_user_that_silently_replaced_ours_is_not_disabled(driver, server):
@@ -231,4 +231,4 @@ async def test_unreported_change_is_found_after_the_scan_interval(driver, server
 
     server.lock.store_credential(1, FIRST_PIN)
 
-    assert await driver.list_credentials(LOCK_ID) == {10: "password"}
+    assert await list_kinds(driver) == {10: "password"}

@@ -4,7 +4,7 @@ import logging
 import pytest
 
 from tests.matter.payloads import FINGERPRINT, LOCK_ID, RFID, create_credential
-from tests.matter.support import expect_device_error, read_records, wait_for_condition
+from tests.matter.support import expect_device_error, list_kinds, read_records, wait_for_condition
 
 pytestmark = pytest.mark.anyio
 
@@ -54,7 +54,7 @@ async def test_enrollment_returns_the_slot_that_a_concurrent_listing_assigned(
     enrollment = await start_enrollment()
     server.lock.add_vendor_credential(2, NEW_FINGERPRINT)
 
-    assert await driver.list_credentials(LOCK_ID) == {10: "fingerprint", 9: "fingerprint"}
+    assert await list_kinds(driver) == {10: "fingerprint", 9: "fingerprint"}
     assert await enrollment == 9
 
 
@@ -66,3 +66,13 @@ async def test_credential_that_shares_its_user_is_refused_and_left_on_the_lock(s
     with expect_device_error("refused"):
         await enrollment
     assert NEW_FINGERPRINT in server.lock.list_credentials()
+
+
+async def test_unreported_credential_is_listed_after_a_cancellation(driver, server, start_enrollment):
+    enrollment = await start_enrollment()
+    server.lock.store_credential(2, NEW_FINGERPRINT)
+
+    enrollment.cancel()
+
+    await asyncio.wait([enrollment])
+    assert await list_kinds(driver) == {10: "fingerprint", 9: "fingerprint"}

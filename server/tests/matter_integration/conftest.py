@@ -7,9 +7,12 @@ from tempfile import TemporaryDirectory
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Sink
+from websockets.sync.client import unix_connect
 
 from dev.supervisor import find_free_ports
+from porchlight_gateway.matter.server_process import get_socket_path
 from tests.matter_integration.home_api import DeviceApi, HomeApi, poll_until
+from tests.matter_integration.matter_client import MatterServerClient
 from tests.matter_integration.processes import COMMANDS, NETWORK_INTERFACE, Deployment, VirtualDevice
 from tests.support.factories import Factory
 
@@ -78,6 +81,13 @@ def api(deployment, factory, owner, home, ports):
     for name, offset in log_offsets.items():
         print(f"{name}:\n{deployment.read_log(name)[offset:]}")  # noqa: T201
     assert "Traceback" not in deployment.read_log("gateway")[log_offsets["gateway"] :]
+
+
+@pytest.fixture
+def matter_client(api, deployment):
+    socket_path = get_socket_path(deployment.state_directory)
+    with unix_connect(str(socket_path), "ws://localhost/ws", max_size=None) as connection:
+        yield MatterServerClient(connection)
 
 
 @pytest.fixture(scope="session")

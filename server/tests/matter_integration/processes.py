@@ -5,6 +5,7 @@ import json
 import os
 import select
 import subprocess
+from contextlib import suppress
 from pathlib import Path
 
 import psutil
@@ -62,6 +63,14 @@ class Deployment:
     def get_matter_server_process(self):
         (process,) = psutil.Process(self._processes["gateway"].pid).children()
         return process
+
+    def read_state_files(self):
+        contents = {}
+        for path in filter(Path.is_file, self.state_directory.rglob("*")):
+            # Matter Server renames its temporary files.
+            with suppress(FileNotFoundError):
+                contents[str(path)] = path.read_bytes()
+        return contents
 
     def read_log(self, name):
         """The gateway's log includes the output of Matter Server."""

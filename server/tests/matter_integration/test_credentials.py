@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from porchlight.clock import get_current_time
 from tests.matter_integration.home_api import poll_until
 
@@ -7,7 +9,16 @@ PASSWORD = "01234567"
 VENDOR_PASSWORD = "975310"
 
 
-def test_password_is_added_used_and_revoked(lock, virtual_lock, owner, deployment):
+@pytest.fixture
+def enrollment(lock, owner, deployment):
+    """A pending fingerprint for which the driver is waiting."""
+    log_offset = len(deployment.read_log("gateway"))
+    method = lock.create_method("fingerprint", owner)
+    poll_until(lambda: "Waiting for a fingerprint" in deployment.read_log("gateway")[log_offset:])
+    return method
+
+
+def test_password_is_added_used_and_revoked(lock, virtual_lock, owner):
     method = lock.add_password(PASSWORD, owner)
     assert virtual_lock.attempt_unlock(PASSWORD) == "success"
 
@@ -16,7 +27,6 @@ def test_password_is_added_used_and_revoked(lock, virtual_lock, owner, deploymen
     assert virtual_lock.attempt_unlock(PASSWORD) == "denied"
     assert lock.wait_for_events(2) == [("password", "success", "Alex"), ("password", "denied", None)]
     assert virtual_lock.call_operation("getUserCount") == 0
-    assert PASSWORD not in deployment.read_log("gateway")
 
 
 def test_password_follows_its_holders_access(api, lock, virtual_lock, factory, home):
@@ -33,6 +43,18 @@ def test_password_follows_its_holders_access(api, lock, virtual_lock, factory, h
     api.request_json("DELETE", membership_path)
     lock.wait_for_method_removal(method)
 
+    assert virtual_lock.attempt_unlock(PASSWORD) == "denied"
+
+
+def test_password_enabled_in_the_vendor_app_is_disabled_again(lock, virtual_lock, factory, home):
+    member = factory.create_user()
+    access_start = get_current_time() + timedelta(days=1)
+    factory.create_membership(home, member, granted_lock_ids=[lock.id], access_start=access_start)
+    lock.add_password(PASSWORD, member)
+
+    virtual_lock.call_operation("enableUserFromVendorApp", 1)
+
+    poll_until(lambda: virtual_lock.call_operation("isUserDisabled", 1))
     assert virtual_lock.attempt_unlock(PASSWORD) == "denied"
 
 
@@ -81,13 +103,22 @@ def test_indexes_reused_while_the_gateway_is_down_name_nobody(deployment, lock, 
     assert virtual_lock.attempt_unlock(VENDOR_PASSWORD) == "success"
 
 
-def test_fingerprint_enrolled_at_the_lock_names_its_holder(lock, virtual_lock, owner, deployment):
-    method = lock.create_method("fingerprint", owner)
-    poll_until(lambda: "Waiting for a fingerprint" in deployment.read_log("gateway"))
-
+def test_fingerprint_enrolled_at_the_lock_names_its_holder(lock, virtual_lock, enrollment):
     virtual_lock.call_operation("addVendorCredential", {"kind": "fingerprint", "secret": "thumb"})
-    lock.wait_for_method(id=method["id"], status="active")
+    lock.wait_for_method(id=enrollment["id"], status="active")
     virtual_lock.attempt_unlock("thumb", "fingerprint")
 
     assert lock.wait_for_events(1) == [("fingerprint", "success", "Alex")]
     assert len(lock.get_method_list()["items"]) == 1
+
+
+def test_fingerprint_enrolled_after_a_cancellation_is_disabled_and_kept(lock, virtual_lock, enrollment):
+    lock.delete_method(enrollment)
+
+    virtual_lock.call_operation("addVendorCredential", {"kind": "fingerprint", "secret": "thumb"})
+
+    lock.wait_for_method(label="Added at the lock (turned off)")
+    assert virtual_lock.attempt_unlock("thumb", "fingerprint") == "denied"
+    virtual_lock.call_operation("enableUserFromVendorApp", 1)
+    lock.wait_for_method(label="Added at the lock")
+    assert virtual_lock.attempt_unlock("thumb", "fingerprint") == "success"

@@ -1,48 +1,22 @@
-import json
 from concurrent.futures import ThreadPoolExecutor
 
 import psutil
 import pytest
-from websockets.sync.client import unix_connect
 
-from porchlight_gateway.matter.server_process import get_socket_path
 from tests.matter_integration.home_api import poll_until
-from tests.support.sockets import JsonSocket
-
-# Above the 15 s in which a send fails, and below the 90 s for which the default settings hold a command.
-COMMAND_FAILURE_TIMEOUT_SECONDS = 45
 
 
-class MatterServerClient(JsonSocket):
-    """Sends an unlock without the driver's probe, as if the lock had failed just after it."""
-
-    def send_command(self, command, **arguments):
-        self.send_message({"message_id": "1", "command": command, "args": arguments})
-
-    def receive_response(self, timeout_seconds=COMMAND_FAILURE_TIMEOUT_SECONDS):
-        return json.loads(self.connection.recv(timeout_seconds))
-
-    def send_unlock(self):
-        self.send_command("get_nodes")
-        node_id = max(node["node_id"] for node in self.receive_response()["result"])
-        self.send_command(
-            "device_command",
-            node_id=node_id,
-            endpoint_id=3,
-            cluster_id=257,
-            command_name="unlockDoor",
-            payload={},
-        )
-
-
-@pytest.fixture
-def matter_client(deployment, lock):
-    socket_path = get_socket_path(deployment.state_directory)
-    with unix_connect(str(socket_path), "ws://localhost/ws", max_size=None) as connection:
-        client = MatterServerClient(connection)
-        client.receive_response()
-        assert lock.send_command("lock").is_success
-        yield client
+def send_unlock(matter_client):
+    """Send an unlock without the driver's probe, as if the lock had failed just after it."""
+    node_id = max(node["node_id"] for node in matter_client.send_command("get_nodes")["result"])
+    return matter_client.send_command(
+        "device_command",
+        node_id=node_id,
+        endpoint_id=3,
+        cluster_id=257,
+        command_name="unlockDoor",
+        payload={},
+    )
 
 
 def test_unlock_of_an_unreachable_lock_never_opens_it(lock, virtual_lock):
@@ -100,12 +74,12 @@ def test_retransmitted_unlock_opens_the_lock_once(lock, virtual_lock):
 
 
 def test_matter_server_holds_no_command_for_an_unreachable_lock(matter_client, lock, virtual_lock):
+    assert lock.send_command("lock").is_success
     virtual_lock.call_operation("setReachable", False)
 
     # The first failure closes the session. The default settings would hold the second command.
     for _ in range(2):
-        matter_client.send_unlock()
-        assert matter_client.receive_response()["error_code"] == 0
+        assert send_unlock(matter_client)["error_code"] == 0
     virtual_lock.restart_process()
     virtual_lock.attempt_unlock("000000")
 

@@ -1,13 +1,19 @@
 """Clients for one lock's methods and for its simulated door."""
 
+from datetime import timedelta
+
 from sqlalchemy import select
 
+from dev.simulator.device import LOCK_CAPABILITIES, Credential
 from dev.simulator.driver import REQUIRED_SCAN_COUNTS
+from porchlight.clock import get_current_time
 from porchlight.commands.models import Command
 from tests.support.waiting import wait_until
 
 PASSWORD = "012345"
 ALL_STATUSES = ["pending", "active", "failed", "deleted"]
+LOCAL_ENROLLMENT = LOCK_CAPABILITIES.model_copy(update={"local_enrollment_kinds": ["fingerprint"]})
+LATE_REPLY_DELAY_MS = 61_000
 
 
 class MethodClient:
@@ -66,6 +72,14 @@ class SimulatedDoor:
     def get_credentials(self):
         return dict(self._system.get_simulated_device(self.lock).credentials)
 
+    def add_vendor_credential(self, slot, kind="fingerprint", password=None):
+        credential = Credential(kind=kind, password=password)
+        self._system.set_credentials(self.lock, self.get_credentials() | {slot: credential})
+
+    def set_enabled_in_vendor_app(self, slot, *, is_enabled):
+        credential = self.get_credentials()[slot].model_copy(update={"enabled": is_enabled})
+        self._system.set_credentials(self.lock, self.get_credentials() | {slot: credential})
+
     def is_enrolling(self):
         return self._system.driver.is_enrolling(self.lock.hardware_id)
 
@@ -82,6 +96,10 @@ class SimulatedDoor:
 
     def wait_for_stored_window(self, *, end):
         wait_until(lambda: [entry.window.end for entry in self.list_slot_entries()] == [end])
+
+
+def pass_deadline(time_machine):
+    time_machine.move_to(get_current_time() + timedelta(seconds=61))
 
 
 def list_command_types(session):

@@ -98,3 +98,21 @@ def test_confirmed_password_outlives_the_confirmation_deadline(time_machine, doo
     methods.create_active_password(password="777777")
 
     assert door.enter_password() == "success"
+
+
+def test_password_enabled_by_another_app_is_disabled_again(live_system, door, method):
+    live_system.disconnect_gateway()
+
+    door.set_enabled_in_vendor_app(method["slot"], is_enabled=True)
+
+    door.wait_for_slot(method["slot"], is_enabled=False)
+    assert door.enter_password() == "denied"
+
+
+def test_password_disabled_by_another_app_is_enabled_again(door, methods):
+    method = methods.create_active_password()
+
+    door.set_enabled_in_vendor_app(method["slot"], is_enabled=False)
+
+    door.wait_for_slot(method["slot"], is_enabled=True)
+    assert door.enter_password() == "success"
