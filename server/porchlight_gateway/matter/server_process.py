@@ -25,7 +25,8 @@ DELIVERY_VARIABLES = {
     "MATTER_NETWORK_PROFILES_THREAD_ADDITIONALMRPDELAY": "0s",
     "MATTER_NETWORK_PROFILES_UNKNOWN_ADDITIONALMRPDELAY": "0s",
 }
-
+# The default storage keeps a removed Wi-Fi password in its write-ahead log.
+STORAGE_VARIABLES = {"MATTER_STORAGE_DRIVER": "file"}
 
 logger = logging.getLogger(__name__)
 
@@ -82,7 +83,7 @@ class MatterServerProcess:
             *self._extra_arguments,
         ]
         environment = {name: value for name, value in os.environ.items() if name.upper() != "GATEWAY_TOKEN"}
-        return subprocess.Popen(arguments, env=environment | DELIVERY_VARIABLES)
+        return subprocess.Popen(arguments, env=environment | DELIVERY_VARIABLES | STORAGE_VARIABLES)
 
 
 def _kill_process(process: subprocess.Popen[bytes]) -> None:
