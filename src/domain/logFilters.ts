@@ -18,6 +18,11 @@ export interface LogFilters extends Partial<DateRange> {
   result?: UnlockEvent['result'][];
 }
 
+export interface LogParams extends LogFilters {
+  /** Opens and highlights the newest unlock with this unlock method among the matching events. */
+  lastUseMethodId?: string;
+}
+
 /** The choice of lock does not count, because it selects a log rather than narrowing one. */
 export function hasActiveFilters({ method, actorUserId, result, startDate }: LogFilters): boolean {
   return Boolean(method?.length || actorUserId?.length || result?.length || startDate);

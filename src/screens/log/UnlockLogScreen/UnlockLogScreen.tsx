@@ -6,7 +6,7 @@ import { EventSheet } from '@/components/events/EventSheet';
 import { ExportSheet } from '@/components/events/ExportSheet';
 import { Screen } from '@/components/Screen';
 import { IconButton, StackHeader } from '@/components/ui';
-import type { LogFilters } from '@/domain/logFilters';
+import type { LogFilters, LogParams } from '@/domain/logFilters';
 import type { DateKey } from '@/domain/time';
 import { useCurrentHome } from '@/hooks/useHomes';
 import { useItemSheet, useSheet } from '@/hooks/useSheet';
@@ -17,13 +17,18 @@ import { ActivityCard } from './components/ActivityCard';
 import { FilterBar } from './components/FilterBar';
 import { LogList } from './components/LogList';
 
+function parseParams({ lastUseMethodId, ...initialFilters }: LogParams = {}) {
+  return { lastUseMethodId, initialFilters };
+}
+
 export function UnlockLogScreen({ route }: ScreenProps<'UnlockLog'>) {
   const { t } = useTranslation();
   const home = useCurrentHome();
   const isOnline = useIsOnline();
   const eventSheet = useItemSheet<UnlockEvent>();
   const exportSheet = useSheet();
-  const [chartFilters, setChartFilters] = useState<LogFilters>(route.params ?? {});
+  const [{ lastUseMethodId, initialFilters }] = useState(() => parseParams(route.params));
+  const [chartFilters, setChartFilters] = useState<LogFilters>(initialFilters);
   // A day picked in the chart narrows the list, while the chart keeps its range.
   const [selectedDate, setSelectedDate] = useState<DateKey>();
   const filters = useMemo(
@@ -56,6 +61,8 @@ export function UnlockLogScreen({ route }: ScreenProps<'UnlockLog'>) {
       <LogList
         home={home}
         filters={filters}
+        // Other filters may exclude the event, and the search would then load every page.
+        lastUseMethodId={filters === initialFilters ? lastUseMethodId : undefined}
         header={
           <ActivityCard
             home={home}

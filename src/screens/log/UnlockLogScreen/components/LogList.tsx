@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUnlockLog } from '@/hooks/useUnlockLog';
 
+import { useLastUse } from '../useLastUse';
 import { LogFooter } from './LogFooter';
 import { LogRowView } from './LogRowView';
 import { NewEventsPill } from './NewEventsPill';
@@ -21,12 +22,20 @@ const SCROLLED_OFFSET = 200;
 interface LogListProps {
   home: Home;
   filters: LogFilters;
+  lastUseMethodId?: string;
   header: ReactElement;
   onOpenEvent: (event: UnlockEvent) => void;
   onClearFilters: () => void;
 }
 
-export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: LogListProps) {
+export function LogList({
+  home,
+  filters,
+  lastUseMethodId,
+  header,
+  onOpenEvent,
+  onClearFilters,
+}: LogListProps) {
   const { query, rows } = useUnlockLog(home, filters);
   const today = useToday(home.timeZone);
   const refreshProps = usePullToRefresh();
@@ -41,6 +50,8 @@ export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
 
+  const lastUseId = useLastUse({ methodId: lastUseMethodId, query, rows, listRef, onOpenEvent });
+
   const renderRow = useCallback(
     ({ item }: { item: LogRow }) => (
       <LogRowView
@@ -48,10 +59,11 @@ export function LogList({ home, filters, header, onOpenEvent, onClearFilters }: 
         timeZone={home.timeZone}
         today={today}
         showsLockName={filters.deviceId === undefined}
+        isHighlighted={item.id === lastUseId}
         onOpenEvent={onOpenEvent}
       />
     ),
-    [home.timeZone, today, filters.deviceId, onOpenEvent],
+    [home.timeZone, today, filters.deviceId, lastUseId, onOpenEvent],
   );
 
   return (

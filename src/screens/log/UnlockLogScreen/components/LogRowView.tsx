@@ -13,11 +13,19 @@ interface LogRowViewProps {
   timeZone: string;
   today: DateKey;
   showsLockName: boolean;
+  isHighlighted: boolean;
   onOpenEvent: (event: UnlockEvent) => void;
 }
 
 /** The rows of a day together form one card. */
-export function LogRowView({ row, timeZone, today, showsLockName, onOpenEvent }: LogRowViewProps) {
+export function LogRowView({
+  row,
+  timeZone,
+  today,
+  showsLockName,
+  isHighlighted,
+  onOpenEvent,
+}: LogRowViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -32,7 +40,12 @@ export function LogRowView({ row, timeZone, today, showsLockName, onOpenEvent }:
   return (
     <View
       testID="log-row"
-      style={[styles.entry, row.isFirstOfDay && styles.firstEntry, row.isLastOfDay && styles.lastEntry]}
+      style={[
+        styles.entry,
+        row.isFirstOfDay && styles.firstEntry,
+        row.isLastOfDay && styles.lastEntry,
+        isHighlighted && styles.highlightedEntry,
+      ]}
     >
       {row.type === 'event' ? (
         <EventRow event={row.event} timeZone={timeZone} showsLockName={showsLockName} onPress={onOpenEvent} />
@@ -65,7 +78,7 @@ function GapRow({ gap, timeZone }: { gap: EventGap; timeZone: string }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, tones }) => ({
   heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.background },
   entry: {
     marginHorizontal: spacing.lg,
@@ -75,6 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  highlightedEntry: { backgroundColor: tones.accent.tint },
   firstEntry: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastEntry: {
     marginBottom: spacing.sm,

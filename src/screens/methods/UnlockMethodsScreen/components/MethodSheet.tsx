@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '@/api/types';
 import { Badge, Button, ButtonRow, ConfirmSheet, ListGroup, Notice, Sheet, ValueRow } from '@/components/ui';
 import { METHOD_ICONS } from '@/domain/eventText';
+import type { LogParams } from '@/domain/logFilters';
 import { type DateKey, formatInstant, formatTimestamp, getDateKey } from '@/domain/time';
 import {
   formatFailureReason,
@@ -98,18 +99,18 @@ function MethodDetails({ method, onLeave }: { method: UnlockMethod; onLeave: () 
   const { timeZone } = useCurrentHome();
   const now = useNow();
   const state = getMethodState(method);
-  const { deviceId, kind, holderUserId, lastUsedAt } = method;
+  const { id, deviceId, kind, lastUsedAt } = method;
 
-  // The log has no filter for one method. Its kind, its holder and the day narrow it to the last use.
   function openLog(date: DateKey): void {
-    onLeave();
-    navigation.navigate('UnlockLog', {
+    const params: LogParams = {
       deviceId,
       method: [kind],
-      actorUserId: holderUserId ? [holderUserId] : undefined,
       startDate: date,
       endDate: date,
-    });
+      lastUseMethodId: id,
+    };
+    onLeave();
+    navigation.navigate('UnlockLog', params);
   }
 
   return (
