@@ -1,20 +1,31 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createEvent, createHome, createLock } from '@tests/support/factories';
 import { FakeServer } from '@tests/support/FakeServer';
-import { pressButton, renderApp } from '@tests/support/renderApp';
+import { pressButton, pressControl, renderApp } from '@tests/support/renderApp';
 
-async function openLog({ events = [], ...snapshot } = {}) {
+async function openLog({ events = [], days = [], ...snapshot } = {}) {
   const page = { items: events, gaps: [], nextCursor: null };
   const server = new FakeServer({ devices: [createLock()], ...snapshot })
     .setReply('GET /devices/lock-1/events', page)
     .setReply('GET /homes/home-1/events', page)
-    .setReply('GET /homes/home-1/events/summary', { days: [] })
+    .setReply('GET /homes/home-1/events/summary', { days })
     .setReply('GET /homes/home-1/events/filter-options', { locks: [], members: [] });
   const services = await renderApp(server);
   await pressButton('Smart Lock');
   await pressButton('See all');
   return { server, services };
+}
+
+async function selectToday() {
+  const days = [
+    { date: '2027-01-07', successCount: 5, deniedCount: 1, unconfirmedCount: 0 },
+    { date: '2027-01-08', successCount: 2, deniedCount: 0, unconfirmedCount: 0 },
+  ];
+  const { server } = await openLog({ days });
+  await pressControl('checkbox', /2 unlocked/);
+  return server;
 }
 
 async function exportLog(announcedRowCount: number, csv: string) {
@@ -48,6 +59,40 @@ test('an offline lock is not called up to date', async () => {
 
   expect(screen.getByText(/Front door has been offline since 17:46/)).toBeOnTheScreen();
   expect(screen.queryByText(/Up to date/)).toBeNull();
+});
+
+test('the previous day button shows that day', async () => {
+  const server = await selectToday();
+
+  await pressButton('Previous day');
+
+  const { query } = server.getRequests('GET /homes/home-1/events').at(-1);
+  expect([query.get('startDate'), query.get('endDate')]).toEqual(['2027-01-07', '2027-01-07']);
+  expect(screen.getByText('5 unlocks · 1 denied')).toBeOnTheScreen();
+});
+
+test('a screen reader announces the day after a step', async () => {
+  await selectToday();
+
+  await pressButton('Previous day');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/7 January: 5 unlocked, 1 denied/),
+  );
+});
+
+test('the next day button is disabled on the last day of the chart', async () => {
+  await selectToday();
+
+  expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('showing all days removes the date filter', async () => {
+  await selectToday();
+
+  await pressButton('Show all days');
+
+  expect(screen.getByRole('button', { name: 'Dates' })).toBeOnTheScreen();
 });
 
 test('a complete export is shared', async () => {

@@ -10,6 +10,7 @@ import { useEventSummary } from '@/hooks/useUnlockEvents';
 import { spacing } from '@/theme';
 
 import { DayChart } from './DayChart';
+import { DayStepper } from './DayStepper';
 import { SyncStatus } from './SyncStatus';
 
 interface ActivityCardProps {
@@ -42,6 +43,7 @@ export function ActivityCard({ home, filters, selectedDate, onSelectDate }: Acti
               selectedDate={selectedDate}
               onPressDate={(date) => onSelectDate(date === selectedDate ? undefined : date)}
             />
+            <DayStepper days={days} today={today} selectedDate={selectedDate} onSelectDate={onSelectDate} />
           </Stack>
         )}
       </QueryView>

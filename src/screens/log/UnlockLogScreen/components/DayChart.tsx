@@ -1,16 +1,17 @@
-import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { DaySummary } from '@/api/types';
 import { Text, Touchable } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
+import { describeDay } from '@/domain/daySummary';
 import { type DateKey, formatDate } from '@/domain/time';
 import { createStyles, radii, spacing } from '@/theme';
 
 const MAX_BAR_HEIGHT = 50;
 const MIN_BAR_HEIGHT = 3;
+const MIN_COLUMN_WIDTH = 20;
 const MAX_DAYS_WITH_WEEKDAY_LABELS = 14;
 
 interface DayChartProps {
@@ -22,11 +23,17 @@ interface DayChartProps {
 
 /** One bar of unlocks a day, with a marker for denied or unanswered attempts. A long range scrolls. */
 export function DayChart({ days, today, selectedDate, onPressDate }: DayChartProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const maxCount = Math.max(1, ...days.map((day) => day.successCount));
   const labelFormat = days.length <= MAX_DAYS_WITH_WEEKDAY_LABELS ? 'weekdayInitial' : 'dayOfMonth';
+  const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
+
+  // Keeps the selected bar of a scrolling chart near the middle.
+  useEffect(() => {
+    const firstIndex = Math.max(0, selectedIndex - MAX_DAYS_WITH_WEEKDAY_LABELS / 2);
+    if (selectedIndex >= 0) scrollRef.current?.scrollTo({ x: firstIndex * MIN_COLUMN_WIDTH });
+  }, [selectedIndex]);
 
   return (
     <ScrollView
@@ -43,7 +50,7 @@ export function DayChart({ days, today, selectedDate, onPressDate }: DayChartPro
             key={day.date}
             role="checkbox"
             aria-checked={day.date === selectedDate}
-            aria-label={t('log.chart.barLabel', { ...day, date: formatDate(day.date, 'longDate') })}
+            aria-label={describeDay(day)}
             onPress={() => onPressDate(day.date)}
             style={styles.column}
           >
@@ -83,7 +90,7 @@ function Bar({ fraction, isHighlighted }: { fraction: number; isHighlighted: boo
 
 const useStyles = createStyles(({ colors, tones }) => ({
   chart: { flexGrow: 1 },
-  column: { flexGrow: 1, width: 20, alignItems: 'center', gap: spacing.xs },
+  column: { flexGrow: 1, width: MIN_COLUMN_WIDTH, alignItems: 'center', gap: spacing.xs },
   plot: {
     width: '70%',
     maxWidth: 40,
