@@ -21,3 +21,11 @@ test('counts the other locks that need attention', () => {
 test('does not call an offline light off', () => {
   expect(summarizeHome([createSwitch({ online: false })]).title).toBe('1 light offline');
 });
+
+test.each([
+  [{}, { power: true }, 'lit'],
+  [{}, { power: true, online: false }, 'unlit'],
+  [{ jammed: true }, { power: true }, 'lockProblem'],
+])('a lock with %j and a switch with %j have the status %s', (lockFields, switchFields, expectedStatus) => {
+  expect(summarizeHome([createLock(lockFields), createSwitch(switchFields)]).status).toBe(expectedStatus);
+});

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
 import type { Device } from '@/api/types';
-import type { IconName } from '@/components/ui';
 
 import { joinDetails } from './text';
 
@@ -18,7 +17,8 @@ const LOCK_PROBLEMS: [LockProblem, (lock: Device) => boolean][] = [
 export interface HomeSummary {
   title: string;
   detail: string;
-  icon: IconName;
+  /** A problem with any lock takes precedence over the lights. */
+  status: 'lockProblem' | 'lit' | 'unlit';
   /** The lock that the title calls unlocked. */
   unlockedLock?: Device;
 }
@@ -27,7 +27,8 @@ export function summarizeHome(devices: Device[]): HomeSummary {
   const locks = devices.filter(({ type }) => type === 'lock');
   const switches = devices.filter(({ type }) => type === 'switch');
   const lights = describeLights(switches);
-  if (locks.length === 0) return { title: lights, detail: '', icon: 'bulb' };
+  const status = switches.some(isSwitchOn) ? 'lit' : 'unlit';
+  if (locks.length === 0) return { title: lights, detail: '', status };
 
   const insecureLocks = locks.filter((lock) => LOCK_PROBLEMS.some(([, hasProblem]) => hasProblem(lock)));
   for (const [problem, hasProblem] of LOCK_PROBLEMS) {
@@ -37,16 +38,20 @@ export function summarizeHome(devices: Device[]): HomeSummary {
     return {
       title: t(`home.summary.${problem}`, { name: lock.name }),
       detail: otherCount > 0 ? t('home.summary.otherLocks', { count: otherCount }) : lights,
-      icon: 'alert-circle',
+      status: 'lockProblem',
       unlockedLock: problem === 'unlocked' ? lock : undefined,
     };
   }
   const title = t('home.summary.locked', { count: locks.length, name: locks[0]?.name });
-  return { title, detail: lights, icon: 'shield-checkmark' };
+  return { title, detail: lights, status };
+}
+
+function isSwitchOn({ online, switchState }: Device): boolean {
+  return online && switchState?.power === true;
 }
 
 function describeLights(switches: Device[]): string {
-  const onCount = switches.filter(({ online, switchState }) => online && switchState?.power).length;
+  const onCount = switches.filter(isSwitchOn).length;
   const offlineCount = switches.filter(({ online }) => !online).length;
   if (onCount > 0) return t('home.summary.lightsOn', { count: onCount });
   if (offlineCount > 0) return t('home.summary.lightsOffline', { count: offlineCount });

@@ -6,7 +6,7 @@ export const auth = {
     placeholder: 'name@example.com',
     required: 'Enter your e-mail address',
     submit: 'Send me a code',
-    hint: 'No password needed. New here?\nThe same code creates your account.',
+    hint: 'No password needed.\nNew here? The same code creates your account.',
   },
   code: {
     title: 'Check your e-mail',

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
+import { DuskIllustration } from '@/components/illustrations/DuskIllustration';
 import { Screen } from '@/components/Screen';
 import { Button, FormTextField, Stack, Text } from '@/components/ui';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useRequestCode } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -22,9 +23,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen layout="form">
-      <Stack gap="xxl" justify="center" style={{ flexGrow: 1 }}>
-        <Stack gap="sm" align="center">
-          <PorchIllustration width={270} />
+      <Stack gap="xl" justify="center" style={{ flexGrow: 1, paddingTop: spacing.lg }}>
+        <DuskIllustration />
+        <Stack gap="xs">
           <Text role="heading" variant="display" centered>
             {t('common.appName')}
           </Text>

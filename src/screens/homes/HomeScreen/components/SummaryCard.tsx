@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import type { Device } from '@/api/types';
+import { PorchArtwork } from '@/components/illustrations/PorchArtwork';
 import { GradientCard, Icon, Pulse, Text, Touchable } from '@/components/ui';
 import { type HomeSummary, summarizeHome } from '@/domain/homeSummary';
 import { findOpeningEvent } from '@/domain/lockStatus';
@@ -21,15 +24,28 @@ import {
 } from '@/theme';
 
 export function SummaryCard({ devices }: { devices: Device[] }) {
-  const { colors } = useTheme();
   const summary = summarizeHome(devices);
   if (summary.unlockedLock) return <UnlockedSummary summary={summary} lock={summary.unlockedLock} />;
   return (
     <GradientCard
       title={summary.title}
       detail={summary.detail}
-      trailing={<Icon name={summary.icon} size={28} color={colors.onGradient} />}
+      trailing={<SummaryPicture status={summary.status} />}
     />
+  );
+}
+
+function SummaryPicture({ status }: Pick<HomeSummary, 'status'>) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  if (status === 'lockProblem') return <Icon name="alert-circle" size={28} color={colors.onGradient} />;
+
+  return (
+    <View aria-hidden style={styles.porch}>
+      <Svg width={88} height={68} viewBox="48 38 192 148">
+        <PorchArtwork background="gradient" isUnlit={status === 'unlit'} />
+      </Svg>
+    </View>
   );
 }
 
@@ -73,6 +89,8 @@ function LockButton({ lock }: { lock: Device }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // Stands on the card's bottom edge and adds no height.
+  porch: { alignSelf: 'flex-end', marginTop: -spacing.sm, marginBottom: -spacing.lg },
   lockButton: {
     flexDirection: 'row',
     alignItems: 'center',
