@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
+import { IconList } from '@/components/IconList';
 import { ConfirmSheet, showToast } from '@/components/ui';
 import { useRemoveDevice } from '@/hooks/useDeviceSettings';
 import type { SheetControlProps } from '@/hooks/useSheet';
@@ -28,6 +29,15 @@ export function RemoveDeviceSheet({ device, ...sheetProps }: SheetControlProps &
       loading={removeDevice.isPending}
       onConfirm={removeDevice.mutate}
     >
+      {device.type === 'lock' && device.online && (
+        <IconList
+          items={[
+            { icon: 'finger-print', text: t('device.remove.lockEffects.methods') },
+            { icon: 'keypad-outline', text: t('device.remove.lockEffects.externalMethods') },
+            { icon: 'time-outline', text: t('device.remove.lockEffects.log') },
+          ]}
+        />
+      )}
       <OfflineLocksNotice homeId={device.homeId} lockIds={[device.id]} change="removal" />
     </ConfirmSheet>
   );

@@ -1,20 +1,39 @@
 import { useId } from 'react';
 import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import type { Device } from '@/api/types';
-import { useTheme } from '@/theme';
+import { Icon, type IconName } from '@/components/ui';
+import { TRANSITION_DURATION_MS } from '@/config/timings';
+import { createStyles, radii, spacing, type Tone, useTheme } from '@/theme';
 
 const KEYPAD_POINTS = [32, 41, 50].flatMap((cy) => [46, 55, 64].map((cx) => ({ cx, cy })));
 
-export function DeviceIllustration({ type, size }: { type: Device['type']; size: number }) {
-  const { tones } = useTheme();
+interface DeviceIllustrationProps {
+  type: Device['type'];
+  size: number;
+  /** A status in the lower corner. */
+  badge?: { icon: IconName; tone: Tone };
+}
+
+export function DeviceIllustration({ type, size, badge }: DeviceIllustrationProps) {
+  const { colors, tones } = useTheme();
+  const styles = useStyles();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.picture}>
       <Svg width={size} height={size} viewBox="0 0 120 120">
         <Circle cx={60} cy={60} r={60} fill={tones.accent.tint} />
         {type === 'lock' ? <LockShapes /> : <SwitchShapes />}
       </Svg>
+      {badge && (
+        <Animated.View
+          entering={ZoomIn.duration(TRANSITION_DURATION_MS)}
+          style={[styles.badge, { backgroundColor: tones[badge.tone].icon }]}
+        >
+          <Icon name={badge.icon} size={Math.round(size / 5.5)} color={colors.onAccent} />
+        </Animated.View>
+      )}
     </View>
   );
 }
@@ -28,7 +47,7 @@ function LockShapes() {
       {KEYPAD_POINTS.map((point, index) => (
         <Circle key={index} {...point} r={2.3} fill="#E0E7FF" />
       ))}
-      <Rect x={49} y={59} width={12} height={3} rx={1.5} fill="#34D399" />
+      <Rect x={49} y={59} width={12} height={3} rx={1.5} fill="#A5B4FC" />
       <Circle cx={55} cy={82} r={12} fill="#312E81" />
       <Rect x={50} y={77} width={48} height={10} rx={5} fill="#A5B4FC" />
       <Circle cx={55} cy={82} r={9} fill="#FFFFFF" />
@@ -63,3 +82,19 @@ function SwitchShapes() {
     </>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  picture: { alignSelf: 'center' },
+  badge: {
+    position: 'absolute',
+    right: -spacing.sm,
+    bottom: -spacing.xs,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: '36%',
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: colors.background,
+  },
+}));

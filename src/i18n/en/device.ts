@@ -23,9 +23,14 @@ export const device = {
     action: { lock: 'Remove lock', switch: 'Remove switch' },
     title: 'Remove {{name}}?',
     message: {
-      lock: 'Fingerprints, passwords and cards added in Porchlight stop working, so have its key at hand. Any added at the lock itself keep working. Its history stays in your unlock log.',
+      lock: 'Have its key at hand.',
       offlineLock: 'You can no longer open it from the app. Its history stays in your unlock log.',
       switch: 'Its timers are deleted. It still works at the wall, and you can add it again later.',
+    },
+    lockEffects: {
+      methods: 'Fingerprints, passwords and cards added in Porchlight stop working.',
+      externalMethods: 'Any added at the lock itself keep working.',
+      log: 'Its history stays in your unlock log.',
     },
     confirm: 'Remove',
     success: '{{name}} was removed',

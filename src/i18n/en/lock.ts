@@ -8,7 +8,8 @@ export const lock = {
   openDial: 'Lock or unlock',
   mode: 'Mode',
   modes: { normal: 'Normal', deadbolt: 'Deadbolt', alwaysOpen: 'Always open' },
-  modeAndSync: '{{mode}} mode · synced {{time}}',
+  synced: 'Synced {{time}}',
+  offlineHint: 'Check its batteries, your Wi-Fi and the Porchlight hub.',
   statuses: {
     offline: 'Offline',
     deadbolt: 'Deadbolt on',

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { BatteryReading, WifiReading } from '@/components/devices/DeviceReadings';
 import { DeviceSettings } from '@/components/devices/DeviceSettings';
+import { LockOverview } from '@/components/devices/LockOverview';
+import { LockReadings } from '@/components/devices/LockReadings';
 import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
 import { Screen } from '@/components/Screen';
-import { Card, ListGroup, Row, Section, Stack, StackHeader } from '@/components/ui';
+import { ListGroup, Section, Stack, StackHeader } from '@/components/ui';
 import { useDevice } from '@/hooks/useDevices';
 import type { ScreenProps } from '@/navigation/types';
 
-import { DialRow } from './components/DialRow';
+import { DialButton } from './components/DialButton';
 import { LockAccessRow } from './components/LockAccessRow';
-import { LockStatusCard } from './components/LockStatusCard';
 import { UnlockLogRow } from './components/UnlockLogRow';
 import { UnlockMethodsRow } from './components/UnlockMethodsRow';
 
@@ -22,18 +21,11 @@ export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
 
   return (
     <Screen refreshable header={<StackHeader title={lock.name} />}>
+      <LockOverview lock={lock} />
       <Stack gap="md">
-        <LockStatusCard lock={lock} />
-        <Row gap="md" align="stretch">
-          <Card style={styles.reading}>
-            <BatteryReading device={lock} />
-          </Card>
-          <Card style={styles.reading}>
-            <WifiReading device={lock} />
-          </Card>
-        </Row>
+        {lock.canUnlock && <DialButton lock={lock} />}
+        <LockReadings lock={lock} />
         <ListGroup>
-          {lock.canUnlock && <DialRow lock={lock} />}
           <UnlockLogRow lock={lock} />
           <UnlockMethodsRow lock={lock} />
           <LockAccessRow lock={lock} />
@@ -45,5 +37,3 @@ export function LockDetailScreen({ route }: ScreenProps<'LockDetail'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ reading: { flex: 1 } });

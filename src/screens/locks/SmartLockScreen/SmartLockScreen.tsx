@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddDeviceButton } from '@/components/devices/AddDeviceButton';
+import { LockReadings } from '@/components/devices/LockReadings';
 import { PorchIllustration } from '@/components/illustrations/PorchIllustration';
 import { Screen } from '@/components/Screen';
 import { EmptyState, IconButton, TabHeader } from '@/components/ui';
@@ -13,7 +14,6 @@ import { selectLock, usePreferencesStore } from '@/stores/preferencesStore';
 import { LatestActivity } from './components/LatestActivity';
 import { LockControl } from './components/LockControl';
 import { LockPicker } from './components/LockPicker';
-import { LockReadings } from './components/LockReadings';
 import { RestrictedLock } from './components/RestrictedLock';
 
 export function SmartLockScreen() {

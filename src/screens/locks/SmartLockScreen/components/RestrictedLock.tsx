@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Device, Home } from '@/api/types';
-import { IconTile, Notice, Stack, Text } from '@/components/ui';
-import { getLockStatus, LOCK_APPEARANCES } from '@/domain/lockStatus';
+import { LockOverview } from '@/components/devices/LockOverview';
+import { Notice } from '@/components/ui';
 import { formatTimestamp } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 
@@ -16,19 +16,12 @@ interface RestrictedLockProps {
 export function RestrictedLock({ lock, restriction, home }: RestrictedLockProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const status = getLockStatus(lock);
-  const { icon, tone } = LOCK_APPEARANCES[status];
   const windowEdge = restriction === 'access_not_started' ? home.accessStart : home.accessEnd;
   const time = windowEdge && formatTimestamp(windowEdge, home.timeZone, now);
 
   return (
     <>
-      <Stack gap="md" align="center">
-        <IconTile icon={icon} tone={tone} size={104} />
-        <Text variant="title" tone={tone}>
-          {t(`lock.statuses.${status}`)}
-        </Text>
-      </Stack>
+      <LockOverview lock={lock} />
       <Notice icon="key-outline" message={t(`lock.restrictions.${restriction}`, { time })} />
     </>
   );

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
-import { ListRow } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { selectHome, selectLock } from '@/stores/preferencesStore';
 
-export function DialRow({ lock }: { lock: Device }) {
+export function DialButton({ lock }: { lock: Device }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -15,5 +15,5 @@ export function DialRow({ lock }: { lock: Device }) {
     navigation.navigate('Tabs', { screen: 'SmartLock' }, { pop: true });
   }
 
-  return <ListRow icon="key" title={t('lock.openDial')} onPress={openDial} />;
+  return <Button icon="key" label={t('lock.openDial')} onPress={openDial} />;
 }
