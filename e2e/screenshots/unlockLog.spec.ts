@@ -32,6 +32,16 @@ test('log, event and export', async ({ page, demo }) => {
   await captureScreen(page, 'log-end-and-new-events');
 });
 
+test('a day of the chart', async ({ page }) => {
+  await page
+    .getByRole('checkbox', { name: /unlocked/ })
+    .last()
+    .click();
+  await pressButton(page, 'Previous day');
+  await expect(getHeading(page, 'Yesterday').first()).toBeVisible();
+  await captureScreen(page, 'log-day');
+});
+
 test('log filters', async ({ page }) => {
   await pressButton(page, 'Lock: Front door');
   await captureScreen(page, 'log-filter-lock');

@@ -13,6 +13,12 @@ test('method list and details', async ({ page, demo }) => {
   await captureScreen(page, 'methods-removal-pending');
   await pressButton(page, /^Blue fob/);
   await captureScreen(page, 'methods-details');
+  await pressButton(page, /^Last used/);
+  await expect(page.getByRole('dialog', { name: 'Sam unlocked Front door' })).toContainText('Blue fob');
+  await captureScreen(page, 'methods-last-use');
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await captureScreen(page, 'methods-last-use-in-log');
 });
 
 test('adding a password', async ({ page, demo }) => {

@@ -1,6 +1,6 @@
 import { createEvent } from '@tests/support/factories';
 
-import { matchesFilters, selectRangeDate } from './logFilters';
+import { getChartRange, matchesFilters, selectRangeDate } from './logFilters';
 
 test.each([
   [{ method: [] }, true],
@@ -20,4 +20,12 @@ test('tapping an earlier day extends the range backwards', () => {
   const range = selectRangeDate({ startDate: '2027-01-08', endDate: '2027-01-08' }, '2027-01-02');
 
   expect(range).toEqual({ startDate: '2027-01-02', endDate: '2027-01-08' });
+});
+
+test.each([
+  ['2027-01-01', '2027-01-03', { startDate: '2027-01-01', endDate: '2027-01-03' }],
+  ['2026-12-26', '2026-12-26', {}],
+  ['2026-12-25', '2026-12-25', { startDate: '2026-12-12', endDate: '2026-12-25' }],
+])('the chart of %s to %s has the range %j', (startDate, endDate, expectedRange) => {
+  expect(getChartRange({ startDate, endDate }, '2027-01-08')).toEqual(expectedRange);
 });

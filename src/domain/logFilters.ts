@@ -4,6 +4,9 @@ import type { UnlockEvent } from '@/api/types';
 
 import { addDays, type DateKey, formatCalendarDate, formatRelativeDate, getDateKey } from './time';
 
+/** The length of the server's summary without a date range. */
+const DEFAULT_CHART_DAY_COUNT = 14;
+
 /** Inclusive, in the home's time zone. */
 export interface DateRange {
   startDate: DateKey;
@@ -44,6 +47,16 @@ export function matchesFilters(event: UnlockEvent, filters: LogFilters, timeZone
     allowsValue(filters.actorUserId, event.actorUserId) &&
     allowsValue(filters.result, event.result)
   );
+}
+
+/** A single day is charted among its neighbours: in the default range, or at the end of an older one. */
+export function getChartRange(
+  { startDate, endDate }: Partial<DateRange>,
+  today: DateKey,
+): Partial<DateRange> {
+  if (!endDate || startDate !== endDate) return { startDate, endDate };
+  if (endDate > addDays(today, -DEFAULT_CHART_DAY_COUNT)) return {};
+  return { startDate: addDays(endDate, 1 - DEFAULT_CHART_DAY_COUNT), endDate };
 }
 
 export function listDatePresets(today: DateKey): DateRange[] {

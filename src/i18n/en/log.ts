@@ -32,10 +32,8 @@ export const log = {
     pickLastDay: '{{date}}. Tap another day for a range.',
   },
   chart: {
-    total_one: 'unlock in {{period}}',
-    total_other: 'unlocks in {{period}}',
-    dayCount_one: '1 day',
-    dayCount_other: '{{count}} days',
+    total_one: 'unlock in {{dayCount}} days',
+    total_other: 'unlocks in {{dayCount}} days',
     unlocks_zero: 'No unlocks',
     unlocks_one: '1 unlock',
     unlocks_other: '{{count, number}} unlocks',

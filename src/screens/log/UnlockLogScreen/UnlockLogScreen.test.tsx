@@ -1,16 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createEvent, createHome, createLock } from '@tests/support/factories';
-import { FakeServer } from '@tests/support/FakeServer';
-import { pressButton, pressControl, renderApp } from '@tests/support/renderApp';
+import { ErrorReply, FakeServer } from '@tests/support/FakeServer';
+import { advanceTime, pressButton, pressControl, renderApp } from '@tests/support/renderApp';
 
-async function openLog({ events = [], days = [], ...snapshot } = {}) {
+async function openLog({ events = [], summary = { days: [] }, ...snapshot } = {}) {
   const page = { items: events, gaps: [], nextCursor: null };
   const server = new FakeServer({ devices: [createLock()], ...snapshot })
     .setReply('GET /devices/lock-1/events', page)
     .setReply('GET /homes/home-1/events', page)
-    .setReply('GET /homes/home-1/events/summary', { days })
+    .setReply('GET /homes/home-1/events/summary', summary)
     .setReply('GET /homes/home-1/events/filter-options', { locks: [], members: [] });
   const services = await renderApp(server);
   await pressButton('Smart Lock');
@@ -23,7 +23,7 @@ async function selectToday() {
     { date: '2027-01-07', successCount: 5, deniedCount: 1, unconfirmedCount: 0 },
     { date: '2027-01-08', successCount: 2, deniedCount: 0, unconfirmedCount: 0 },
   ];
-  const { server } = await openLog({ days });
+  const { server } = await openLog({ summary: { days } });
   await pressControl('checkbox', /2 unlocked/);
   return server;
 }
@@ -61,6 +61,13 @@ test('an offline lock is not called up to date', async () => {
   expect(screen.queryByText(/Up to date/)).toBeNull();
 });
 
+test('a log that failed to load is not called up to date', async () => {
+  await openLog({ summary: new ErrorReply(503, { code: 'unavailable', message: 'Porchlight is busy' }) });
+
+  expect(await screen.findByText('Porchlight is busy')).toBeOnTheScreen();
+  expect(screen.queryByText(/Up to date/)).toBeNull();
+});
+
 test('the previous day button shows that day', async () => {
   const server = await selectToday();
 
@@ -85,6 +92,17 @@ test('the next day button is disabled on the last day of the chart', async () =>
   await selectToday();
 
   expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('no other day can be selected offline', async () => {
+  const server = await selectToday();
+
+  server.isReachable = false;
+  act(() => server.socket.onclose({ code: 1006 }));
+  await advanceTime(5_000);
+
+  expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+  expect(screen.getByRole('checkbox', { name: /5 unlocked/ })).toBeDisabled();
 });
 
 test('showing all days removes the date filter', async () => {

@@ -1,4 +1,3 @@
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnlockEvent } from '@/api/types';
@@ -6,9 +5,8 @@ import { EventSheet } from '@/components/events/EventSheet';
 import { ExportSheet } from '@/components/events/ExportSheet';
 import { Screen } from '@/components/Screen';
 import { IconButton, StackHeader } from '@/components/ui';
-import type { LogFilters, LogParams } from '@/domain/logFilters';
-import type { DateKey } from '@/domain/time';
 import { useCurrentHome } from '@/hooks/useHomes';
+import { useToday } from '@/hooks/useNow';
 import { useItemSheet, useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/stores/connectionStore';
@@ -16,10 +14,7 @@ import { useIsOnline } from '@/stores/connectionStore';
 import { ActivityCard } from './components/ActivityCard';
 import { FilterBar } from './components/FilterBar';
 import { LogList } from './components/LogList';
-
-function parseParams({ lastUseMethodId, ...initialFilters }: LogParams = {}) {
-  return { lastUseMethodId, initialFilters };
-}
+import { useLogFilters } from './hooks/useLogFilters';
 
 export function UnlockLogScreen({ route }: ScreenProps<'UnlockLog'>) {
   const { t } = useTranslation();
@@ -27,24 +22,11 @@ export function UnlockLogScreen({ route }: ScreenProps<'UnlockLog'>) {
   const isOnline = useIsOnline();
   const eventSheet = useItemSheet<UnlockEvent>();
   const exportSheet = useSheet();
-  const [{ lastUseMethodId, initialFilters }] = useState(() => parseParams(route.params));
-  const [chartFilters, setChartFilters] = useState<LogFilters>(initialFilters);
-  // A day picked in the chart narrows the list, while the chart keeps its range.
-  const [selectedDate, setSelectedDate] = useState<DateKey>();
-  const filters = useMemo(
-    () => (selectedDate ? { ...chartFilters, startDate: selectedDate, endDate: selectedDate } : chartFilters),
-    [chartFilters, selectedDate],
+  const today = useToday(home.timeZone);
+  const { filters, lastUseMethodId, chartProps, changeFilters, resetFilters } = useLogFilters(
+    route.params ?? {},
+    today,
   );
-
-  function changeFilters(changes: LogFilters): void {
-    setChartFilters({ ...chartFilters, ...changes });
-    if ('startDate' in changes) setSelectedDate(undefined);
-  }
-
-  function resetFilters(nextFilters: LogFilters = {}): void {
-    setChartFilters({ deviceId: filters.deviceId, ...nextFilters });
-    setSelectedDate(undefined);
-  }
 
   const exportButton = (
     <IconButton
@@ -61,16 +43,8 @@ export function UnlockLogScreen({ route }: ScreenProps<'UnlockLog'>) {
       <LogList
         home={home}
         filters={filters}
-        // Other filters may exclude the event, and the search would then load every page.
-        lastUseMethodId={filters === initialFilters ? lastUseMethodId : undefined}
-        header={
-          <ActivityCard
-            home={home}
-            filters={chartFilters}
-            selectedDate={selectedDate}
-            onSelectDate={setSelectedDate}
-          />
-        }
+        lastUseMethodId={lastUseMethodId}
+        header={<ActivityCard {...chartProps} home={home} />}
         onOpenEvent={eventSheet.open}
         onClearFilters={() => resetFilters()}
       />

@@ -33,7 +33,7 @@ export function ActivityCard({ home, filters, selectedDate, onSelectDate }: Acti
         marginBottom: spacing.sm,
       }}
     >
-      <QueryView query={summary} skeleton={<Skeleton height={116} />} inline>
+      <QueryView query={summary} skeleton={<Skeleton height={130} />} inline>
         {({ days }) => (
           <Stack gap="xs">
             <Totals days={days} />
@@ -47,7 +47,7 @@ export function ActivityCard({ home, filters, selectedDate, onSelectDate }: Acti
           </Stack>
         )}
       </QueryView>
-      <SyncStatus home={home} lockId={filters.deviceId} />
+      <SyncStatus home={home} lockId={filters.deviceId} isLoaded={summary.isSuccess} />
     </Card>
   );
 }
@@ -59,13 +59,12 @@ function Totals({ days }: { days: DaySummary[] }) {
   const successCount = sumCounts('successCount');
   const deniedCount = sumCounts('deniedCount');
   const unconfirmedCount = sumCounts('unconfirmedCount');
-  const period = t('log.chart.dayCount', { count: days.length });
 
   return (
     <Row wrap gap="xs" justify="space-between">
       <Text variant="secondary">
         <Text variant="title">{successCount.toLocaleString()}</Text>{' '}
-        {t('log.chart.total', { count: successCount, period })}
+        {t('log.chart.total', { count: successCount, dayCount: days.length })}
       </Text>
       <Row wrap gap="xs">
         {unconfirmedCount > 0 && (

@@ -7,6 +7,7 @@ import { Text, Touchable } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { describeDay } from '@/domain/daySummary';
 import { type DateKey, formatDate } from '@/domain/time';
+import { useIsOnline } from '@/stores/connectionStore';
 import { createStyles, radii, spacing } from '@/theme';
 
 const MAX_BAR_HEIGHT = 50;
@@ -24,6 +25,7 @@ interface DayChartProps {
 /** One bar of unlocks a day, with a marker for denied or unanswered attempts. A long range scrolls. */
 export function DayChart({ days, today, selectedDate, onPressDate }: DayChartProps) {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
   const maxCount = Math.max(1, ...days.map((day) => day.successCount));
   const labelFormat = days.length <= MAX_DAYS_WITH_WEEKDAY_LABELS ? 'weekdayInitial' : 'dayOfMonth';
@@ -51,6 +53,7 @@ export function DayChart({ days, today, selectedDate, onPressDate }: DayChartPro
             role="checkbox"
             aria-checked={day.date === selectedDate}
             aria-label={describeDay(day)}
+            disabled={!isOnline}
             onPress={() => onPressDate(day.date)}
             style={styles.column}
           >

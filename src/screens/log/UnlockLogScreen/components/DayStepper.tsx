@@ -5,6 +5,7 @@ import type { DaySummary } from '@/api/types';
 import { IconButton, Row, Stack, Text } from '@/components/ui';
 import { describeDay, formatDayCounts } from '@/domain/daySummary';
 import { type DateKey, formatCalendarDate } from '@/domain/time';
+import { useIsOnline } from '@/stores/connectionStore';
 import { createStyles, radii, spacing } from '@/theme';
 
 interface DayStepperProps {
@@ -18,13 +19,14 @@ interface DayStepperProps {
 export function DayStepper({ days, today, selectedDate, onSelectDate }: DayStepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
   const selectedDay = days[selectedIndex];
   if (!selectedDay) return null;
 
   function getStepProps(offset: number) {
     const day = days[selectedIndex + offset];
-    return { disabled: !day, onPress: () => day && selectDay(day) };
+    return { disabled: !day || !isOnline, onPress: () => day && selectDay(day) };
   }
 
   function selectDay(day: DaySummary): void {

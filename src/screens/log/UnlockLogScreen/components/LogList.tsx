@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUnlockLog } from '@/hooks/useUnlockLog';
 
-import { useLastUse } from '../useLastUse';
+import { useLastUse } from '../hooks/useLastUse';
 import { LogFooter } from './LogFooter';
 import { LogRowView } from './LogRowView';
 import { NewEventsPill } from './NewEventsPill';

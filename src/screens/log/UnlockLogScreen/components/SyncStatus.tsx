@@ -11,8 +11,14 @@ import { useIsOnline } from '@/stores/connectionStore';
 import { useHomeStore } from '@/stores/homeStore';
 import type { Tone } from '@/theme';
 
+interface SyncStatusProps {
+  home: Home;
+  lockId?: string;
+  isLoaded: boolean;
+}
+
 /** Says whether the log can be trusted to be current, for one lock or, without `lockId`, for all. */
-export function SyncStatus({ home, lockId }: { home: Home; lockId?: string }) {
+export function SyncStatus({ home, lockId, isLoaded }: SyncStatusProps) {
   const { t } = useTranslation();
   const { timeZone } = home;
   const now = useNow();
@@ -25,7 +31,7 @@ export function SyncStatus({ home, lockId }: { home: Home; lockId?: string }) {
   return (
     <Stack gap="xs">
       {!isOnline && <StatusLine icon="cloud-offline" tone="amber" text={t('log.sync.appOffline')} />}
-      {isOnline && locks.length > 0 && offlineLocks.length === 0 && (
+      {isOnline && isLoaded && locks.length > 0 && offlineLocks.length === 0 && (
         <StatusLine
           icon="shield-checkmark"
           tone="green"
