@@ -9,6 +9,7 @@ import {
   restartAppOffline,
   startHoldingDial,
 } from '../support/actions';
+import { API_URL } from '../support/addresses';
 import { captureFrame, captureScreen } from '../support/capture';
 import { createUniqueEmail, simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
@@ -103,4 +104,16 @@ test('Lock Detail', async ({ page, demo }) => {
   await openAppAs(page, demo.users.Alex);
   await pressButton(page, /^Front door/);
   await captureScreen(page, 'lock-detail');
+  await simulator.updateDevice(demo.devices['Front door'], { online: false });
+  await expect(page.getByText('Last seen just now')).toBeVisible();
+  await captureScreen(page, 'lock-detail-offline');
+});
+
+test('error boundary', async ({ page, demo }) => {
+  // Rendering a null event throws a TypeError.
+  await page.route(`${API_URL}/devices/*/events*`, (route) => route.fulfill({ json: { items: [null] } }));
+  await openAppAs(page, demo.users.Alex);
+  await openTab(page, 'Smart Lock');
+  await expect(getHeading(page, 'Something went wrong')).toBeVisible();
+  await captureScreen(page, 'error-boundary');
 });
