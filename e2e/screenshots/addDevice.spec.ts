@@ -24,6 +24,16 @@ function replaceResponse(page: Page, url: string, json: object) {
   return page.route(url, (route) => route.fulfill({ json }));
 }
 
+/** Reports every binding as pending at `stage` or, with `errorCode`, as failed there. */
+async function replaceBinding(page: Page, stage: string, errorCode?: string) {
+  const outcome = errorCode
+    ? { status: 'failed', error: { code: errorCode } }
+    : { status: 'pending', error: null };
+  const binding = { id: 'binding-1', stage, deviceId: null, ...outcome };
+  await replaceResponse(page, `${API_URL}/homes/*/bindings`, binding);
+  await replaceResponse(page, `${API_URL}/bindings/*`, binding);
+}
+
 /** Hides the unbound devices of other tests from the stand-ins. */
 async function createOnlyNearbyDevices(page: Page) {
   const devices = { lightSwitch: await createNewDevice('switch'), lock: await createNewDevice('lock') };
@@ -87,24 +97,25 @@ test('progress and failures', async ({ page, demo }) => {
   await submitWifi(page);
   await captureState(page, 'This is not a lock', 'wrong-type');
 
-  const binding = {
-    id: crypto.randomUUID(),
-    status: 'pending',
-    stage: 'connecting',
-    deviceId: null,
-    error: null,
-  };
-  await replaceResponse(page, `${API_URL}/homes/*/bindings`, binding);
-  await replaceResponse(page, `${API_URL}/bindings/*`, binding);
+  await replaceBinding(page, 'connecting');
   await pressButton(page, 'Add as a switch');
   await expect(page.getByRole('group', { name: 'Joining your network: In progress' })).toBeVisible();
   await captureState(page, 'Connecting your switch', 'progress');
-  await replaceResponse(page, `${API_URL}/bindings/*`, {
-    ...binding,
-    status: 'failed',
-    error: { code: 'timeout' },
-  });
+  await replaceBinding(page, 'connecting', 'timeout');
   await captureState(page, 'It didn’t respond in time', 'timeout');
+});
+
+test('limits of the gateway', async ({ page, demo }) => {
+  const { lock } = await createOnlyNearbyDevices(page);
+  await openAppAs(page, demo.users.Alex);
+  await startAddingDevice(page, 'lock');
+  await pickDevice(page, lock);
+  await replaceBinding(page, 'discovering', 'open_network');
+  await submitWifi(page, 'Guest network', '');
+  await captureState(page, 'Enter the password', 'open-network');
+  await replaceBinding(page, 'discovering', 'no_bluetooth');
+  await submitWifi(page);
+  await captureState(page, 'Your hub has no Bluetooth', 'no-bluetooth');
 });
 
 test('a device of another home', async ({ page, demo }) => {

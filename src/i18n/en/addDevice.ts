@@ -84,7 +84,8 @@ export const addDevice = {
     errors: {
       wrong_wifi_password: 'Wrong Wi-Fi password. Check it and try again.',
       network_not_found: 'Network not found. Check the name, and that it is a 2.4 GHz network.',
-      open_network: 'Enter the password. For a network without one, use the maker’s app first.',
+      open_network:
+        'Enter the password. If this network has none, connect the device in its maker’s app, then go back and type that app’s pairing code.',
       wifi_required: 'This device is not on your network yet. Enter your Wi-Fi details.',
     },
   },
@@ -101,6 +102,11 @@ export const addDevice = {
     stageLabel: '{{stage}}: {{status}}',
   },
   recovery: { useOtherCode: 'Use another code', addAs: 'Add as a {{noun}}' },
+  makerAppSteps: {
+    connect: 'Connect it to Wi-Fi in that app.',
+    getCode: 'Get a Matter pairing code there.',
+    typeCode: 'Tap “Use another code”, type it and skip the Wi-Fi step.',
+  },
   failures: {
     no_gateway: {
       title: 'Your Porchlight hub is offline',
@@ -129,7 +135,7 @@ export const addDevice = {
     },
     no_bluetooth: {
       title: 'Your hub has no Bluetooth',
-      message: 'Connect the device to Wi-Fi in its maker’s app, and get a pairing code there.',
+      message: 'You can still add this device through its maker’s app.',
     },
     unsupported: {
       title: 'Your hub can’t add this',

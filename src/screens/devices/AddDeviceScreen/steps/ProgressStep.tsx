@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { IconList } from '@/components/IconList';
 import { Text } from '@/components/ui';
 import { type BindingFailure, FAILURE_RECOVERIES } from '@/domain/bindingFailures';
 
@@ -30,8 +31,21 @@ export function ProgressStep({ flow }: { flow: AddDeviceFlow }) {
       hint={t(failure ? `addDevice.failures.${failure}.message` : 'addDevice.progress.hint')}
       footer={footer}
     >
-      <StageChecklist state={flow.state} />
+      {failure === 'no_bluetooth' ? <MakerAppSteps /> : <StageChecklist state={flow.state} />}
     </StepScreen>
+  );
+}
+
+function MakerAppSteps() {
+  const { t } = useTranslation();
+  return (
+    <IconList
+      items={[
+        { icon: 'wifi', text: t('addDevice.makerAppSteps.connect') },
+        { icon: 'qr-code-outline', text: t('addDevice.makerAppSteps.getCode') },
+        { icon: 'keypad-outline', text: t('addDevice.makerAppSteps.typeCode') },
+      ]}
+    />
   );
 }
 
