@@ -2,21 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section } from '@/components/ui';
-import { useCurrentHome, useHomes, useRooms } from '@/hooks/useHomes';
+import { useCurrentHome, useRooms } from '@/hooks/useHomes';
 import { useMembers } from '@/hooks/useMembers';
 
 export function HomeSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const home = useCurrentHome();
-  const homes = useHomes();
   const members = useMembers(home.id).data;
   const rooms = useRooms(home.id);
   const rows = [
-    { route: 'Homes', icon: 'home', title: t('me.homes'), count: homes.length },
     { route: 'Members', icon: 'people', title: t('me.members'), count: members?.length },
     { route: 'Rooms', icon: 'grid', title: t('me.rooms'), count: rooms.length },
-    { route: 'JoinHome', icon: 'ticket', title: t('members.join.title'), count: undefined },
   ] as const;
 
   return (
