@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, NetworkError } from '@/api/errors';
 
 import { PorchIllustration } from './illustrations/PorchIllustration';
 import { Button, EmptyState, ListSkeleton, Notice } from './ui';
@@ -39,10 +39,11 @@ export function QueryView<Data>({
 
 export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  const isNetworkError = error instanceof NetworkError;
   return (
     <Notice
-      tone="red"
-      icon="alert-circle-outline"
+      tone={isNetworkError ? 'amber' : 'red'}
+      icon={isNetworkError ? 'cloud-offline-outline' : 'alert-circle-outline'}
       message={getErrorMessage(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,9 @@ export function Screen({ header, footer, refreshable, layout = 'list', children 
   const initialKeyboardHeight = useInitialKeyboardHeight();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = viewportHeight > 0 && contentHeight > viewportHeight + spacing.xl;
   const paddingHorizontal = layout === 'form' ? spacing.xl : spacing.lg;
 
   return (
@@ -44,6 +47,8 @@ export function Screen({ header, footer, refreshable, layout = 'list', children 
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          onLayout={footer ? ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height) : undefined}
+          onContentSizeChange={footer ? (_, height) => setContentHeight(height) : undefined}
           refreshControl={refreshable ? <RefreshControl {...refreshProps} /> : undefined}
           contentContainerStyle={[
             styles.content,
@@ -54,7 +59,13 @@ export function Screen({ header, footer, refreshable, layout = 'list', children 
         </ScrollView>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingHorizontal, paddingBottom: spacing.lg + bottomInset }]}>
+        <View
+          style={[
+            styles.footer,
+            hasOverflow && styles.footerOverContent,
+            { paddingHorizontal, paddingBottom: spacing.lg + bottomInset },
+          ]}
+        >
           {footer}
         </View>
       )}
@@ -65,5 +76,6 @@ export function Screen({ header, footer, refreshable, layout = 'list', children 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.background },
+  footerOverContent: { borderColor: colors.border },
 }));

@@ -12,8 +12,8 @@ export type AlertRow = { id: string } & ({ type: 'day'; date: DateKey } | { type
 export const ALERT_APPEARANCES: Record<Alert['kind'], { icon: IconName; tone: Tone }> = {
   low_battery: { icon: 'battery-dead', tone: 'red' },
   denied_attempt: { icon: 'hand-left', tone: 'red' },
-  lock_offline: { icon: 'cloud-offline', tone: 'neutral' },
-  lock_jammed: { icon: 'warning', tone: 'amber' },
+  lock_offline: { icon: 'cloud-offline', tone: 'amber' },
+  lock_jammed: { icon: 'warning', tone: 'red' },
   unlocked: { icon: 'lock-open', tone: 'orange' },
 };
 

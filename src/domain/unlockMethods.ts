@@ -27,6 +27,10 @@ export function getMethodState({ status, isRemovalPending }: UnlockMethod): Meth
   return status !== 'failed' && isRemovalPending ? 'removing' : status;
 }
 
+export function getMethodIconTone(state: MethodState): Tone {
+  return state === 'active' ? 'accent' : METHOD_STATE_TONES[state];
+}
+
 export function formatFailureReason({ failureReason }: UnlockMethod): string {
   return t(`methods.failures.${failureReason ?? 'refused'}`);
 }

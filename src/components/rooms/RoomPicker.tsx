@@ -24,6 +24,7 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
   const rooms = useRooms(homeId);
   const isOnline = useIsOnline();
   const newRoomSheet = useSheet();
+  const hasSuggestions = rooms.length <= MAX_ROOM_COUNT_WITH_SUGGESTIONS;
 
   const newRoomChip = (
     <Chip
@@ -36,7 +37,7 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
   );
 
   return (
-    <Stack gap="sm">
+    <Stack gap={hasSuggestions ? 'sm' : undefined}>
       {rooms.length > 0 && (
         <ChipGroup role="radiogroup" aria-label={t('rooms.room')}>
           {[...rooms, { id: null, name: t('home.unassigned') }].map(({ id, name }) => (
@@ -52,12 +53,12 @@ export function RoomPicker({ homeId, value, onChange }: RoomPickerProps) {
           ))}
         </ChipGroup>
       )}
-      {rooms.length > MAX_ROOM_COUNT_WITH_SUGGESTIONS ? (
-        <ChipGroup>{newRoomChip}</ChipGroup>
-      ) : (
+      {hasSuggestions ? (
         <RoomSuggestions homeId={homeId} title={t('rooms.addTitle')} onCreate={onChange}>
           {newRoomChip}
         </RoomSuggestions>
+      ) : (
+        <ChipGroup>{newRoomChip}</ChipGroup>
       )}
       <NewRoomSheet {...newRoomSheet.props} homeId={homeId} onCreate={onChange} />
     </Stack>

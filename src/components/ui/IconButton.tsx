@@ -1,6 +1,6 @@
 import { IconButton as PaperIconButton } from 'react-native-paper';
 
-import { DISABLED_OPACITY, MIN_TARGET_SIZE, radii, useTheme } from '@/theme';
+import { MIN_TARGET_SIZE, radii, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -33,7 +33,6 @@ export function IconButton({ icon, label, onPress, variant = 'plain', disabled }
         height: MIN_TARGET_SIZE,
         margin: 0,
         borderRadius: radii.pill,
-        opacity: disabled ? DISABLED_OPACITY : 1,
       }}
     />
   );

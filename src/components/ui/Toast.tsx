@@ -2,9 +2,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createStyles, radii, shadows, spacing, useTheme } from '@/theme';
+import { createStyles, radii, shadows, spacing } from '@/theme';
 
-import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -22,19 +22,12 @@ export function showToast(type: ToastType, message: string): void {
 }
 
 function ToastCard({ type, message, isVisible }: { type: ToastType; message: string; isVisible: boolean }) {
-  const { tones } = useTheme();
   const styles = useStyles();
   const { icon, tone } = APPEARANCES[type];
 
   return (
-    <Row
-      accessible
-      role="alert"
-      aria-hidden={!isVisible}
-      gap="md"
-      style={[styles.card, { borderLeftColor: tones[tone].icon }]}
-    >
-      <Icon name={icon} tone={tone} size={24} />
+    <Row accessible role="alert" aria-hidden={!isVisible} gap="md" style={styles.card}>
+      <IconTile round icon={icon} tone={tone} />
       <Text variant="bodyMedium">{message}</Text>
     </Row>
   );
@@ -54,9 +47,9 @@ const useStyles = createStyles(({ colors, tones, isDark }) => ({
   card: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radii.control,
-    borderLeftWidth: 4,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: radii.card,
     backgroundColor: isDark ? tones.neutral.tint : colors.surface,
     boxShadow: shadows.overlay,
   },

@@ -16,7 +16,7 @@ export function LockAccessScreen({ route }: ScreenProps<'LockAccess'>) {
   if (!lock || !home) return <MissingDeviceScreen />;
 
   return (
-    <Screen refreshable header={<StackHeader title={t('members.access.title')} />}>
+    <Screen refreshable header={<StackHeader title={t('members.access.title')} subtitle={lock.name} />}>
       <AccessList home={home} lock={lock} />
     </Screen>
   );

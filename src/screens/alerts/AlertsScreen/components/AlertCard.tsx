@@ -29,7 +29,7 @@ export function AlertCard({ alert, timeZone, onPress }: AlertCardProps) {
           <Text variant="secondary">{alert.body}</Text>
           <Row gap="sm" style={styles.details}>
             {isUnread && <Badge label={t('alerts.unread')} tone="accent" />}
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption">
               {joinDetails(formatInstant(alert.createdAt, timeZone, 'time'), homeName)}
             </Text>
           </Row>

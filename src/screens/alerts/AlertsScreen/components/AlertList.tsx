@@ -51,6 +51,8 @@ export function AlertList({ onOpenAlert }: { onOpenAlert: (alert: Alert) => void
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={styles.fill}
+      ListFooterComponentStyle={styles.fill}
       ListHeaderComponent={<InboxHeader firstPage={pages?.[0]} />}
       ListFooterComponent={<InboxFooter query={query} isEmpty={rows.length === 0} />}
     />
@@ -58,6 +60,8 @@ export function AlertList({ onOpenAlert }: { onOpenAlert: (alert: Alert) => void
 }
 
 const styles = StyleSheet.create({
+  // Centers the footer's empty and error states.
+  fill: { flexGrow: 1 },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   alert: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -18,7 +18,7 @@ interface InboxFooterProps {
 export function InboxFooter({ query, isEmpty }: InboxFooterProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={{ padding: spacing.lg, paddingBottom: insets.bottom + spacing.xl }}>
+    <View style={{ flexGrow: 1, padding: spacing.lg, paddingBottom: insets.bottom + spacing.xl }}>
       <QueryView query={query} skeleton={<ListSkeleton rowCount={5} />}>
         {() => (isEmpty ? <EmptyInbox /> : <PagingStatus query={query} />)}
       </QueryView>

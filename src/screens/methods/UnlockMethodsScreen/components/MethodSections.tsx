@@ -6,9 +6,9 @@ import { METHOD_ICONS } from '@/domain/eventText';
 import { joinDetails } from '@/domain/text';
 import { formatElapsedTime } from '@/domain/time';
 import {
+  getMethodIconTone,
   getMethodState,
   METHOD_KINDS,
-  METHOD_STATE_TONES,
   type MethodList,
   type UnlockMethod,
 } from '@/domain/unlockMethods';
@@ -35,7 +35,7 @@ export function MethodSections({ lock, list: { items, limits } }: { lock: Device
 
   function renderMethod(method: UnlockMethod) {
     const state = getMethodState(method);
-    const tone = state === 'active' ? 'accent' : METHOD_STATE_TONES[state];
+    const tone = getMethodIconTone(state);
     return (
       <ListRow
         key={method.id}

@@ -8,6 +8,7 @@ import type { LogParams } from '@/domain/logFilters';
 import { type DateKey, formatInstant, formatTimestamp, getDateKey } from '@/domain/time';
 import {
   formatFailureReason,
+  getMethodIconTone,
   getMethodState,
   METHOD_STATE_TONES,
   type UnlockMethod,
@@ -49,6 +50,7 @@ export function MethodSheet({ lock, method, visible, onClose }: MethodSheetProps
         visible={visible}
         onClose={onClose}
         icon={METHOD_ICONS[kind]}
+        tone={getMethodIconTone(state)}
         title={label}
         message={t(`events.methods.${kind}`)}
       >

@@ -29,7 +29,7 @@ export function LampButton({ device }: { device: Device }) {
   const isOn = status === 'on';
   const litStyle = useFadeStyle(isOn);
   const unlitStyle = useFadeStyle(!isOn);
-  const iconColors = { on: colors.onGradient, off: colors.accent, offline: colors.controlOutline };
+  const iconColors = { on: colors.onGradient, off: colors.accent, offline: colors.textSecondary };
 
   function handlePress(): void {
     void selectionAsync();
@@ -72,8 +72,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   offlineFace: {
     borderRadius: radii.pill,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.controlOutline,
+    backgroundColor: tones.neutral.tint,
   },
 }));
