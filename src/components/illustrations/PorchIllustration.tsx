@@ -3,6 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { type IconName, IconTile } from '@/components/ui';
 import { radii, shadows, type Tone, useTheme } from '@/theme';
+
 import { PorchArtwork } from './PorchArtwork';
 
 interface PorchIllustrationProps {

@@ -11,10 +11,10 @@ import { useToday } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUnlockLog } from '@/hooks/useUnlockLog';
 
-import { useLastUse } from '../hooks/useLastUse';
 import { LogFooter } from './LogFooter';
 import { LogRowView } from './LogRowView';
 import { NewEventsPill } from './NewEventsPill';
+import { useLastUse } from '../hooks/useLastUse';
 
 /** About the height of the chart. Beyond it, a new first row would be out of sight. */
 const SCROLLED_OFFSET = 200;
