@@ -10,7 +10,7 @@ import pytest
 from porchlight_gateway.matter.server_process import MatterServerProcess
 from tests.matter.support import wait_for_condition
 
-pytestmark = pytest.mark.anyio
+pytestmark = [pytest.mark.anyio, pytest.mark.skipif(sys.platform != "linux", reason="setpriv needs Linux")]
 
 # Replaces `matter-server`. It appends one line to `starts.jsonl` and then waits for a signal.
 RECORDING_SCRIPT = f"""#!{sys.executable}
