@@ -17,13 +17,13 @@ SOCKET_SCHEMES = {"https": "wss", "wss": "wss", "http": "ws", "ws": "ws"}
 MAX_SOCKET_PATH_BYTES = 103
 
 
-class StateSettings(BaseSettings):
-    """The settings that the gateway and Matter Server share."""
-
+class GatewaySettings(BaseSettings):
     model_config = SettingsConfigDict(
         env_prefix=VARIABLE_PREFIX, env_ignore_empty=True, str_strip_whitespace=True
     )
 
+    server_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=list(SOCKET_SCHEMES), host_required=True)]
+    token: SecretStr = Field(min_length=1)
     state_directory: Path
 
     @classmethod
@@ -43,11 +43,6 @@ class StateSettings(BaseSettings):
         if len(os.fsencode(socket_path)) > MAX_SOCKET_PATH_BYTES:
             raise ValueError(f"the socket path {socket_path} must have at most {MAX_SOCKET_PATH_BYTES} bytes")
         return directory
-
-
-class GatewaySettings(StateSettings):
-    server_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=list(SOCKET_SCHEMES), host_required=True)]
-    token: SecretStr = Field(min_length=1)
 
     @field_validator("server_url")
     @classmethod
