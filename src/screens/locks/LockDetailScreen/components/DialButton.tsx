@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
 import { Button } from '@/components/ui';
+import { useIsOnline } from '@/stores/connectionStore';
 import { selectHome, selectLock } from '@/stores/preferencesStore';
 
 export function DialButton({ lock }: { lock: Device }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
 
   function openDial(): void {
     selectHome(lock.homeId);
@@ -15,5 +17,7 @@ export function DialButton({ lock }: { lock: Device }) {
     navigation.navigate('Tabs', { screen: 'SmartLock' }, { pop: true });
   }
 
-  return <Button icon="key" label={t('lock.openDial')} onPress={openDial} />;
+  return (
+    <Button icon="key" label={t('lock.openDial')} disabled={!isOnline || !lock.online} onPress={openDial} />
+  );
 }
