@@ -36,7 +36,7 @@ test('Members and invites', async ({ page, demo }) => {
   await expect(page.getByText('Invite from Sam')).toBeVisible();
   await captureScreen(page, 'members');
 
-  await pressButton(page, /^[A-Z0-9]{6} Until/);
+  await pressButton(page, /^[A-Z0-9]{6} Member/);
   await captureScreen(page, 'members-invite-pending');
   await pressButton(page, 'Cancel invite');
   await captureScreen(page, 'members-invite-cancel');

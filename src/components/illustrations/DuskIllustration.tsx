@@ -74,5 +74,5 @@ export function DuskIllustration() {
 
 const styles = StyleSheet.create({
   // Shrinks on a short screen and above the keyboard, so that the form under it stays in view.
-  frame: { flexGrow: 1, minHeight: 120, maxHeight: 320, borderRadius: radii.sheet, overflow: 'hidden' },
+  frame: { flexGrow: 1, minHeight: 156, maxHeight: 320, borderRadius: radii.sheet, overflow: 'hidden' },
 });

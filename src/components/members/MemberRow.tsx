@@ -21,7 +21,7 @@ export function MemberRow({ member, ...rowProps }: MemberRowProps) {
     <ListRow
       leading={<Avatar name={name} />}
       title={member.userId === user.id ? t('members.you', { name }) : name}
-      trailing={<RoleBadge role={member.role} />}
+      badge={<RoleBadge role={member.role} />}
       {...rowProps}
     />
   );

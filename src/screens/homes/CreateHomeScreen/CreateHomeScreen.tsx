@@ -20,6 +20,7 @@ import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { formatTimeZone, getPhoneTimeZone } from '@/domain/timeZones';
 import { createNameSchema } from '@/domain/validation';
 import { useCreateHome } from '@/hooks/useHomes';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNow } from '@/hooks/useNow';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useSheet } from '@/hooks/useSheet';
@@ -30,6 +31,7 @@ const schema = z.object({ name: createNameSchema(limits.CreateHomeBody.name), ti
 export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
   const { t } = useTranslation();
   const now = useNow();
+  const isShortScreen = useIsShortScreen();
   const createHome = useCreateHome();
   const timeZoneSheet = useSheet();
   const isFirstHome = navigation.getState().routes[0]?.name === 'CreateHome';
@@ -43,14 +45,26 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
   });
   const timeZone = useController({ control: form.control, name: 'timeZone' });
 
+  const footer = (
+    <>
+      {' '}
+      <Button
+        variant="secondary"
+        icon="ticket-outline"
+        label={t('members.join.entry')}
+        onPress={() => navigation.navigate('JoinHome')}
+      />
+      <Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
   return (
-    <Screen
-      layout="form"
-      header={isFirstHome ? <OnboardingHeader /> : <StackHeader />}
-      footer={<Button label={t('home.create.submit')} loading={form.isSubmitting} onPress={form.submit} />}
-    >
+    <Screen layout="form" header={isFirstHome ? <OnboardingHeader /> : <StackHeader />} footer={footer}>
       <Stack gap="xl">
-        <Intro icon="home" title={t('home.create.title')} message={t('home.create.message')} />
+        <Intro
+          icon={isShortScreen ? undefined : 'home'}
+          title={t('home.create.title')}
+          message={t('home.create.message')}
+        />
         <FormTextField
           control={form.control}
           name="name"
@@ -69,14 +83,6 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
           />
         </ListGroup>
         <FieldMessage error={timeZone.fieldState.error?.message} hint={t('home.create.timeZoneHint')} />
-      </Stack>
-      <Stack justify="flex-end" style={{ flexGrow: 1 }}>
-        <Button
-          variant="secondary"
-          icon="ticket-outline"
-          label={t('members.join.entry')}
-          onPress={() => navigation.navigate('JoinHome')}
-        />
       </Stack>
       <TimeZoneSheet
         {...timeZoneSheet.props}

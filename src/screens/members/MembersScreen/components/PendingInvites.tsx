@@ -49,7 +49,7 @@ export function PendingInvites({ home, members }: { home: Home; members: Member[
                 leading={<IconTile icon="ticket" round />}
                 title={getTitle(invite)}
                 subtitle={t('members.invite.expiresAt', { time: formatInviteExpiry(invite) })}
-                trailing={<RoleBadge role={invite.role} />}
+                badge={<RoleBadge role={invite.role} />}
                 onPress={() => (invite.code ? inviteSheet : cancelSheet).open(invite)}
               />
             ))}
