@@ -8,7 +8,7 @@ import { createAccount, createApiClient, simulator } from '../support/clients';
 import { type DemoHome, expect, test } from '../support/fixtures';
 import { setFontScale } from '../support/fontScale';
 import { waitForSheetsToClose } from '../support/homes';
-import { getLogRows, openLog } from '../support/log';
+import { getLogRows, openLog, selectLastChartDay } from '../support/log';
 import { addActivePassword } from '../support/members';
 
 const DEMO_NAMES = {
@@ -86,6 +86,7 @@ for (const { variant, names, fontScale } of [
       await captureVariant(page, 'log-event');
       await pressButton(page, /^Show .* activity/);
       await waitForSheetsToClose(page);
+      await selectLastChartDay(page);
       await captureVariant(page, 'log-filtered');
     });
 

@@ -8,6 +8,7 @@ import {
   openLog,
   scrollLog,
   scrollLogUntilVisible,
+  selectLastChartDay,
   waitForCachedLog,
 } from '../support/log';
 
@@ -33,10 +34,7 @@ test('log, event and export', async ({ page, demo }) => {
 });
 
 test('a day of the chart', async ({ page }) => {
-  await page
-    .getByRole('checkbox', { name: /unlocked/ })
-    .last()
-    .click();
+  await selectLastChartDay(page);
   await pressButton(page, 'Previous day');
   await expect(getHeading(page, 'Yesterday').first()).toBeVisible();
   await captureScreen(page, 'log-day');

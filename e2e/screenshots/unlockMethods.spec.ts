@@ -2,6 +2,7 @@ import { getHeading, openAppAs, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
+import { getLogRows } from '../support/log';
 import { deleteMethod, fillMethodForm, openUnlockMethods } from '../support/methods';
 
 test('method list and details', async ({ page, demo }) => {
@@ -16,8 +17,23 @@ test('method list and details', async ({ page, demo }) => {
   await pressButton(page, /^Last used/);
   await expect(page.getByRole('dialog', { name: 'Sam unlocked Front door' })).toContainText('Blue fob');
   await captureScreen(page, 'methods-last-use');
-  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+});
+
+test('a last use on the second page of its day', async ({ page, demo }) => {
+  const lock = demo.devices['Front door'];
+  await simulator.attemptUnlock(lock, { method: 'fingerprint', slot: 2 });
+  await simulator.attemptUnlock(lock, { method: 'fingerprint', slot: 1, attemptCount: 60 });
+  await openAppAs(page, demo.users.Alex);
+  await openUnlockMethods(page);
+  await pressButton(page, /^Left index.*just now/);
+  await pressButton(page, /^Last used/);
+  await expect(page.getByRole('dialog', { name: 'Alex unlocked Front door' })).toBeInViewport();
+  await page
+    .getByRole('button', { name: 'Dismiss' })
+    .last()
+    .click({ position: { x: 10, y: 10 } });
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getLogRows(page).filter({ hasText: 'Left index' }).first()).toBeInViewport();
   await captureScreen(page, 'methods-last-use-in-log');
 });
 

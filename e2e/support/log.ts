@@ -19,6 +19,13 @@ export async function applyFilter(page: Page, filterName: string, optionName: st
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+export async function selectLastChartDay(page: Page) {
+  await page
+    .getByRole('checkbox', { name: /unlocked/ })
+    .last()
+    .click();
+}
+
 export async function scrollLog(page: Page, distance: number) {
   await page.mouse.move(180, 500);
   await page.mouse.wheel(0, distance);
