@@ -14,6 +14,8 @@ from porchlight_gateway.clock import ServerClock, Stopwatch
 from porchlight_gateway.protocol.base import PROTOCOL_VERSION
 from porchlight_gateway.protocol.bindings import BindingsMessage
 from porchlight_gateway.protocol.connection import (
+    BarrierAckMessage,
+    BarrierMessage,
     HeartbeatAckMessage,
     HeartbeatMessage,
     HelloMessage,
@@ -28,6 +30,7 @@ REPLY_TIMEOUT_SECONDS = 30
 MIN_RECONNECT_DELAY_SECONDS = 0.25
 MAX_RECONNECT_DELAY_SECONDS = 10
 MAX_SERVER_MESSAGE_BYTES = 16 * 2**20
+MAX_MESSAGES_PER_BARRIER = 4
 
 logger = logging.getLogger(__name__)
 
@@ -47,6 +50,8 @@ class ServerClient:
         self._outbox = outbox
         self._listener = listener
         self._send_queue: asyncio.Queue[str] | None = None
+        self._low_priority_queue: asyncio.Queue[GatewayMessage] = asyncio.Queue()
+        self._barrier_acknowledged = asyncio.Event()
         self._bindings_received = asyncio.Event()
         self._upload_requested = asyncio.Event()
         self._batch_acknowledged = asyncio.Event()
@@ -56,6 +61,11 @@ class ServerClient:
     def send_message(self, message: GatewayMessage) -> None:
         """Send on the current connection. Without one the message is dropped, never replayed."""
         self._send_json(message.model_dump_json())
+
+    def send_low_priority_message(self, message: GatewayMessage) -> None:
+        """Like `send_message`, but at most MAX_MESSAGES_PER_BARRIER of these precede any other message."""
+        if self._send_queue is not None:
+            self._low_priority_queue.put_nowait(message)
 
     def request_upload(self) -> None:
         self._upload_requested.set()
@@ -85,12 +95,14 @@ class ServerClient:
 
     async def _serve_connection(self, socket: ClientConnection) -> None:
         self._send_queue = asyncio.Queue()
+        self._low_priority_queue = asyncio.Queue()
         self._bindings_received.clear()
         try:
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(self._receive_messages(socket))
                 tasks.create_task(self._send_heartbeats())
                 tasks.create_task(self._upload_events())
+                tasks.create_task(self._send_low_priority_messages())
                 while True:
                     await socket.send(await self._send_queue.get())
         finally:
@@ -112,6 +124,8 @@ class ServerClient:
                 case EventAckMessage():
                     self._outbox.acknowledge_batch(message.batch_id, self.clock.get_time())
                     self._batch_acknowledged.set()
+                case BarrierAckMessage():
+                    self._barrier_acknowledged.set()
                 case BindingsMessage():
                     # Only before the upload starts, or a pending `events.ack` would skip requeued entries.
                     if not self._bindings_received.is_set():
@@ -136,6 +150,13 @@ class ServerClient:
             while batch_json := self._outbox.read_batch():
                 await self._send_and_wait(batch_json, self._batch_acknowledged)
             await self._upload_requested.wait()
+
+    async def _send_low_priority_messages(self) -> None:
+        """The server handles messages in order, so a backlog must wait here instead of in the socket."""
+        while True:
+            for _ in range(MAX_MESSAGES_PER_BARRIER):
+                self.send_message(await self._low_priority_queue.get())
+            await self._send_and_wait(BarrierMessage().model_dump_json(), self._barrier_acknowledged)
 
     def _send_json(self, message_json: str) -> None:
         if self._send_queue is not None:

@@ -24,6 +24,8 @@ from porchlight_gateway.protocol.state import DeviceState
 from porchlight_gateway.storage.binding_table import Binding
 from porchlight_gateway.storage.database import GatewayDatabase
 
+MessageSender = Callable[[GatewayMessage], None]
+
 logger = logging.getLogger(__name__)
 
 
@@ -35,7 +37,8 @@ class CommandExecutor:
         commissioner: Commissioner,
         credential_editor: CredentialEditor,
         clock: ServerClock,
-        send_message: Callable[[GatewayMessage], None],
+        send_message: MessageSender,
+        send_low_priority_message: MessageSender,
     ) -> None:
         self._driver = driver
         self._bindings = database.bindings
@@ -44,7 +47,8 @@ class CommandExecutor:
         self._credential_editor = credential_editor
         self._clock = clock
         self._send_message = send_message
-        self._unexpired_results: dict[UUID, CommandResultMessage] = {}
+        self._send_low_priority_message = send_low_priority_message
+        self._unexpired_results: dict[UUID, tuple[MessageSender, CommandResultMessage]] = {}
 
     async def execute_command(self, command: CommandMessage) -> None:
         if not self._commands.claim_command(command.id, command.deadline, self._clock.get_time()):
@@ -59,16 +63,18 @@ class CommandExecutor:
         except DeviceError as error:
             result = CommandResultMessage(command_id=command.id, error=error.code)
         if result is not None:
-            self._send_message(result)
-            self._unexpired_results[command.id] = result
+            is_method_command = isinstance(command.action, AddMethodAction | SetMethodStateAction)
+            send_result = self._send_low_priority_message if is_method_command else self._send_message
+            send_result(result)
+            self._unexpired_results[command.id] = send_result, result
             asyncio.get_running_loop().call_later(
                 self._clock.get_remaining_seconds(command.deadline), self._unexpired_results.pop, command.id
             )
 
     def resend_results(self) -> None:
         """Results are not acknowledged, so a connection can lose one. The server ignores a duplicate."""
-        for result in self._unexpired_results.values():
-            self._send_message(result)
+        for send_result, result in self._unexpired_results.values():
+            send_result(result)
 
     async def _execute_action(self, command: CommandMessage) -> CommandResultMessage | None:
         action = command.action

@@ -40,11 +40,17 @@ class Gateway:
         self._reporter = CredentialReporter(slots, send_message)
         self._reconciler = CredentialReconciler(driver, slots, self._collector, self._reporter, window_clock)
         self._editor = CredentialEditor(
-            driver, slots, self._collector, self._reconciler, window_clock, send_message
+            driver, slots, self._collector, self._reconciler, self._reporter, window_clock, send_message
         )
         self._monitor = CredentialMonitor(driver, database, self._reconciler, window_clock, self._tasks)
         self._executor = CommandExecutor(
-            driver, database, self._commissioner, self._editor, self._client.clock, send_message
+            driver,
+            database,
+            self._commissioner,
+            self._editor,
+            self._client.clock,
+            send_message,
+            self._client.send_low_priority_message,
         )
 
     async def run(self) -> None:
@@ -54,6 +60,7 @@ class Gateway:
                 tasks.create_task(self._driver.run(self))
                 tasks.create_task(self._client.run())
                 tasks.create_task(self._monitor.run())
+                tasks.create_task(self._reporter.run())
                 tasks.create_task(self._synchronize_periodically())
         finally:
             await self._tasks.cancel_tasks()

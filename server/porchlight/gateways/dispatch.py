@@ -17,7 +17,12 @@ from porchlight.unlock_methods.results import record_enrollment_progress
 from porchlight.unlock_methods.synchronization import send_state_after_addition
 from porchlight_gateway.protocol.bindings import CommissioningProgressMessage
 from porchlight_gateway.protocol.commands import CommandResultMessage
-from porchlight_gateway.protocol.connection import HeartbeatAckMessage, HeartbeatMessage
+from porchlight_gateway.protocol.connection import (
+    BarrierAckMessage,
+    BarrierMessage,
+    HeartbeatAckMessage,
+    HeartbeatMessage,
+)
 from porchlight_gateway.protocol.credentials import CredentialsMessage, EnrollmentProgressMessage
 from porchlight_gateway.protocol.events import EventAckMessage, EventBatchMessage
 from porchlight_gateway.protocol.messages import GatewayMessage, ServerMessage
@@ -58,4 +63,6 @@ def _handle_message(
             renew_connection(session, connection)
             apply_heartbeat(session, gateway_id, message.reachable_device_ids)
             return HeartbeatAckMessage(server_time=get_current_time())
+        case BarrierMessage():
+            return BarrierAckMessage()
     return None

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from porchlight_gateway.credentials.failed_additions import abandon_addition
 from porchlight_gateway.credentials.reconciler import CredentialReconciler
+from porchlight_gateway.credentials.reporter import CredentialReporter
 from porchlight_gateway.credentials.window_clock import WindowClock
 from porchlight_gateway.driver import DeviceDriver, DeviceError
 from porchlight_gateway.event_collector import EventCollector
@@ -26,6 +27,7 @@ class CredentialEditor:
         slots: SlotTable,
         collector: EventCollector,
         reconciler: CredentialReconciler,
+        reporter: CredentialReporter,
         clock: WindowClock,
         send_message: Callable[[GatewayMessage], None],
     ) -> None:
@@ -33,6 +35,7 @@ class CredentialEditor:
         self._slots = slots
         self._collector = collector
         self._reconciler = reconciler
+        self._reporter = reporter
         self._clock = clock
         self._send_message = send_message
 
@@ -60,6 +63,9 @@ class CredentialEditor:
             self._slots.delete_entry(method_id)  # It never reached the lock.
         elif entry:
             await self._reconciler.reconcile_lock(binding)
+        elif action.window is not None:
+            # The server ignored any report of the method's absence that preceded the addition's result.
+            self._reporter.schedule_report(binding.device_id)
         self._require_synchronized(method_id, is_present=action.window is not None)
 
     async def remove_all_methods(self, binding: Binding) -> None:
@@ -78,7 +84,7 @@ class CredentialEditor:
         except DeviceError:
             abandon_addition(self._slots, action.method_id, self._clock.get_time())
             raise
-        async with self._reconciler.mutexes[binding.device_id]:
+        async with self._reconciler.acquire_mutex(binding.device_id):
             if slot != reserved_slot:
                 await self._collector.collect_events(binding.device_id)
             self._slots.assign_slot(binding.device_id, slot, action.method_id)
@@ -92,7 +98,7 @@ class CredentialEditor:
 
     async def _reserve_slot(self, action: AddMethodAction) -> int:
         """Reserve the requested slot, or the first free one if the server's information was out of date."""
-        async with self._reconciler.mutexes[action.device_id]:
+        async with self._reconciler.acquire_mutex(action.device_id):
             await self._collector.collect_events(action.device_id)
             used_slots = {entry.slot for entry in self._slots.list_entries(action.device_id)}
             slot = next(slot for slot in chain([action.slot], count(1)) if slot not in used_slots)

@@ -38,8 +38,7 @@ class CredentialReconciler:
         reporter: CredentialReporter,
         clock: WindowClock,
     ) -> None:
-        # By device id. Held by a reconciliation, and by an addition while it changes its slot.
-        self.mutexes: defaultdict[UUID, asyncio.Lock] = defaultdict(asyncio.Lock)
+        self._mutexes: defaultdict[UUID, asyncio.Lock] = defaultdict(asyncio.Lock)
         # By device id and method id. Any other entry in the state `adding` was interrupted.
         self.running_additions: defaultdict[UUID, dict[UUID, asyncio.Task[int]]] = defaultdict(dict)
         self._driver = driver
@@ -48,33 +47,44 @@ class CredentialReconciler:
         self._reporter = reporter
         self._clock = clock
 
+    @asynccontextmanager
+    async def acquire_mutex(self, device_id: UUID) -> AsyncIterator[None]:
+        """Held by a reconciliation, and by an addition while it changes its slot."""
+        async with self._mutexes[device_id]:
+            # One holder for each iteration of the event loop, so that a backlog of them delays no unlock.
+            await asyncio.sleep(0)
+            yield
+
     async def reconcile_lock(self, binding: Binding) -> None:
         """A change that the lock does not confirm raises nothing: its entry remains unsynchronized."""
+        async with self.acquire_mutex(binding.device_id):
+            await self._run_reconciliation(binding)
+
+    async def _run_reconciliation(self, binding: Binding) -> None:
         device_id = binding.device_id
-        async with self.mutexes[device_id]:
-            # An addition that ends during the read may be missing from its result.
-            running_ids = set(self.running_additions[device_id])
-            entries = [
-                entry for entry in self._slots.list_entries(device_id) if entry.method_id not in running_ids
-            ]
-            read_time = self._clock.get_time()
-            async with asyncio.timeout(LIST_TIMEOUT_SECONDS):
-                inventory = dict(await self._driver.list_credentials(binding.hardware_id))
-            for entry in entries:
-                if entry.state == "adding":
-                    resolve_interrupted_addition(self._slots, device_id, entry, inventory, read_time)
-                elif entry.state == "present" and binding.is_removed:
-                    self._slots.begin_removal(entry.method_id, entry.slot)
-            # A new credential of such a kind may be the result of the running enrollment.
-            enrolling_kinds = {
-                entry.kind for entry in self._slots.list_entries(device_id) if entry.is_enrolling
-            }
-            resolve_unconfirmed_credentials(self._slots, device_id, inventory, enrolling_kinds, read_time)
-            self._record_enabled_states(device_id, inventory)
+        # An addition that ends during the read may be missing from its result.
+        running_ids = set(self.running_additions[device_id])
+        entries = [
+            entry for entry in self._slots.list_entries(device_id) if entry.method_id not in running_ids
+        ]
+        read_time = self._clock.get_time()
+        async with asyncio.timeout(LIST_TIMEOUT_SECONDS):
+            inventory = dict(await self._driver.list_credentials(binding.hardware_id))
+        for entry in entries:
+            if entry.state == "adding":
+                resolve_interrupted_addition(self._slots, device_id, entry, inventory, read_time)
+            elif entry.state == "present" and binding.is_removed:
+                self._slots.begin_removal(entry.method_id, entry.slot)
+        # A new credential of such a kind may be the result of the running enrollment.
+        enrolling_kinds = {entry.kind for entry in self._slots.list_entries(device_id) if entry.is_enrolling}
+        resolve_unconfirmed_credentials(self._slots, device_id, inventory, enrolling_kinds, read_time)
+        self._record_enabled_states(device_id, inventory)
+        try:
             await self._clear_credentials(binding, inventory)
             await self._apply_enabled_states(binding, inventory)
             await self._update_table(binding, inventory, enrolling_kinds)
-            self._reporter.report_changes(device_id)
+        finally:
+            self._reporter.schedule_report_if_changed(device_id)
 
     def _record_enabled_states(self, device_id: UUID, inventory: Inventory) -> None:
         """Another app can enable or disable any credential."""
@@ -140,6 +150,9 @@ class CredentialReconciler:
             self._slots.mark_external(entry.method_id)
         if not binding.is_removed and (new_credentials or not self._slots.has_inventory(device_id)):
             self._slots.record_inventory(device_id, new_credentials)
+        if disabled_entries or new_credentials:
+            # The server must receive a new method id before an event that carries it.
+            self._reporter.report_credentials(device_id)
 
 
 @asynccontextmanager

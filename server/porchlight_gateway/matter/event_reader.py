@@ -19,6 +19,7 @@ from porchlight_gateway.matter.clusters import (
 from porchlight_gateway.matter.credentials import CredentialManager
 from porchlight_gateway.matter.lock_node import LockNode
 from porchlight_gateway.matter.messages import LockEventData, NodeEvent, ReadResult, TimestampType
+from porchlight_gateway.matter.slot_map import METHOD_KINDS
 from porchlight_gateway.protocol.events import EventGap, EventMethod, LockDenialReason, LockEvent, LogRecord
 
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
@@ -57,7 +58,10 @@ class EventReader:
         started_at = datetime.now(UTC)
         result = await node.read_events(cursor.overlap_event_number)
         times = _compute_event_times(result)
-        await self._credentials.verify_slots()
+        new_events = [event for event in result.events if event.event_number >= cursor.next_event_number]
+        # A verification can scan every user, which must not delay the confirmation of a remote unlock.
+        if any(self._is_credential_use(event) for event in new_events):
+            await self._credentials.verify_slots()
 
         records: dict[str, LogRecord] = {}
         gap_end_number = _find_gap_end_number(result.events, cursor)
@@ -79,6 +83,10 @@ class EventReader:
         node.uncollected_event_number = cursor.next_event_number
         self._last_read_at = started_at
         return EventPage(records, cursor.model_dump_json())
+
+    def _is_credential_use(self, event: NodeEvent) -> bool:
+        is_lock_event = event.is_lock_event(self._node.attributes.endpoint_id)
+        return is_lock_event and _map_method(event.data) in METHOD_KINDS.values()
 
     def _map_event(self, event: NodeEvent, at: datetime | None) -> LogRecord | None:
         """Return None for an event that is not an unlock attempt."""

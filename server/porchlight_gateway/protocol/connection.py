@@ -32,3 +32,13 @@ class HeartbeatMessage(ProtocolModel):
 class HeartbeatAckMessage(ProtocolModel):
     type: Literal["heartbeat.ack"] = "heartbeat.ack"
     server_time: AwareDatetime
+
+
+class BarrierMessage(ProtocolModel):
+    type: Literal["barrier"] = "barrier"
+
+
+class BarrierAckMessage(ProtocolModel):
+    """The server has handled every message that preceded the barrier."""
+
+    type: Literal["barrier.ack"] = "barrier.ack"

@@ -56,6 +56,7 @@ def execute_command(tmp_path, bindings, clock, driver):
                 credential_editor=None,
                 clock=clock,
                 send_message=lambda _: None,
+                send_low_priority_message=lambda _: None,
             )
             asyncio.run(executor.execute_command(command))
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.matter.payloads import LOCK_ID, PIN, REFUSAL, create_credential
+from tests.matter.payloads import LOCK_ID, OWN_SOURCE, PIN, REFUSAL, create_credential
 from tests.matter.support import list_kinds, read_records
 
 pytestmark = pytest.mark.anyio
@@ -80,6 +80,15 @@ async def test_events_after_a_loss_have_no_slot_if_the_users_are_unreadable(driv
     server.lock.record_unlock(**KEYPAD_UNLOCK)
 
     assert await read_slots(driver) == [SLOT, None]
+
+
+async def test_remote_unlock_after_a_loss_waits_for_no_user_scan(driver, server):
+    request_count = len(server.list_arguments("getUser"))
+    server.lock.next_event_number += 1
+    server.lock.record_unlock(**OWN_SOURCE)
+
+    assert await read_slots(driver) == [None]
+    assert len(server.list_arguments("getUser")) == request_count
 
 
 @pytest.mark.parametrize("lock_data_type", [2, 6])

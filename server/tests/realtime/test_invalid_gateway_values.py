@@ -13,7 +13,7 @@ from porchlight.gateways.dispatch import handle_gateway_messages
 from porchlight.unlock_methods.models import UnlockMethod
 from porchlight_gateway.protocol.bindings import CommissioningProgressMessage
 from porchlight_gateway.protocol.commands import CommandResultMessage
-from porchlight_gateway.protocol.connection import HeartbeatMessage
+from porchlight_gateway.protocol.connection import BarrierMessage, HeartbeatMessage
 from porchlight_gateway.protocol.credentials import CredentialsMessage, EnrollmentProgressMessage
 from porchlight_gateway.protocol.events import EventBatchMessage, EventGap, LockEvent, OutboxEntry
 from porchlight_gateway.protocol.messages import GatewayMessage, gateway_message_adapter
@@ -41,6 +41,7 @@ def valid_messages(connection, session, factory, home, owner_client):
             reports=[DeviceReport(device_id=lock.id, state=SimulatedDevice(type="lock").get_state())]
         ),
         HeartbeatMessage(reachable_device_ids=[lock.id]),
+        BarrierMessage(),
         *(EventBatchMessage(batch_id=1, entries=[entry]) for entry in entries),
         CommandResultMessage(command_id=binding_id, hardware_id="new-device"),
         CommandResultMessage(command_id=method.add_command_id, slot=1),

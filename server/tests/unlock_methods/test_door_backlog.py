@@ -1,0 +1,66 @@
+"""The order of the gateway's messages while many methods are added."""
+
+from threading import Event
+
+import pytest
+
+from dev.simulator.device import Credential
+from porchlight.gateways.dispatch import handle_gateway_messages
+from porchlight_gateway.client import MAX_MESSAGES_PER_BARRIER
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
+
+PASSWORD_COUNT = 3 * MAX_MESSAGES_PER_BARRIER
+
+
+class PausedDispatcher:
+    """Handles no gateway message until `resumed` is set, and records their types in order."""
+
+    def __init__(self):
+        self.resumed = Event()
+        self.message_types = []
+
+    def handle_messages(self, session, keyring, connection, messages):
+        self.resumed.wait(TIMEOUT_SECONDS)
+        messages = list(messages)
+        self.message_types += [message.type for message in messages]
+        return handle_gateway_messages(session, keyring, connection, messages)
+
+
+@pytest.fixture
+def dispatcher(door, monkeypatch):
+    dispatcher = PausedDispatcher()
+    monkeypatch.setattr("porchlight.realtime.gateway_hub.handle_gateway_messages", dispatcher.handle_messages)
+    yield dispatcher
+    dispatcher.resumed.set()
+
+
+def add_passwords(door, methods):
+    for index in range(PASSWORD_COUNT):
+        methods.create_method(password=str(100000 + index))
+    wait_until(lambda: [entry.is_enabled for entry in door.list_slot_entries()] == [True] * PASSWORD_COUNT)
+
+
+def test_event_overtakes_a_backlog_of_method_messages(monkeypatch, live_system, door, methods, dispatcher):
+    monkeypatch.setattr("porchlight_gateway.credentials.reporter.REPORT_INTERVAL_SECONDS", 3600)
+    add_passwords(door, methods)
+    door.enter_password()
+    wait_until(lambda: live_system.call_on_loop(live_system.gateway_database.outbox.read_batch))
+
+    dispatcher.resumed.set()
+
+    wait_until(lambda: "events" in dispatcher.message_types)
+    earlier_types = dispatcher.message_types[: dispatcher.message_types.index("events")]
+    assert earlier_types.count("command.result") <= MAX_MESSAGES_PER_BARRIER
+    assert earlier_types.count("credentials") <= 2
+    wait_until(lambda: len(methods.list_methods(status="active")) == PASSWORD_COUNT)
+
+
+def test_method_that_vanishes_before_its_result_is_sent_fails(live_system, door, methods, dispatcher):
+    add_passwords(door, methods)
+    # The unknown credential causes an immediate report.
+    live_system.set_credentials(door.lock, {99: Credential(kind="card")})
+    wait_until(lambda: len(door.list_slot_entries()) == 1)
+
+    dispatcher.resumed.set()
+
+    wait_until(lambda: len(methods.list_methods(status="failed")) == PASSWORD_COUNT)
