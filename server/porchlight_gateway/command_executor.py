@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections import defaultdict
 from collections.abc import Callable
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from porchlight_gateway.clock import ServerClock
 from porchlight_gateway.commissioner import Commissioner
 from porchlight_gateway.credentials.editor import CredentialEditor
 from porchlight_gateway.driver import DeviceDriver, DeviceError
+from porchlight_gateway.power_queue import PowerQueue
 from porchlight_gateway.protocol.commands import (
     AddMethodAction,
     CommandMessage,
@@ -48,6 +50,7 @@ class CommandExecutor:
         self._clock = clock
         self._send_message = send_message
         self._send_low_priority_message = send_low_priority_message
+        self._power_queues: defaultdict[UUID, PowerQueue] = defaultdict(PowerQueue)
         self._unexpired_results: dict[UUID, tuple[MessageSender, CommandResultMessage]] = {}
 
     async def execute_command(self, command: CommandMessage) -> None:
@@ -100,7 +103,8 @@ class CommandExecutor:
                 await self._probe_lock(action.device_id)
                 await self._driver.lock_bolt(hardware_id, self._require_remaining_seconds(command))
             case SetPowerAction():
-                await self._driver.set_power(hardware_id, action.power)
+                async with self._power_queues[action.device_id].acquire_switch(command.id):
+                    await self._driver.set_power(hardware_id, action.power)
             case AddMethodAction():
                 slot = await self._credential_editor.add_method(binding, action)
                 return CommandResultMessage(command_id=command.id, slot=slot)

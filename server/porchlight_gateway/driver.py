@@ -87,7 +87,7 @@ class DeviceDriver(Protocol):
         """Send one lock command that cannot execute after `remaining_seconds`."""
 
     async def set_power(self, hardware_id: str, power: bool) -> None:
-        """Switch the load on or off."""
+        """Switch the load on or off, after any command that a cancelled call has left in progress."""
 
     async def read_events(self, hardware_id: str, cursor: str | None) -> EventPage:
         """Return all records after `cursor`, with a gap for any that the lock has discarded.

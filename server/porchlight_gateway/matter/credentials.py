@@ -8,10 +8,7 @@ from contextlib import asynccontextmanager, suppress
 
 from porchlight_gateway.driver import DeviceError, Inventory
 from porchlight_gateway.matter import user_commands
-from porchlight_gateway.matter.clusters import (
-    CredentialType,
-    LockAttribute,
-)
+from porchlight_gateway.matter.clusters import CredentialType, LockAttribute
 from porchlight_gateway.matter.lock_node import LockNode
 from porchlight_gateway.matter.messages import Credential, LockUser
 from porchlight_gateway.matter.slot_map import SlotEntry
@@ -116,8 +113,7 @@ class CredentialManager:
         """Give the body exclusive use of a slot map that matches the lock, and save it afterwards."""
         node = self._node
         async with self._mutex:
-            if node.unanswered_commands:
-                await asyncio.wait(list(node.unanswered_commands))
+            await node.wait_for_unanswered_commands()
             if time.monotonic() >= self._next_scan_time:
                 node.user_scan_requested.set()
             await node.refresh_state()

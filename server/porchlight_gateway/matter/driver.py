@@ -87,6 +87,7 @@ class MatterDriver:
 
     async def set_power(self, hardware_id: str, power: bool) -> None:
         node = self._require_node(hardware_id)
+        await node.wait_for_unanswered_commands()
         await node.invoke_command(Cluster.ON_OFF, "on" if power else "off", {})
         await _report_resulting_state(node)
 

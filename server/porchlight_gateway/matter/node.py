@@ -115,6 +115,10 @@ class MatterNode:
         await asyncio.wait([task])
         return task.result()
 
+    async def wait_for_unanswered_commands(self) -> None:
+        if self.unanswered_commands:
+            await asyncio.wait(list(self.unanswered_commands))
+
     def require_online(self) -> None:
         if not self.is_online:
             raise DeviceError("offline")

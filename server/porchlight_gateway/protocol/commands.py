@@ -16,6 +16,7 @@ DeviceErrorCode = Literal[
     "refused",
     "command_pending",
     "request_expired",
+    "superseded",
     "device_not_found",
     "wrong_setup_code",
     "wrong_wifi_password",
@@ -92,6 +93,7 @@ class CommandMessage(ProtocolModel):
     """Executed at most once, and never after `deadline`, which is in server time."""
 
     type: Literal["command"] = "command"
+    # A UUIDv7, whose order is that of issue.
     id: UUID
     deadline: AwareDatetime
     action: CommandAction

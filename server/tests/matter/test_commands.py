@@ -223,3 +223,18 @@ async def test_set_power_sends_the_command_and_reads_the_result(driver, server, 
     (arguments,) = server.list_arguments(command_name)
     assert (arguments["node_id"], arguments["cluster_id"]) == (2, 6)
     assert driver.get_state(SWITCH_ID).power is power
+
+
+async def test_set_power_waits_for_the_answer_to_a_cancelled_command(driver, server):
+    server.responses["on"] = NO_RESPONSE
+    await cancel_after_request(server, "on", driver.set_power(SWITCH_ID, True))
+
+    off_task = asyncio.create_task(driver.set_power(SWITCH_ID, False))
+    # A request of `off_task` would precede the second of these round trips.
+    for _ in range(2):
+        await driver.probe_device(SWITCH_ID)
+    assert server.list_arguments("off") == []
+
+    await server.send_response("on", {"result": None})
+    await off_task
+    assert len(server.list_arguments("off")) == 1
