@@ -11,7 +11,7 @@ export type MethodList = Schemas['MethodListResponse'];
 export type UnlockMethod = MethodList['items'][number];
 export type MethodLimits = MethodList['limits'];
 export type MethodKind = UnlockMethod['kind'];
-type MethodState = UnlockMethod['status'] | 'removing';
+type MethodState = UnlockMethod['status'] | 'removing' | 'disabling';
 
 export const METHOD_KINDS: MethodKind[] = ['fingerprint', 'password', 'card'];
 
@@ -20,11 +20,18 @@ export const METHOD_STATE_TONES: Record<MethodState, Tone> = {
   active: 'green',
   failed: 'red',
   removing: 'amber',
+  disabling: 'amber',
   deleted: 'neutral',
 };
 
-export function getMethodState({ status, isRemovalPending }: UnlockMethod): MethodState {
+export function getMethodState({ status, isRemovalPending, isDisablePending }: UnlockMethod): MethodState {
+  if (isDisablePending) return 'disabling';
   return status !== 'failed' && isRemovalPending ? 'removing' : status;
+}
+
+/** Whether the method can still open the door although it should not. */
+export function isRevocationPending(state: MethodState): boolean {
+  return state === 'removing' || state === 'disabling';
 }
 
 export function getMethodIconTone(state: MethodState): Tone {

@@ -15,6 +15,7 @@ def upgrade() -> None:
         table.add_column(sa.Column("is_external", sa.Boolean(), nullable=False, server_default="false"))
         table.add_column(sa.Column("is_confirmed", sa.Boolean(), nullable=False, server_default="false"))
         table.add_column(sa.Column("is_on_lock", sa.Boolean(), nullable=False, server_default="true"))
+        table.add_column(sa.Column("is_disabled", sa.Boolean(), nullable=False, server_default="false"))
         table.add_column(sa.Column("completed_scan_count", sa.Integer(), nullable=False, server_default="0"))
         table.add_column(sa.Column("required_scan_count", sa.Integer()))
         table.add_column(sa.Column("add_command_id", sa.Uuid()))

@@ -15,12 +15,14 @@ from porchlight.unlock_methods.expected_state import compute_expected_window
 from porchlight.unlock_methods.models import UnlockMethod
 from porchlight_gateway.protocol.credentials import CredentialsMessage
 
+IS_SUSPENDED_MEMBERSHIP = IS_ACTIVE_MEMBERSHIP & Membership.access_end.in_(select(Restore.created_at))
+
 _SUSPENDED_METHODS_QUERY = (
     select(UnlockMethod, Membership)
     .join(Device, Device.id == UnlockMethod.device_id)
     .join(Membership, Membership.home_id == Device.home_id)
-    .where(Membership.user_id == UnlockMethod.holder_user_id, IS_ACTIVE_MEMBERSHIP)
-    .where(Membership.access_end.in_(select(Restore.created_at)), UnlockMethod.status == "active")
+    .where(Membership.user_id == UnlockMethod.holder_user_id, IS_SUSPENDED_MEMBERSHIP)
+    .where(UnlockMethod.status == "active")
 )
 
 

@@ -88,11 +88,13 @@ def _get_external_label(credential: ReportedCredential) -> str:
 
 
 def _record_presence(session: Session, method: UnlockMethod, credential: ReportedCredential) -> None:
-    label = _get_external_label(credential) if method.is_external else method.label
-    if not method.is_on_lock or (method.slot, method.label) != (credential.slot, label):
+    has_changed = method.slot != credential.slot or method.is_disabled != credential.is_disabled
+    if has_changed or not method.is_on_lock:
         method.is_on_lock = True
         method.slot = credential.slot
-        method.label = label
+        method.is_disabled = credential.is_disabled
+        if method.is_external:
+            method.label = _get_external_label(credential)
         publish_method_change(session, method)
 
 
@@ -115,6 +117,7 @@ def _create_external_methods(
             "id": credential.method_id,
             "kind": credential.kind,
             "slot": credential.slot,
+            "is_disabled": credential.is_disabled,
             "label": _get_external_label(credential),
         }
         for credential in credentials

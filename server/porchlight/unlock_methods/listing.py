@@ -2,15 +2,18 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, bindparam, func, literal_column, select
+from sqlalchemy import ColumnElement, bindparam, case, exists, func, literal_column, select
 from sqlalchemy.orm import Session
 
 from porchlight.auth.models import User
+from porchlight.clock import get_current_time
 from porchlight.devices.models import Device
+from porchlight.gateways.models import Gateway
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight.permissions import can_add_method, can_delete_method, can_hold_method, can_manage_home
+from porchlight.restore.suspension import IS_SUSPENDED_MEMBERSHIP
 from porchlight.unlock_events.models import UnlockEvent
-from porchlight.unlock_methods.expected_state import load_holders
+from porchlight.unlock_methods.expected_state import compute_expected_window, load_holders
 from porchlight.unlock_methods.limits import compute_limits
 from porchlight.unlock_methods.models import IS_LISTED_METHOD, LIVE_STATUSES, MethodStatus, UnlockMethod
 from porchlight.unlock_methods.schemas import (
@@ -24,8 +27,21 @@ from porchlight.unlock_methods.schemas import (
 _LAST_USE_QUERY = select(func.max(UnlockEvent.at)).where(
     UnlockEvent.method_id == UnlockMethod.id, UnlockEvent.result == literal_column("'success'")
 )
+_HAS_SUSPENDED_HOLDER = exists().where(
+    Membership.home_id == Device.home_id,
+    Membership.user_id == UnlockMethod.holder_user_id,
+    IS_SUSPENDED_MEMBERSHIP,
+)
+# Applies to a method outside its window. A disconnected gateway with an outdated window may have enabled it
+# since its last report. A suspension disables no method, so it leaves nothing to confirm.
+_IS_DISABLE_UNCONFIRMED = case(
+    (UnlockMethod.next_sync_at.is_not(None), ~UnlockMethod.is_disabled | Gateway.connection_id.is_(None)),
+    else_=~UnlockMethod.is_disabled & ~_HAS_SUSPENDED_HOLDER,
+)
 _METHODS_QUERY = (
-    select(UnlockMethod, User.display_name, _LAST_USE_QUERY.scalar_subquery())
+    select(UnlockMethod, User.display_name, _LAST_USE_QUERY.scalar_subquery(), _IS_DISABLE_UNCONFIRMED)
+    .join(Device, Device.id == UnlockMethod.device_id)
+    .join(Gateway, Gateway.id == Device.gateway_id)
     .outerjoin(User, User.id == UnlockMethod.holder_user_id)
     .order_by(UnlockMethod.created_at, UnlockMethod.id)
 )
@@ -57,7 +73,7 @@ def _serialize_methods(
     if not can_manage_home(actor):
         condition &= UnlockMethod.holder_user_id == actor.user_id
     rows = session.execute(_METHODS_QUERY.where(condition)).all()
-    memberships = load_holders(session, actor.home_id, [method for method, _, _ in rows])
+    memberships = load_holders(session, actor.home_id, [method for method, *_ in rows])
     return [
         MethodResponse(
             id=method.id,
@@ -72,13 +88,20 @@ def _serialize_methods(
             last_used_at=last_used_at,
             is_external=method.is_external,
             is_removal_pending=method.is_on_lock and method.status not in LIVE_STATUSES,
+            is_disable_pending=is_disable_unconfirmed
+            and _is_outside_window(method, memberships.get(method.holder_user_id)),
             failure_reason=method.failure_reason,
             enrollment=_serialize_enrollment(method) if method.status == "pending" else None,
             can_delete=method.status != "deleted"
             and can_delete_method(actor, memberships.get(method.holder_user_id)),
         )
-        for method, holder_name, last_used_at in rows
+        for method, holder_name, last_used_at, is_disable_unconfirmed in rows
     ]
+
+
+def _is_outside_window(method: UnlockMethod, holder: Membership | None) -> bool:
+    window = compute_expected_window(method, holder) if method.status == "active" else None
+    return window is not None and not window.contains_time(get_current_time())
 
 
 def _serialize_enrollment(method: UnlockMethod) -> EnrollmentResponse:

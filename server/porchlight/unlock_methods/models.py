@@ -45,6 +45,8 @@ class UnlockMethod(Entity):
     is_confirmed: Mapped[bool] = mapped_column(default=False, server_default="false")
     # True unless the credential is known to be absent from the lock.
     is_on_lock: Mapped[bool] = mapped_column(default=True, server_default="true")
+    # As in the gateway's latest report.
+    is_disabled: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     add_command_id: Mapped[UUID | None]
     completed_scan_count: Mapped[int] = mapped_column(default=0, server_default="0")

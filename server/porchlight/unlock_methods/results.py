@@ -43,6 +43,8 @@ def apply_method_result(session: Session, command: Command, result: CommandResul
         method.next_sync_at = None
         if method.is_on_lock and method.status not in LIVE_STATUSES:
             confirm_removal(session, method)
+        elif method.is_disabled:
+            publish_method_change(session, method)  # `isDisablePending` may have ended.
 
 
 def record_enrollment_progress(

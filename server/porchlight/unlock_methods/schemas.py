@@ -45,6 +45,9 @@ class MethodResponse(ResponseModel):
     last_used_at: datetime | None = Field(description="The latest successful unlock.")
     is_external: bool = Field(description="Added at the lock or by another app.")
     is_removal_pending: bool = Field(description="The lock has not yet confirmed the removal.")
+    is_disable_pending: bool = Field(
+        description="It is outside its holder's access window, but the lock has not confirmed disabling it."
+    )
     failure_reason: FailureReason | None
     enrollment: EnrollmentResponse | None = Field(description="Set while the method is pending.")
     can_delete: bool

@@ -51,7 +51,7 @@ class CredentialReporter:
                 kind=entry.kind,
                 window=None if entry.state in ("removing", "unconfirmed") else entry.window,
                 is_preexisting=entry.state == "preexisting",
-                is_disabled=entry.is_external and entry.is_enabled is False,
+                is_disabled=entry.is_enabled is False,
             )
             for entry in self._slots.list_entries(device_id)
             if entry.slot and entry.kind and entry.state != "adding"

@@ -31,7 +31,7 @@ class ReportedCredential(ProtocolModel):
     window: AccessWindow | None
     # Found by the gateway's first read of the lock, so it may be ours from before a loss of state.
     is_preexisting: bool = False
-    # Set only for a credential that the gateway does not manage. The others follow `window`.
+    # The lock has confirmed that the credential is disabled.
     is_disabled: bool = False
 
 

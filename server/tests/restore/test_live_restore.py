@@ -177,11 +177,12 @@ def test_password_of_a_suspended_person_keeps_working(
     server, door, methods, owner_client, member, membership, role
 ):
     update_membership(owner_client, membership, role=role)
-    methods.create_active_password(member)
+    method = methods.create_active_password(member)
 
     server.restore_dump(server.create_dump())
 
     assert door.enter_password() == "success"
+    assert not methods.get_method(method["id"])["isDisablePending"]
 
 
 @pytest.mark.parametrize("confirmation", [{"accessEnd": None}, {"role": "admin"}])

@@ -116,3 +116,42 @@ def test_password_disabled_by_another_app_is_enabled_again(door, methods):
 
     door.wait_for_slot(method["slot"], is_enabled=True)
     assert door.enter_password() == "success"
+
+
+def test_ended_access_is_pending_until_the_lock_confirms(door, methods, owner_client, member, membership):
+    method = methods.create_active_password(member)
+    door.update_lock(online=False)
+    assert not method["isDisablePending"]
+
+    update_membership(owner_client, membership, accessEnd=get_current_time())
+
+    assert door.enter_password() == "success"
+    assert methods.get_method(method["id"])["isDisablePending"]
+    door.update_lock(online=True)
+    methods.wait_for_method(method, isDisablePending=False)
+    assert door.enter_password() == "denied"
+
+
+def test_window_that_ends_while_the_lock_is_offline_is_pending(time_machine, door, methods, method, window):
+    methods.wait_for_method(method, isDisablePending=False)
+    time_machine.move_to(window.start)
+    door.wait_for_slot(method["slot"], is_enabled=True)
+    door.update_lock(online=False)
+
+    time_machine.move_to(window.end)
+
+    methods.wait_for_method(method, isDisablePending=True)
+    assert door.enter_password() == "success"
+
+
+def test_password_that_a_disconnected_gateway_enabled_is_pending(
+    live_system, time_machine, door, methods, method, window, owner_client, membership
+):
+    methods.wait_for_method(method, isDisablePending=False)
+    live_system.disconnect_gateway()
+    update_membership(owner_client, membership, accessStart=None, accessEnd=get_current_time())
+
+    time_machine.move_to(window.start)
+
+    door.wait_for_slot(method["slot"], is_enabled=True)
+    assert methods.get_method(method["id"])["isDisablePending"]

@@ -12,6 +12,7 @@ export const methods = {
     active: 'Active',
     failed: 'Not on the lock',
     removing: 'Removing',
+    disabling: 'Turning off',
     deleted: 'Deleted',
   },
   stillWorks: 'Still works until the lock reconnects',

@@ -73,3 +73,30 @@ test('a failed page stops the search for the last use', async () => {
 
   expect(server.getRequests(EVENTS_ROUTE)).toHaveLength(2);
 });
+
+async function openMethodWithEndedAccess() {
+  const items = [{ ...METHOD, isDisablePending: true, canDelete: true }];
+  const server = new FakeServer({ devices: [createLock({ online: false })] });
+  await renderApp(
+    server.setReply('GET /devices/lock-1/methods', { items, limits: { kinds: [] }, holders: [] }),
+  );
+  await pressButton(/^Front door/);
+  await pressButton(/Unlock Methods/);
+  await pressButton(/Cleaner/);
+}
+
+test('ended access that the lock has not confirmed shows a warning on the row and the sheet', async () => {
+  await openMethodWithEndedAccess();
+
+  expect(
+    screen.getAllByText('Still works until the lock reconnects', { includeHiddenElements: true }),
+  ).toHaveLength(2);
+});
+
+test('deleting a method with ended access asks for confirmation', async () => {
+  await openMethodWithEndedAccess();
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Delete “Cleaner”?')).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { formatElapsedTime } from '@/domain/time';
 import {
   getMethodIconTone,
   getMethodState,
+  isRevocationPending,
   METHOD_KINDS,
   type MethodList,
   type UnlockMethod,
@@ -25,7 +26,7 @@ export function MethodSections({ lock, list: { items, limits } }: { lock: Device
   const removingCount = items.filter((method) => getMethodState(method) === 'removing').length;
 
   function formatSubtitle(method: UnlockMethod): string {
-    if (getMethodState(method) === 'removing')
+    if (isRevocationPending(getMethodState(method)))
       return t(lock.online ? 'methods.stillWorksOnline' : 'methods.stillWorks');
     return joinDetails(
       method.holderName ?? t(method.isExternal ? 'methods.externalHolder' : 'methods.noHolder'),

@@ -10,6 +10,7 @@ import {
   formatFailureReason,
   getMethodIconTone,
   getMethodState,
+  isRevocationPending,
   METHOD_STATE_TONES,
   type UnlockMethod,
 } from '@/domain/unlockMethods';
@@ -40,7 +41,7 @@ export function MethodSheet({ lock, method, visible, onClose }: MethodSheetProps
 
   function handleDelete(): void {
     onClose();
-    if (state === 'active') confirmSheet.open();
+    if (method.status === 'active') confirmSheet.open();
     else deleteMethod.mutate(method.id);
   }
 
@@ -57,7 +58,7 @@ export function MethodSheet({ lock, method, visible, onClose }: MethodSheetProps
         {state === 'failed' && (
           <Notice tone="red" icon="alert-circle-outline" message={formatFailureReason(method)} />
         )}
-        {state === 'removing' && (
+        {isRevocationPending(state) && (
           <Notice
             tone="amber"
             icon="warning-outline"
