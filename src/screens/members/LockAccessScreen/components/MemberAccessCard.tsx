@@ -34,6 +34,7 @@ export function MemberAccessCard({ member, lock, timeZone }: MemberAccessCardPro
     <>
       <ListGroup>
         <MemberRow
+          badge={null}
           member={member}
           subtitle={t(`members.access.statuses.${status}`)}
           trailing={
