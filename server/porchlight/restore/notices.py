@@ -20,9 +20,10 @@ INTRODUCTION = """Porchlight had to be restored from a backup. Changes made to {
 """
 
 OWNER_BODY = """{introduction}
-So that nobody you removed gets back in, only you can unlock from the app for now. Everyone else is shown \
-as a member whose access has ended. They can still read the unlock log and use the lights, and their \
-fingerprints, passwords and cards work as they did before, until you change or remove that person.
+People you removed since then may be listed again, so only you can unlock from the app for now. Everyone \
+else is shown as a member whose access has ended. They can still read the unlock log and use the lights. \
+Their fingerprints, passwords and cards work as they did before, until you change or remove that person. \
+Any that were being added or changed when the backup was made stop working.
 
 Please sign in and do the following:
 
@@ -32,19 +33,20 @@ Please sign in and do the following:
 belong to nobody, so delete them and add them again.
 4. Invite anyone who is missing. Old invite codes no longer work.
 5. If a device is missing, factory reset it and add it again. A missing lock's log is lost.
-6. If you had made someone else the owner, do so again.
+6. Check your timers and rooms. They are as they were in the backup.
+7. If you had made someone else the owner, do so again.
 
 The backup has these people. It may be out of date.
 
 {people}
 
-Unlocks return to the log once your hub reconnects, some without a name. The log marks the time in which \
-events may be missing.
+Unlocks from the last 30 days return to the log once your hub reconnects, some without a name. The log \
+marks the time in which events may be missing.
 """
 
 ADMIN_BODY = """{introduction}
-Fingerprints, passwords and cards work as they did before. Until the owner confirms your access, you are \
-not an admin and can't unlock from the app.
+Fingerprints, passwords and cards work as they did before, unless they were being added or changed when the \
+backup was made. Until the owner confirms your access, you are not an admin and can't unlock from the app.
 
 In the backup, the owner is {owner_name}, who can unlock every door. If the home has a different owner now, \
 unplug your Porchlight hub and tell the person who runs your Porchlight server.
