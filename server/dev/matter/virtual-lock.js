@@ -7,6 +7,7 @@ import { PowerSourceServer } from '@matter/main/behaviors/power-source';
 import { DoorLock } from '@matter/main/clusters/door-lock';
 import { PowerSource } from '@matter/main/clusters/power-source';
 import { DoorLockDevice } from '@matter/main/devices/door-lock';
+import { setTimeout } from 'node:timers/promises';
 
 const { CredentialType, DataOperationType, OperationError, OperationSource, UserStatus } = DoorLock;
 
@@ -32,6 +33,8 @@ const VENDOR_SOURCE = {
 };
 
 let unlockCommandCount = 0;
+// Some locks answer a command only after the motor has finished.
+let motorDelayMs = 0;
 
 class VirtualLockServer extends DoorLockServer.with(
   'PinCredential',
@@ -42,11 +45,13 @@ class VirtualLockServer extends DoorLockServer.with(
 ) {
   initialize() {
     unlockCommandCount = 0;
+    motorDelayMs = 0;
     return super.initialize();
   }
 
-  unlockDoor(request) {
+  async unlockDoor(request) {
     unlockCommandCount += 1;
+    await setTimeout(motorDelayMs);
     return super.unlockDoor(request);
   }
 
@@ -104,6 +109,9 @@ export function createLockOperations(endpoint) {
     });
   return {
     getUnlockCommandCount: () => unlockCommandCount,
+    setMotorDelay: (delayMs) => {
+      motorDelayMs = delayMs;
+    },
     getUserCount: () => endpoint.state.doorLock.users.length,
     isUserDisabled: bindToLock(
       (lock, userIndex) => lock.auth.findUser(userIndex).userStatus === UserStatus.OccupiedDisabled,

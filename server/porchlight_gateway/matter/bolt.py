@@ -3,7 +3,7 @@
 Matter Server sends a timed request and then, once the lock has replied, the command. The lock rejects a
 command that arrives more than the timed request's timeout after the timed request. A command is therefore
 on time or rejected if Matter Server can no longer send it from one such timeout before the deadline.
-Matter Server cannot cancel a command, so it is killed at that time unless the lock has answered.
+Matter Server cannot cancel a command, so it is killed at that time unless the exchange has ended.
 """
 
 import asyncio
@@ -16,6 +16,7 @@ from porchlight_gateway.clock import Stopwatch
 from porchlight_gateway.driver import DeviceError
 from porchlight_gateway.matter.clusters import Cluster, LockAttribute
 from porchlight_gateway.matter.lock_node import LockNode
+from porchlight_gateway.matter.node import ExchangeFailedError
 from porchlight_gateway.matter.store import SentUnlock
 
 TIMED_REQUEST_TIMEOUT_SECONDS = 3
@@ -23,6 +24,9 @@ TIMED_REQUEST_TIMEOUT_SECONDS = 3
 KILL_MARGIN_SECONDS = 0.5
 # With less time to answer, a healthy lock could cause a kill.
 MIN_RESPONSE_SECONDS = 2.5
+# Each kill takes all devices offline, so one lock may cause only this many in KILL_LIMIT_PERIOD.
+MAX_KILL_COUNT = 3
+KILL_LIMIT_PERIOD = timedelta(minutes=10)
 # The time in which an unlock's event can still occur: the deadline and the motor's travel.
 UNLOCK_EVENT_TIMEOUT = timedelta(seconds=20)
 EVENT_POLL_INTERVAL_SECONDS = 1
@@ -72,20 +76,30 @@ def _require_deliverable_command(node: LockNode, remaining_seconds: float) -> No
         raise DeviceError("refused")
     if _compute_kill_delay(remaining_seconds) < MIN_RESPONSE_SECONDS:
         raise DeviceError("request_expired")
+    if len(_list_recent_kill_times(node)) >= MAX_KILL_COUNT:
+        raise DeviceError("offline")
 
 
 async def _invoke_timed_command(
     node: LockNode, command_name: str, remaining_seconds: float, schedule_kill: KillScheduler
 ) -> None:
-    """Only a definite outcome cancels the kill. The command survives a cancellation or a closed socket."""
+    """Only a response cancels the kill, because the command survives a cancellation or a closed socket."""
     _require_deliverable_command(node, remaining_seconds)
     kill_timer = schedule_kill(_compute_kill_delay(remaining_seconds))
     try:
         await node.invoke_command(Cluster.DOOR_LOCK, command_name, {}, TIMED_REQUEST_TIMEOUT_SECONDS * 1000)
-    except DeviceError:
+    except (DeviceError, ExchangeFailedError):
         kill_timer.cancel()
         raise
+    except BaseException:
+        node.record.kill_times = [*_list_recent_kill_times(node), datetime.now(UTC)]
+        node.save_record()
+        raise
     kill_timer.cancel()
+
+
+def _list_recent_kill_times(node: LockNode) -> list[datetime]:
+    return [time for time in node.record.kill_times if _is_recent(time, KILL_LIMIT_PERIOD)]
 
 
 def _compute_kill_delay(remaining_seconds: float) -> float:
@@ -93,8 +107,12 @@ def _compute_kill_delay(remaining_seconds: float) -> float:
 
 
 def _is_event_expected(unlock: SentUnlock) -> bool:
+    return not unlock.is_resolved and _is_recent(unlock.sent_at, UNLOCK_EVENT_TIMEOUT)
+
+
+def _is_recent(time: datetime, period: timedelta) -> bool:
     # abs() keeps a clock that was set back from blocking unlocks.
-    return not unlock.is_resolved and abs(datetime.now(UTC) - unlock.sent_at) < UNLOCK_EVENT_TIMEOUT
+    return abs(datetime.now(UTC) - time) < period
 
 
 async def _poll_for_event(node: LockNode, unlock: SentUnlock) -> None:

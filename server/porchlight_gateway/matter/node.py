@@ -24,6 +24,10 @@ NOT_SENT_ERROR_CODES = (5, 8)
 logger = logging.getLogger(__name__)
 
 
+class ExchangeFailedError(TimeoutError):
+    """Matter Server has stopped sending the command, which may have reached the device."""
+
+
 @dataclass(frozen=True)
 class NodeContext:
     connection: MatterConnection
@@ -132,7 +136,7 @@ class MatterNode:
             if error.response.status is not None or error.response.error_code in NOT_SENT_ERROR_CODES:
                 raise DeviceError("refused") from error
             self._mark_unresponsive()
-            raise TimeoutError(str(error)) from error
+            raise ExchangeFailedError(str(error)) from error
 
     def _finish_command(self, task: asyncio.Task[JsonValue]) -> None:
         command_name = self.unanswered_commands.pop(task)

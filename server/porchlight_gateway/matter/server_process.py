@@ -69,6 +69,9 @@ class MatterServerProcess:
         private_directory = self.socket_path.parent
         private_directory.mkdir(exist_ok=True)
         private_directory.chmod(0o700)
+        # A kill or a power cut leaves these, and Matter Server exits if another process has reused the id.
+        for pid_path in private_directory.glob("storage/*/matter.pid"):
+            pid_path.unlink()
         arguments = [
             # The kernel then kills Matter Server when the gateway dies, so no command outlives its timer.
             *("setpriv", "--pdeathsig=KILL", "--"),

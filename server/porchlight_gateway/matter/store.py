@@ -33,6 +33,8 @@ class NodeRecord(BaseModel):
     has_jam_alarm: bool = False
     slot_map: SlotMap = Field(default_factory=SlotMap)
     sent_unlocks: list[SentUnlock] = Field(default_factory=list)
+    # When an unanswered command to this node caused a kill of Matter Server.
+    kill_times: list[AwareDatetime] = Field(default_factory=list)
 
     def find_sent_unlock(self, event_number: int) -> SentUnlock | None:
         """Return the last unlock that was sent before the event."""

@@ -35,8 +35,9 @@ async def wait_for_condition(get_value):
 
 async def cancel_after_request(server, request_name, coroutine):
     """Cancel `coroutine`, as a deadline does, once it has sent `request_name`."""
+    request_count = len(server.list_arguments(request_name))
     task = asyncio.create_task(coroutine)
-    await wait_for_condition(lambda: server.list_arguments(request_name))
+    await wait_for_condition(lambda: len(server.list_arguments(request_name)) > request_count)
     task.cancel()
     await asyncio.wait([task])
 

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from porchlight.clock import get_current_time
+from porchlight_gateway.matter.bolt import KILL_LIMIT_PERIOD, MAX_KILL_COUNT
 from tests.matter.payloads import LOCK_ID, OWN_SOURCE, REFUSAL, SWITCH_ID, TRANSPORT_FAILURE, VENDOR_SOURCE
 from tests.matter.scripted_server import NO_RESPONSE
 from tests.matter.support import cancel_after_request, expect_device_error, read_records, wait_for_condition
@@ -69,6 +70,32 @@ async def test_refused_command_kills_nothing(driver, server, kill_timers):
         await send_unlock(driver)
 
     assert list_kill_delays(kill_timers) == []
+
+
+async def test_failed_exchange_kills_nothing(driver, server, kill_timers):
+    server.responses["unlockDoor"] = TRANSPORT_FAILURE
+
+    with pytest.raises(TimeoutError):
+        await send_unlock(driver)
+
+    assert list_kill_delays(kill_timers) == []
+
+
+async def test_lock_that_reached_the_kill_limit_gets_no_command_for_the_period(
+    start_driver, server, time_machine
+):
+    server.responses["lockDoor"] = NO_RESPONSE
+    for _ in range(MAX_KILL_COUNT):
+        driver = await start_driver()
+        await cancel_after_request(server, "lockDoor", driver.lock_bolt(LOCK_ID, 10))
+    driver = await start_driver()
+
+    with expect_device_error("offline"):
+        await send_unlock(driver)
+    time_machine.move_to(get_current_time() + KILL_LIMIT_PERIOD)
+    await send_unlock(driver)
+
+    assert len(server.list_arguments("unlockDoor")) == 1
 
 
 async def test_event_of_our_unlock_carries_its_command_id(driver, server):

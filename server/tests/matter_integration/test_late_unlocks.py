@@ -1,8 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import psutil
 import pytest
 
+from porchlight.clock import get_current_time
 from tests.matter_integration.home_api import poll_until
 
 
@@ -43,6 +45,28 @@ def test_message_delayed_past_the_deadline_never_opens_the_lock(lock, virtual_lo
 
     assert virtual_lock.call_operation("getUnlockCommandCount") == 0
     assert lock.wait_for_events(1) == [("remote", "unconfirmed", "Alex")]
+
+
+def test_exchange_that_could_outlast_a_short_deadline_is_killed(deployment, api, lock, virtual_lock):
+    matter_server = deployment.get_matter_server_process()
+    virtual_lock.call_operation("startDelay", "timedRequest")
+    expires_at = get_current_time() + timedelta(seconds=6.8)
+
+    response = api.post(f"/devices/{lock.id}/unlock", json={"expiresAt": expires_at.isoformat()})
+    virtual_lock.call_operation("endDelay")
+
+    assert response.status_code == 504
+    assert not matter_server.is_running()
+    poll_until(lambda: lock.send_command("lock").is_success)
+    assert virtual_lock.call_operation("getUnlockCommandCount") == 0
+
+
+def test_slow_motor_does_not_restart_matter_server(deployment, lock, virtual_lock):
+    matter_server = deployment.get_matter_server_process()
+    virtual_lock.call_operation("setMotorDelay", 4000)
+
+    assert lock.send_command("unlock").is_success
+    assert deployment.get_matter_server_process() == matter_server
 
 
 def test_gateway_crash_ends_a_delayed_unlock(deployment, lock, virtual_lock):

@@ -1,3 +1,5 @@
+import os
+
 import pytest
 
 
@@ -39,3 +41,17 @@ def test_events_lost_in_a_lock_restart_leave_a_gap(lock, virtual_lock):
 
     assert lock.wait_for_events(1) == [("password", "denied", None)]
     assert len(lock.get_event_page()["gaps"]) == 1
+
+
+def test_matter_server_starts_when_its_previous_process_id_is_reused(deployment, lock):
+    deployment.kill_process("gateway")
+    lock.wait_for_online(False)
+    pid_paths = list(deployment.state_directory.rglob("matter.pid"))
+    assert pid_paths
+    for pid_path in pid_paths:
+        pid_path.write_text(str(os.getpid()))
+
+    deployment.start_process("gateway")
+
+    lock.wait_for_online()
+    assert lock.send_command("unlock").is_success
