@@ -6,6 +6,7 @@ import pytest
 
 from porchlight.gateways.dispatch import handle_gateway_messages
 from porchlight_gateway.client import MAX_MESSAGES_PER_BARRIER
+from porchlight_gateway.credentials import reporter
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 PASSWORD_COUNT = 3 * MAX_MESSAGES_PER_BARRIER
@@ -25,6 +26,11 @@ class PausedDispatcher:
         return handle_gateway_messages(session, keyring, connection, messages)
 
 
+@pytest.fixture(autouse=True)
+def set_report_interval(monkeypatch, report_interval_seconds):
+    monkeypatch.setattr(reporter, "REPORT_INTERVAL_SECONDS", report_interval_seconds)
+
+
 @pytest.fixture
 def dispatcher(door, monkeypatch):
     dispatcher = PausedDispatcher()
@@ -39,8 +45,8 @@ def add_passwords(door, methods):
     wait_until(lambda: [entry.is_enabled for entry in door.list_slot_entries()] == [True] * PASSWORD_COUNT)
 
 
-def test_event_overtakes_a_backlog_of_method_messages(monkeypatch, live_system, door, methods, dispatcher):
-    monkeypatch.setattr("porchlight_gateway.credentials.reporter.REPORT_INTERVAL_SECONDS", 3600)
+@pytest.mark.parametrize("report_interval_seconds", [3600])
+def test_event_overtakes_a_backlog_of_method_messages(live_system, door, methods, dispatcher):
     add_passwords(door, methods)
     door.enter_password()
     wait_until(lambda: live_system.call_on_loop(live_system.gateway_database.outbox.read_batch))
@@ -54,10 +60,8 @@ def test_event_overtakes_a_backlog_of_method_messages(monkeypatch, live_system, 
     wait_until(lambda: len(methods.list_methods(status="active")) == PASSWORD_COUNT)
 
 
-def test_method_that_vanishes_before_its_result_is_sent_fails(
-    monkeypatch, live_system, door, methods, dispatcher
-):
-    monkeypatch.setattr("porchlight_gateway.credentials.reporter.REPORT_INTERVAL_SECONDS", 0)
+@pytest.mark.parametrize("report_interval_seconds", [0])
+def test_method_that_vanishes_before_its_result_is_sent_fails(live_system, door, methods, dispatcher):
     add_passwords(door, methods)
     live_system.set_credentials(door.lock, {})
     wait_until(lambda: not door.list_slot_entries())
