@@ -7,7 +7,7 @@ import { useCurrentUser } from '@/hooks/useSession';
 
 import { RoleBadge } from './RoleBadge';
 
-interface MemberRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing' | 'onPress'> {
+interface MemberRowProps extends Pick<ListRowProps, 'subtitle' | 'badge' | 'trailing' | 'onPress'> {
   member: Member;
 }
 
