@@ -13,7 +13,7 @@ from sqlalchemy import any_, bindparam, select, union
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
-from porchlight.commands.models import Command
+from porchlight.commands.models import IS_PENDING_COMMAND, Command
 from porchlight.commands.service import build_command, issue_commands
 from porchlight.crypto import Keyring
 from porchlight.devices.models import Device
@@ -37,9 +37,14 @@ _DUE_SWITCH_IDS_QUERY = union(
         Device.online | (Timer.last_run_at <= bindparam("window_start")),
     ),
 )
+# A run waits for a user's pending command, which a retry would undo.
+_BUSY_SWITCH_IDS_QUERY = select(Command.device_id).where(
+    IS_PENDING_COMMAND, Command.type == "set_power", Command.user_id.is_not(None)
+)
 _SWITCHES_QUERY = (
     select(Device)
     .where(Device.id == any_(bindparam("switch_ids")), Device.removed_at.is_(None))
+    .where(Device.id.not_in(_BUSY_SWITCH_IDS_QUERY))
     .with_for_update(key_share=True, skip_locked=True)
 )
 _ACTIVE_TIMERS_QUERY = (
@@ -63,7 +68,7 @@ def run_due_timers(session: Session, keyring: Keyring) -> None:
 
 
 def _process_switches(session: Session, keyring: Keyring, switch_ids: Sequence[UUID]) -> None:
-    """A switch whose row is locked stays due, for another scheduler or for the next call."""
+    """A switch that is busy or whose row is locked stays due, for another scheduler or for the next call."""
     switches = {switch.id: switch for switch in session.scalars(_SWITCHES_QUERY, {"switch_ids": switch_ids})}
     now = get_current_time()
     parameters = {"switch_ids": list(switches), "horizon": now + ATTEMPT_TIMEOUT}

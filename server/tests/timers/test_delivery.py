@@ -169,17 +169,35 @@ def test_off_wins_a_tie_across_time_zones(timers, actions):
     assert get_powers(timers.run_scheduler("07:00")) == [False]
 
 
-def test_user_command_ends_the_retries(timers, session, context, owner, home, switch):
+@pytest.fixture
+def issue_user_command(session, context, owner, home, switch):
+    def issue_command():
+        membership = require_membership(session, owner.id, home.id)
+        command = request_power_command(session, context.keyring, switch, membership, power=False)
+        session.commit()
+        return command
+
+    return issue_command
+
+
+def test_user_command_ends_the_retries(timers, issue_user_command):
     timer = timers.create_timer()
     timers.send_result(*timers.run_scheduler("07:00"), error="refused")
-    membership = require_membership(session, owner.id, home.id)
-    command = request_power_command(session, context.keyring, switch, membership, power=False)
-    session.commit()
 
-    timers.send_result(command)
+    timers.send_result(issue_user_command())
 
     assert timers.run_scheduler("07:01") == []
     assert timers.get_status(timer) == "skipped"
+
+
+def test_retry_waits_for_a_pending_user_command(timers, issue_user_command):
+    timers.create_timer()
+    timers.send_result(*timers.run_scheduler("07:00"), error="refused")
+
+    issue_user_command()
+
+    assert timers.run_scheduler("07:00:06") == []
+    assert len(timers.run_scheduler("07:00:11")) == 1
 
 
 def test_disabled_timer_does_not_run_or_catch_up(timers):
