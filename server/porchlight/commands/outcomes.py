@@ -14,6 +14,7 @@ ERRORS: dict[CommandError, tuple[type[ApiError], str]] = {
     "command_pending": (ConflictError, "This lock is already handling another request"),
     "request_expired": (ConflictError, "The request arrived too late, so it was not sent to the lock"),
     "request_id_reused": (ConflictError, "This request was already used for something else"),
+    "superseded": (ConflictError, "A newer request replaced this one"),
     "server_busy": (UnavailableError, "Porchlight is busy. Try again in a moment."),
     "refused": (ConflictError, "The {device_type} refused the request"),
 }

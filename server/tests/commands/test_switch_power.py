@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from tests.support.waiting import wait_until
 
 
@@ -20,6 +22,19 @@ def test_offline_switch_returns_409(live_system, owner_client):
 
     assert (response.status_code, response.json["message"]) == (409, "This switch is offline")
     assert live_system.get_received_commands(switch) == []
+
+
+def test_superseded_request_names_the_cause(live_system, factory, owner, owner_client):
+    home = factory.create_home(owner)
+    socket = live_system.connect_scripted_gateway(home)
+    path = f"/switches/{factory.create_switch(home).id}/power"
+
+    with ThreadPoolExecutor() as executor:
+        response = executor.submit(owner_client.put, path, json={"power": True})
+        command_id = socket.receive_message("command")["id"]
+        socket.send_message({"type": "command.result", "commandId": command_id, "error": "superseded"})
+
+    assert response.result().json == {"code": "superseded", "message": "A newer request replaced this one"}
 
 
 def test_lock_is_not_a_switch(factory, home, owner_client):
