@@ -11,7 +11,7 @@ interface MemberRowProps extends Pick<ListRowProps, 'subtitle' | 'badge' | 'trai
   member: Member;
 }
 
-/** `trailing` replaces the role badge. */
+/** `badge` replaces the role badge. */
 export function MemberRow({ member, ...rowProps }: MemberRowProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
