@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatTimestamp } from '@/domain/time';
 import { getPhoneTimeZone } from '@/domain/timeZones';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useNow } from '@/hooks/useNow';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { useHomeStore } from '@/stores/homeStore';
@@ -16,13 +17,18 @@ export function OfflineBanner() {
   const now = useNow();
   const isOffline = useConnectionStore((state) => state.status === 'offline');
   const lastUpdatedAt = useHomeStore((state) => (isOffline ? state.lastUpdatedAt : null));
-  if (lastUpdatedAt === null) return null;
+  const message =
+    lastUpdatedAt === null
+      ? undefined
+      : t('common.offline.banner', { time: formatTimestamp(lastUpdatedAt, getPhoneTimeZone(), now) });
+  const liveRegionProps = useLiveRegion(message);
+  if (!message) return null;
 
   return (
-    <Row accessible role="status" aria-live="polite" gap="sm" justify="center" style={styles.banner}>
+    <Row accessible role="status" {...liveRegionProps} gap="sm" justify="center" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color={tones.amber.text} />
       <Text variant="label" tone="amber">
-        {t('common.offline.banner', { time: formatTimestamp(lastUpdatedAt, getPhoneTimeZone(), now) })}
+        {message}
       </Text>
     </Row>
   );

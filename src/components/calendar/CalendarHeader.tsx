@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, Stack, Text } from '@/components/ui';
 import { formatDate, formatWeekday, listWeekdays } from '@/domain/time';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 
 /** The props that react-native-calendars passes to a custom header. */
 interface CalendarHeaderProps {
@@ -11,6 +12,8 @@ interface CalendarHeaderProps {
 
 export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
   const { t } = useTranslation();
+  const title = formatDate(month.toString('yyyy-MM-dd'), 'monthAndYear');
+  const liveRegionProps = useLiveRegion(title);
   return (
     <Stack>
       <Row justify="space-between">
@@ -20,9 +23,11 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
           label={t('common.time.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="bodyStrong" aria-live="polite">
-          {formatDate(month.toString('yyyy-MM-dd'), 'monthAndYear')}
-        </Text>
+        <Stack fill {...liveRegionProps}>
+          <Text variant="bodyStrong" centered>
+            {title}
+          </Text>
+        </Stack>
         <IconButton
           variant="accent"
           icon="chevron-forward"

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Icon, Stack, Text, Touchable } from '@/components/ui';
 import { useGuideHint } from '@/hooks/useGuideHint';
 import type { Guide } from '@/hooks/useGuides';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { createStyles, MIN_TARGET_SIZE, radii, spacing, useTheme } from '@/theme';
 
 const POINTER_SIZE = 12;
@@ -22,10 +23,11 @@ export function GuideHint({ guide, message, hasPointer }: GuideHintProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { isVisible, dismiss } = useGuideHint(guide);
+  const liveRegionProps = useLiveRegion(isVisible ? message : undefined);
   if (!isVisible) return null;
 
   return (
-    <Animated.View role="note" aria-live="polite" entering={FadeIn.duration(250)} style={styles.hint}>
+    <Animated.View role="note" {...liveRegionProps} entering={FadeIn.duration(250)} style={styles.hint}>
       {hasPointer && <View style={styles.pointer} />}
       <Icon name="sparkles" color={colors.onInverseSurface} />
       <Stack fill style={styles.message}>

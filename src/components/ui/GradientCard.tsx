@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { radii, spacing } from '@/theme';
 
 import { GradientFill } from './GradientFill';
@@ -19,10 +20,11 @@ interface GradientCardProps {
 
 /** The summary at the top of a screen. */
 export function GradientCard({ title, detail, trailing }: GradientCardProps) {
+  const liveRegionProps = useLiveRegion(title);
   return (
     <Row wrap gap="md" style={styles.card}>
       <GradientFill name="summary" radius={radii.card} />
-      <Stack accessible aria-live="polite" style={styles.text}>
+      <Stack accessible {...liveRegionProps} style={styles.text}>
         <Text variant="heading" color="onGradient">
           {title}
         </Text>

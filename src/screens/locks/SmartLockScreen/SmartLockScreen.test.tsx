@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { HOLD_DURATION_MS } from '@/config/timings';
 import { createHome, createLock } from '@tests/support/factories';
 import { FakeServer } from '@tests/support/FakeServer';
 import { advanceTime, pressButton, receiveSocketMessage, renderApp } from '@tests/support/renderApp';
@@ -25,15 +26,20 @@ async function changeHoldState(oldState: State, state: State) {
   await advanceTime();
 }
 
-const beginHold = () => changeHoldState(State.UNDETERMINED, State.BEGAN);
+async function beginHold() {
+  await changeHoldState(State.UNDETERMINED, State.BEGAN);
+  await advanceTime(HOLD_DURATION_MS);
+}
+
 const completeHold = () => changeHoldState(State.BEGAN, State.ACTIVE);
 const holdDial = () => beginHold().then(completeHold);
 
 test('the deadline is 10 s in server time when the phone clock is wrong', async () => {
   const server = await openSmartLock();
+  await beginHold();
   act(() => server.socket.receiveMessage({ type: 'heartbeat', serverTime: '2027-01-08T12:00:00.000Z' }));
 
-  await holdDial();
+  await completeHold();
 
   expect(server.getRequests(UNLOCK_ROUTE)).toMatchObject([
     { body: { expiresAt: '2027-01-08T12:00:10.000Z' } },
@@ -46,6 +52,29 @@ test('the dial waits for the lock instead of showing it unlocked', async () => {
   await holdDial();
 
   expect(screen.getByRole('heading', { name: 'Unlocking…' })).toBeOnTheScreen();
+});
+
+test('VoiceOver announces the result of an unlock', async () => {
+  const server = await openSmartLock();
+  await holdDial();
+
+  await receiveSocketMessage(server, 'lock.state', {
+    ...createLock({ bolt: 'unlocked', stateVersion: 2 }),
+    deviceId: 'lock-1',
+  });
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('Unlocked', {
+    queue: true,
+  });
+});
+
+test('Fabric cannot flatten the live region of the caption', async () => {
+  await openSmartLock();
+
+  let region = screen.getByRole('heading', { name: 'Locked' });
+  while (!region.props['aria-live']) region = region.parent;
+
+  expect(region.props.collapsable).toBe(false);
 });
 
 test('"Lock did not respond" appears at 10 s', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useServices } from '@/services/services';
 import { useIsOnline } from '@/stores/connectionStore';
 
@@ -15,6 +16,7 @@ export function QrScanner({ flow, onCameraError }: { flow: AddDeviceFlow; onCame
   const { CameraPreview } = useServices().scanning;
   const isOnline = useIsOnline();
   const { checkCode, isChecking, error, setError } = useCodeCheck(flow);
+  const liveRegionProps = useLiveRegion(error);
   const [isTorchOn, setIsTorchOn] = useState(false);
   // The camera reports a code on every frame, and checks are rate-limited.
   const checkedTexts = useRef(new Set<string>());
@@ -36,7 +38,7 @@ export function QrScanner({ flow, onCameraError }: { flow: AddDeviceFlow; onCame
   return (
     <>
       {error && (
-        <View role="alert" aria-live="polite">
+        <View role="alert" {...liveRegionProps}>
           <Notice
             tone="red"
             icon="alert-circle-outline"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card, Pulse, Row, Stack, Text } from '@/components/ui';
 import { BINDING_STAGES, type FlowState } from '@/domain/addDeviceFlow';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { createStyles, spacing } from '@/theme';
 
 import { getStepStatus, MARKER_SIZE, StepMarker } from './StepMarker';
@@ -15,15 +16,15 @@ export function StageChecklist({ state }: { state: FlowState }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const currentIndex = BINDING_STAGES.indexOf(state.stage);
+  const noun = t(`addDevice.nouns.${state.deviceType}`);
+  const liveRegionProps = useLiveRegion(t(`addDevice.progress.stages.${state.stage}`, { noun }));
 
   return (
-    <Card aria-live="polite">
+    <Card {...liveRegionProps}>
       {BINDING_STAGES.map((stage, index) => {
         const status =
           state.failure && index === currentIndex ? 'failed' : getStepStatus(index, currentIndex);
-        const title = t(`addDevice.progress.stages.${stage}`, {
-          noun: t(`addDevice.nouns.${state.deviceType}`),
-        });
+        const title = t(`addDevice.progress.stages.${stage}`, { noun });
         const statusText = t(`addDevice.progress.statuses.${status}`);
         return (
           <Fragment key={stage}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, type IconName, Intro } from '@/components/ui';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { spacing, type Tone } from '@/theme';
 
 import type { StepAction } from './StepFooter';
@@ -19,8 +20,9 @@ interface StatusPanelProps {
 /** Replaces the viewfinder or the list of nearby devices. */
 export function StatusPanel({ icon, tone = 'amber', action, children, ...texts }: StatusPanelProps) {
   const isShortScreen = useIsShortScreen();
+  const liveRegionProps = useLiveRegion(texts.title, { announcesOnMount: true });
   return (
-    <Card aria-live="polite" style={styles.panel}>
+    <Card {...liveRegionProps} style={styles.panel}>
       <Intro compact {...texts} icon={isShortScreen ? undefined : icon} tone={tone} />
       {action && <Button {...action} />}
       {children}

@@ -6,6 +6,7 @@ import type { DialState } from '@/domain/dialState';
 import { findOpeningEvent, LOCK_APPEARANCES } from '@/domain/lockStatus';
 import { formatElapsedTime, formatTimestamp } from '@/domain/time';
 import { useLastSyncTime } from '@/hooks/useDevices';
+import { useLiveRegion } from '@/hooks/useLiveRegion';
 import { useNow } from '@/hooks/useNow';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useLatestEvents } from '@/hooks/useUnlockEvents';
@@ -23,6 +24,8 @@ export function DialCaption({ lock, state, isHolding, timeZone }: DialCaptionPro
   const user = useCurrentUser();
   const lastSyncTime = useLastSyncTime(lock);
   const openingEvent = findOpeningEvent(lock, useLatestEvents(lock).data);
+  const title = t(`lock.dial.${state}.title`);
+  const liveRegionProps = useLiveRegion(title);
 
   function formatDetail(): string {
     if (isHolding) return t('lock.dial.holding.detail');
@@ -41,9 +44,9 @@ export function DialCaption({ lock, state, isHolding, timeZone }: DialCaptionPro
 
   const tone = state === 'locked' || state === 'unlocked' ? LOCK_APPEARANCES[state].tone : undefined;
   return (
-    <Stack aria-live="polite">
+    <Stack {...liveRegionProps}>
       <Text role="heading" variant="title" tone={tone} centered>
-        {t(`lock.dial.${state}.title`)}
+        {title}
       </Text>
       <Text variant="secondary" centered>
         {formatDetail()}
