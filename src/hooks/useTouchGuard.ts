@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 /**
  * Decides whether a touch may still trigger its action: `state` is as it was at `beginTouch`, the app has
- * stayed in the foreground, and at most `timeoutMs` have passed.
+ * stayed in the foreground, and between `minDurationMs` and `timeoutMs` have passed.
  */
 export function useTouchGuard<State>(state: State, timeoutMs: number) {
   const touchRef = useRef<{ state: State; startTimeMs: number }>(null);
@@ -17,9 +17,11 @@ export function useTouchGuard<State>(state: State, timeoutMs: number) {
     touchRef.current = { state, startTimeMs: performance.now() };
   }
 
-  function isTouchValid(): boolean {
+  function isTouchValid(minDurationMs = 0): boolean {
     const touch = touchRef.current;
-    return touch !== null && touch.state === state && performance.now() - touch.startTimeMs <= timeoutMs;
+    if (touch === null || touch.state !== state) return false;
+    const durationMs = performance.now() - touch.startTimeMs;
+    return durationMs >= minDurationMs && durationMs <= timeoutMs;
   }
 
   return { beginTouch, isTouchValid };

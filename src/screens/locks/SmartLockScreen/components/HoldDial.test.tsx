@@ -44,9 +44,12 @@ test('a completed hold unlocks', () => {
 test('a hold during which the app left the foreground does not unlock', () => {
   const onAction = renderDial();
 
-  holdDial(() => ['inactive', 'active'].forEach(changeAppState));
+  holdDial(() => {
+    jest.advanceTimersByTime(HOLD_DURATION_MS);
+    ['inactive', 'active'].forEach(changeAppState);
+  });
 
-  expect(onAction).not.toHaveBeenCalled();
+  expect(onAction.mock.calls).toEqual([['showHint']]);
 });
 
 test('a hold that is delivered late does not unlock', () => {
@@ -54,7 +57,15 @@ test('a hold that is delivered late does not unlock', () => {
 
   holdDial(() => jest.advanceTimersByTime(5_000));
 
-  expect(onAction).not.toHaveBeenCalled();
+  expect(onAction.mock.calls).toEqual([['showHint']]);
+});
+
+test('a hold whose events arrive together shows the hint instead of unlocking', () => {
+  const onAction = renderDial();
+
+  holdDial(() => jest.advanceTimersByTime(20));
+
+  expect(onAction.mock.calls).toEqual([['showHint']]);
 });
 
 test('the double tap of VoiceOver asks for a confirmation', () => {

@@ -13,6 +13,8 @@ import { DialFace } from './DialFace';
 const MAX_FINGER_TRAVEL = 40;
 /** A gesture event that is older was queued while JavaScript was blocked or suspended. */
 const GESTURE_TIMEOUT_MS = HOLD_DURATION_MS + 2_000;
+/** If `onBegin` and `onStart` arrive closer together, both were queued, and the hold's age is unknown. */
+const MIN_OBSERVED_HOLD_MS = 200;
 
 interface HoldDialProps {
   state: DialState;
@@ -31,7 +33,9 @@ export function HoldDial({ state, lockName, isHolding, onHoldingChange, onAction
 
   /** A press that was meant to lock never unlocks, and a hold never unlocks late. */
   function completeGesture(gesture: 'tap' | 'hold'): void {
-    if (actions && isTouchValid()) onAction(actions[gesture]);
+    if (!actions) return;
+    if (gesture === 'hold' && isTouchValid(MIN_OBSERVED_HOLD_MS)) onAction(actions.hold);
+    else if (actions.tap === 'showHint' || isTouchValid()) onAction(actions.tap);
   }
 
   function handleScreenReaderAction(): void {
