@@ -5,6 +5,7 @@ export function createFakeNotifications({
   deviceToken = null,
 } = {}) {
   let permissionListener;
+  let tapListener;
 
   return {
     getPermission: async () => permission,
@@ -17,7 +18,11 @@ export function createFakeNotifications({
     getDeviceToken: async () => deviceToken,
     showNotification: jest.fn(async () => {}),
     dismissNotifications: jest.fn(async () => {}),
-    subscribeToTaps: () => () => {},
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      return () => (tapListener = undefined);
+    },
+    tapNotification: () => tapListener(),
     changePermission(nextPermission) {
       permission = nextPermission;
       permissionListener();

@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Pressable, StyleSheet, Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { finishSheetAnimations } from '@tests/support/sheets';
+
 import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';
 
@@ -31,19 +33,9 @@ function SheetScreen({ sheetCount, isMounted = true }) {
   );
 }
 
-/** Jest has no layout, which the library needs before it moves a sheet. */
-async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 844 } };
-  for (const { props } of screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string')) {
-    act(() => void props.onLayout?.({ nativeEvent }));
-  }
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 async function setSheetCount(sheetCount: number) {
   screen.rerender(<SheetScreen sheetCount={sheetCount} />);
-  await finishAnimations();
+  await finishSheetAnimations();
 }
 
 /** Returns the host views around `text`, from the innermost. */
@@ -89,7 +81,7 @@ test('a sheet closes when its owner unmounts', async () => {
   await setSheetCount(1);
 
   screen.rerender(<SheetScreen sheetCount={1} isMounted={false} />);
-  await finishAnimations();
+  await finishSheetAnimations();
 
   expect(listTalkBackTitles()).toEqual(['Screen']);
 });
@@ -99,7 +91,7 @@ test('a sheet whose owner unmounts before its layout does not open', async () =>
   await screen.findByText('Lower');
 
   screen.rerender(<SheetScreen sheetCount={1} isMounted={false} />);
-  await finishAnimations();
+  await finishSheetAnimations();
 
   expect(listTalkBackTitles()).toEqual(['Screen']);
 });
@@ -129,7 +121,7 @@ test('the escape gesture of VoiceOver closes the top sheet', async () => {
   await setSheetCount(2);
 
   act(() => getLayerProps('Upper').onAccessibilityEscape());
-  await finishAnimations();
+  await finishSheetAnimations();
 
   expect(onClose.mock.calls).toEqual([['Upper']]);
 });
@@ -140,7 +132,7 @@ test.each(['accessibilityTap', 'accessibilityAction'])(
     await setSheetCount(1);
 
     fireEvent(screen.getByRole('button', { name: 'Dismiss' }), eventName);
-    await finishAnimations();
+    await finishSheetAnimations();
 
     expect(onClose.mock.calls).toEqual([['Lower']]);
   },

@@ -15,6 +15,10 @@ function registerSheet(name: string): () => void {
     }));
 }
 
+export function useHasOpenSheet(): boolean {
+  return useSheetStore(({ sheetNames }) => sheetNames.length > 0);
+}
+
 /** Android has no modal view, so each layer under the top sheet hides itself from TalkBack. */
 function getAccessibilityImportance(isCovered: boolean) {
   return isCovered ? 'no-hide-descendants' : 'auto';
@@ -33,7 +37,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
 }
 
 function ScreenLayer({ children }: PropsWithChildren) {
-  const isCovered = useSheetStore(({ sheetNames }) => sheetNames.length > 0);
+  const isCovered = useHasOpenSheet();
   return (
     <View
       // Otherwise each change of `isCovered` would move the native screens to another parent.

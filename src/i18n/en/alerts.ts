@@ -2,6 +2,7 @@ export const alerts = {
   title: 'Alerts',
   bellLabel: 'Alerts, {{count}} unread',
   cappedCount: '{{count}}+',
+  opensAfterSheet: 'Your alerts will open when you’re done here',
   unread: 'New',
   unreadCount: '{{count}} unread',
   allRead: 'No unread alerts',
