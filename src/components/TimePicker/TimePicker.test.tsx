@@ -40,6 +40,14 @@ test('typed digits apply without leaving the field', async () => {
   expect(getValue()).toBe('19:05');
 });
 
+test('the digits of an Arabic number pad apply', async () => {
+  const getValue = await renderPicker('07:00');
+
+  typeDigits('Hour', '١٩');
+
+  expect(getValue()).toBe('19:00');
+});
+
 test('a minute out of range is rejected with its cause', async () => {
   const getValue = await renderPicker('07:00');
 

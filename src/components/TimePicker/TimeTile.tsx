@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { IconButton, Stack } from '@/components/ui';
+import { normalizeCode } from '@/domain/text';
 import { createStyles, radii, useTheme } from '@/theme';
 
 const TILE_SIZE = 80;
@@ -35,7 +36,7 @@ export function TimeTile({ unit, text, onType, onStep, onComplete, onErrorChange
     : TextInput;
 
   function handleChangeText(typedText: string): void {
-    const digits = typedText.normalize('NFKC').replace(/\D/g, '');
+    const digits = normalizeCode(typedText).replace(/\D/g, '');
     const isInRange = Number(digits) <= MAX_VALUES[unit];
     onErrorChange(isInRange ? undefined : t(`timers.picker.${unit}.outOfRange`, { digits }));
     if (!isInRange) return;

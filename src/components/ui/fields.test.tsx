@@ -16,6 +16,7 @@ test('the ref of a TextField focuses its input', () => {
 
 test.each([
   ['a digit is appended', '12', '123', '123'],
+  ['a Devanagari digit is converted', '12', '12३', '123'],
   ['a seventh digit is dropped', '111111', '1111112', '111111'],
   ['a pasted code replaces a wrong one', '111111', '111111480 215', '480215'],
   ['a pasted code replaces a partial one', '48', '48480215', '480215'],

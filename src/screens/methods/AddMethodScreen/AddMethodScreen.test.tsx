@@ -1,56 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createLock, NOW } from '@tests/support/factories';
-import { FakeServer } from '@tests/support/FakeServer';
-import { pressButton, receiveSocketMessage, renderApp } from '@tests/support/renderApp';
+import { CREATE_ROUTE, openKindSheet, submitPassword } from '@tests/support/methods';
+import { pressButton, receiveSocketMessage } from '@tests/support/renderApp';
 
-const CREATE_ROUTE = 'POST /devices/lock-1/methods';
-const ENROLLMENT = { expiresAt: '2027-01-08T16:47:00Z', completedScanCount: 0, requiredScanCount: 0 };
-const LIMITS = {
-  kinds: ['fingerprint', 'password', 'card'],
-  localEnrollmentKinds: [],
-  capacity: 100,
-  usedCount: 0,
-  minPasswordLength: 6,
-  maxPasswordLength: 10,
-};
+test.each(['012 345', '٠١٢٣٤٥'])(
+  'the password %s is sent as ASCII digits with its leading zero',
+  async (password) => {
+    const { server } = await openKindSheet();
 
-async function openKindSheet(limits = {}) {
-  const list = {
-    items: [],
-    limits: { ...LIMITS, ...limits },
-    holders: [{ userId: 'user-1', displayName: 'Alex' }],
-  };
-  const server = new FakeServer({ devices: [createLock()] })
-    .setReply('GET /devices/lock-1/methods', list)
-    .setReply('DELETE /methods/method-1', {})
-    .setReply(CREATE_ROUTE, ({ body: { kind, label } }) => {
-      list.items = [
-        { id: 'method-1', kind, label, status: 'pending', createdAt: NOW, enrollment: ENROLLMENT },
-      ];
-      return list.items[0];
-    });
-  await renderApp(server);
-  await pressButton(/^Front door/);
-  await pressButton(/Unlock Methods/);
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Add a method' }))[0]);
-  return { server, list };
-}
+    await submitPassword(password);
 
-async function submitPassword(password: string) {
-  await pressButton(/Digits to type/);
-  fireEvent.changeText(screen.getByLabelText('Label'), 'Cleaner');
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressButton('Add password');
-}
-
-test('a password typed with spaces keeps its leading zero', async () => {
-  const { server } = await openKindSheet();
-
-  await submitPassword('012 345');
-
-  expect(server.getRequests(CREATE_ROUTE)).toMatchObject([{ body: { password: '012345' } }]);
-});
+    expect(server.getRequests(CREATE_ROUTE)).toMatchObject([{ body: { password: '012345' } }]);
+  },
+);
 
 test('the password length limit of the lock applies', async () => {
   const { server } = await openKindSheet({ maxPasswordLength: 8 });

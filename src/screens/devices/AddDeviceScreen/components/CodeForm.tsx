@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, TextButton, TextField } from '@/components/ui';
+import { normalizeDigits } from '@/domain/text';
 
 import { FindScreen } from './FindScreen';
 import { NearbyDeviceRow } from './NearbyDeviceRow';
@@ -14,7 +15,8 @@ export function CodeForm({ flow }: { flow: AddDeviceFlow }) {
   const { typedCode, nearbyDevice } = flow.state;
 
   function submitCode(): void {
-    if (typedCode.trim()) checkCode(typedCode);
+    // Dashes stay, because they are significant in a pasted QR payload.
+    if (typedCode.trim()) checkCode(normalizeDigits(typedCode));
     else setError(t('addDevice.code.required'));
   }
 

@@ -6,6 +6,16 @@ import { createHome } from '@tests/support/factories';
 import { ErrorReply } from '@tests/support/FakeServer';
 import { advanceTime, pressButton, pressControl, receiveSocketMessage } from '@tests/support/renderApp';
 
+test('a code typed with Persian digits is sent in ASCII', async () => {
+  const { server } = await openFindStep();
+  await pressControl('radio', 'Type code');
+  fireEvent.changeText(screen.getByLabelText('Device code'), '۳۴۹۷۰۱۱۲۳۳۲');
+
+  await pressButton('Continue');
+
+  expect(server.getRequests(VALIDATE_ROUTE)).toMatchObject([{ body: { setupCode: '34970112332' } }]);
+});
+
 describe('permissions', () => {
   test('Bluetooth is requested only when Nearby is selected', async () => {
     const { scanning } = await openFindStep();
