@@ -1,7 +1,10 @@
-import { formatInstant } from './time';
+import { formatDate, formatInstant } from './time';
 
 let mockUses24HourClock: boolean;
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: mockUses24HourClock }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'fa-IR' }],
+  getCalendars: () => [{ uses24hourClock: mockUses24HourClock }],
+}));
 
 test.each([
   [true, 'time', '00:15'],
@@ -15,3 +18,7 @@ test.each([
     expect(formatInstant('2027-01-08T23:15:07Z', 'Europe/Berlin', format)).toBe(expected);
   },
 );
+
+test('a date is Gregorian in a locale with another default calendar', () => {
+  expect(formatDate('2027-01-08', 'shortDateWithYear')).toBe('۸ ژانویه ۲۰۲۷');
+});

@@ -29,8 +29,13 @@ type FormatName = DateFormatName | 'time' | 'timeWithSeconds';
 
 const formatters: Partial<Record<DateFormatName, Intl.DateTimeFormat>> = {};
 
+/** The pickers are Gregorian, and the default calendar of a locale such as fa-IR or th-TH is not. */
 function createFormatter(name: DateFormatName): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...DATE_FORMATS[name], timeZone: 'UTC' });
+  return new Intl.DateTimeFormat(getLocales()[0].languageTag, {
+    ...DATE_FORMATS[name],
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
 }
 
 /** Formats in the phone's locale. The offset comes from moment, whose zone data is the same on every phone. */
