@@ -78,6 +78,20 @@ test('a new event does not move a scrolled list, and the pill leads to it', asyn
   await expect(page.getByRole('button', { name: /Opened by hand/ })).toBeInViewport();
 });
 
+test('a new day does not move a list that is at the top', async ({ page, demo }) => {
+  const lock = demo.devices['Front door'];
+  // A former member has no event today. The lock's buffer overflows, and no filter hides the gap.
+  await applyFilter(page, 'Member', 'Jo Former member');
+  await expect(getLogRows(page).first()).toContainText('Jo');
+  await simulator.updateDevice(lock, { online: false });
+  await simulator.attemptUnlock(lock, { ...MANUAL_UNLOCK, attemptCount: 512 });
+
+  await simulator.updateDevice(lock, { online: true });
+
+  await expect(page.getByText('12 events are missing')).toBeInViewport();
+  await expect(page.getByText(/unlocks in 14 days/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a former member can be filtered by', async ({ page }) => {
   await applyFilter(page, 'Member', 'Jo Former member');
 

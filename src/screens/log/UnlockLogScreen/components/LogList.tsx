@@ -19,6 +19,14 @@ import { useLastUse } from '../hooks/useLastUse';
 /** About the height of the chart. Beyond it, a new first row would be out of sight. */
 const SCROLLED_OFFSET = 200;
 
+/**
+ * FlashList scrolls to follow the key of its first visible row. The key at index 0 is constant, so a list
+ * that is at the top stays there when a new day is inserted.
+ */
+function getRowKey(row: LogRow, index: number): string {
+  return index === 0 ? 'first-heading' : row.id;
+}
+
 interface LogListProps {
   home: Home;
   filters: LogFilters;
@@ -73,7 +81,7 @@ export function LogList({
         testID="log-list"
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.id}
+        keyExtractor={getRowKey}
         getItemType={(row) => row.type}
         stickyHeaderIndices={headingIndices}
         // Never toggled: when it is enabled again, iOS corrects the offset against a recycled view.
