@@ -56,7 +56,7 @@ export const log = {
     unknownCount: 'Events may be missing',
     title_one: '{{count}} event is missing',
     title_other: '{{count, number}} events are missing',
-    detail: '{{name}} could not report what happened between {{start}} and {{end}}.',
+    detail: 'The log of {{name}} has a gap between {{start}} and {{end}}.',
   },
   details: {
     time: '{{date}}, {{time}} {{city}} time',

@@ -5,8 +5,8 @@ import { createEvent, createHome, createLock } from '@tests/support/factories';
 import { ErrorReply, FakeServer } from '@tests/support/FakeServer';
 import { advanceTime, pressButton, pressControl, renderApp } from '@tests/support/renderApp';
 
-async function openLog({ events = [], summary = { days: [] }, ...snapshot } = {}) {
-  const page = { items: events, gaps: [], nextCursor: null };
+async function openLog({ events = [], gaps = [], summary = { days: [] }, ...snapshot } = {}) {
+  const page = { items: events, gaps, nextCursor: null };
   const server = new FakeServer({ devices: [createLock()], ...snapshot })
     .setReply('GET /devices/lock-1/events', page)
     .setReply('GET /homes/home-1/events', page)
@@ -59,6 +59,21 @@ test('an offline lock is not called up to date', async () => {
 
   expect(screen.getByText(/Front door has been offline since 17:46/)).toBeOnTheScreen();
   expect(screen.queryByText(/Up to date/)).toBeNull();
+});
+
+test('a gap names its time range without blaming the lock', async () => {
+  const gap = {
+    id: 'gap-1',
+    deviceName: 'Front door',
+    startAt: '2027-01-08T08:00:00Z',
+    endAt: '2027-01-08T09:00:00Z',
+  };
+
+  await openLog({ gaps: [gap] });
+
+  expect(
+    await screen.findByText(/^The log of Front door has a gap between .*09:00 and .*10:00/),
+  ).toBeOnTheScreen();
 });
 
 test('a log that failed to load is not called up to date', async () => {
