@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LogFilters } from '@/domain/logFilters';
+import type { LogParams } from '@/domain/logFilters';
 import type { MethodKind } from '@/domain/unlockMethods';
 
 export type TabParamList = {
@@ -18,7 +18,7 @@ export type StackParamList = {
   CreateHome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   LockDetail: { deviceId: string };
-  UnlockLog: LogFilters | undefined;
+  UnlockLog: LogParams | undefined;
   SwitchDetail: { deviceId: string };
   Homes: undefined;
   HomeSettings: { homeId: string };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '@/api/types';
 import { Badge, Button, ButtonRow, ConfirmSheet, ListGroup, Notice, Sheet, ValueRow } from '@/components/ui';
 import { METHOD_ICONS } from '@/domain/eventText';
-import type { LogParams } from '@/domain/logFilters';
 import { type DateKey, formatInstant, formatTimestamp, getDateKey } from '@/domain/time';
 import {
   formatFailureReason,
@@ -105,15 +104,14 @@ function MethodDetails({ method, onLeave }: { method: UnlockMethod; onLeave: () 
   const { id, deviceId, kind, lastUsedAt } = method;
 
   function openLog(date: DateKey): void {
-    const params: LogParams = {
+    onLeave();
+    navigation.navigate('UnlockLog', {
       deviceId,
       method: [kind],
       startDate: date,
       endDate: date,
       lastUseMethodId: id,
-    };
-    onLeave();
-    navigation.navigate('UnlockLog', params);
+    });
   }
 
   return (
