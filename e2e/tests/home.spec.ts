@@ -1,6 +1,7 @@
 import { getDial, openAppAs, openTab, pressButton, restartAppOffline } from '../support/actions';
 import { simulator } from '../support/clients';
 import { expect, test } from '../support/fixtures';
+import { setFontScale } from '../support/fontScale';
 
 test.beforeEach(async ({ page, demo }) => {
   await openAppAs(page, demo.users.Alex);
@@ -40,4 +41,18 @@ test('the app catches up when the server returns', async ({ page, demo }) => {
 
   await expect(page.getByText('3 lights on')).toBeVisible();
   await expect(page.getByText(/Last updated/)).toBeHidden();
+});
+
+test('with large text no Wi-Fi icon is alone on its line', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 1600 });
+  await setFontScale(page, 2);
+  await page.reload();
+  const cards = page.getByRole('button').filter({ has: page.getByTestId('wifi-icon') });
+  await expect(cards.filter({ hasText: '·' }).first()).toBeVisible();
+
+  for (const card of await cards.all()) {
+    const iconBox = await card.getByTestId('wifi-icon').boundingBox();
+    const textBox = await card.getByText(/\w/).last().boundingBox();
+    expect(iconBox.y + iconBox.height / 2).toBeLessThan(textBox.y + textBox.height);
+  }
 });

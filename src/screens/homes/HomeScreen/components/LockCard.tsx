@@ -3,11 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
-import { BatteryIcon, WifiIcon } from '@/components/devices/StatusIcons';
+import { BatteryIcon } from '@/components/devices/StatusIcons';
 import { Row, Text } from '@/components/ui';
 import { getBatteryTone, getLockStatus, LOCK_APPEARANCES } from '@/domain/lockStatus';
 
 import { DeviceCard } from './DeviceCard';
+import { WifiStatusRow } from './WifiStatusRow';
 
 export const LockCard = memo(function LockCard({ lock }: { lock: Device }) {
   const { t } = useTranslation();
@@ -24,6 +25,19 @@ export const LockCard = memo(function LockCard({ lock }: { lock: Device }) {
     );
   if (lock.online) statusLabels.push(t('device.online'));
 
+  const statusReading = (
+    <Text variant="secondary" tone={tone}>
+      {statusText}
+    </Text>
+  );
+  const batteryReading = level !== null && (
+    <Row gap="xs">
+      <BatteryIcon device={lock} />
+      <Text variant="secondary" tabular>
+        {t('device.batteryLevel', { level })}
+      </Text>
+    </Row>
+  );
   return (
     <DeviceCard
       name={lock.name}
@@ -32,18 +46,8 @@ export const LockCard = memo(function LockCard({ lock }: { lock: Device }) {
       statusLabels={statusLabels}
       onPress={() => navigation.navigate('LockDetail', { deviceId: lock.id })}
     >
-      <Text variant="secondary" tone={tone}>
-        {statusText}
-      </Text>
-      {level !== null && (
-        <Row gap="xs">
-          <BatteryIcon device={lock} />
-          <Text variant="secondary" tabular>
-            {t('device.batteryLevel', { level })}
-          </Text>
-        </Row>
-      )}
-      <WifiIcon device={lock} />
+      {batteryReading && statusReading}
+      <WifiStatusRow device={lock}>{batteryReading || statusReading}</WifiStatusRow>
     </DeviceCard>
   );
 });

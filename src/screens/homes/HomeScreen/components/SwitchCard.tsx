@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
-import { WifiIcon } from '@/components/devices/StatusIcons';
 import { Text, Toggle } from '@/components/ui';
 import { joinDetails } from '@/domain/text';
 import { useSwitchPower } from '@/hooks/useDeviceCommands';
 import { useNextRunText } from '@/hooks/useTimers';
 
 import { DeviceCard } from './DeviceCard';
+import { WifiStatusRow } from './WifiStatusRow';
 
 export const SwitchCard = memo(function SwitchCard({ device }: { device: Device }) {
   const { t } = useTranslation();
@@ -28,8 +28,9 @@ export const SwitchCard = memo(function SwitchCard({ device }: { device: Device 
       control={<Toggle label={device.name} value={isOn} disabled={!canToggle} onChange={setPower} />}
       onPress={() => navigation.navigate('SwitchDetail', { deviceId: device.id })}
     >
-      <Text variant="secondary">{statusText}</Text>
-      <WifiIcon device={device} />
+      <WifiStatusRow device={device}>
+        <Text variant="secondary">{statusText}</Text>
+      </WifiStatusRow>
     </DeviceCard>
   );
 });

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Device } from '@/api/types';
+import { WifiIcon } from '@/components/devices/StatusIcons';
+import { Row } from '@/components/ui';
+
+/** Keeps the Wi-Fi icon beside `children`, a card's last status, so that it never wraps alone. */
+export function WifiStatusRow({ device, children }: { device: Device; children: ReactNode }) {
+  return (
+    <Row style={styles.row}>
+      {children}
+      <View testID="wifi-icon">
+        <WifiIcon device={device} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%', columnGap: 10 } });
