@@ -47,7 +47,6 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
 
   const footer = (
     <>
-      {' '}
       <Button
         variant="secondary"
         icon="ticket-outline"
