@@ -36,5 +36,9 @@ export function BatteryIcon({ device: { battery, online } }: { device: Device })
 }
 
 export function WifiIcon({ device }: { device: Device }) {
-  return <Icon name="wifi" size={16} tone={device.online ? 'green' : 'neutral'} />;
+  return (
+    <View testID="wifi-icon">
+      <Icon name="wifi" size={16} tone={device.online ? 'green' : 'neutral'} />
+    </View>
+  );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Device } from '@/api/types';
 import { WifiIcon } from '@/components/devices/StatusIcons';
@@ -10,9 +10,7 @@ export function WifiStatusRow({ device, children }: { device: Device; children: 
   return (
     <Row style={styles.row}>
       {children}
-      <View testID="wifi-icon">
-        <WifiIcon device={device} />
-      </View>
+      <WifiIcon device={device} />
     </Row>
   );
 }
