@@ -48,7 +48,7 @@ _INSERT_STATEMENT = text(f"""
     ), series_date AS (
         SELECT series_id, utc_time::date AS utc_date, array_agg(bucket ORDER BY bucket) AS buckets
         FROM (
-            SELECT *, 1 + div(extract(epoch FROM utc_time::time), {BUCKET_DURATION.seconds})::int AS bucket
+            SELECT *, 1 + floor(date_part('epoch', utc_time::time))::int / {BUCKET_DURATION.seconds} AS bucket
             FROM series_event
         ) AS bucketed_event
         GROUP BY series_id, utc_date
@@ -72,7 +72,7 @@ def record_events(session: Session, events: list[NewUnlockEvent], resent_ids: Co
     if not events:
         return
     events_json = _events_adapter.dump_json(events, by_alias=False, exclude_none=True).decode()
-    inserted_ids = set(session.scalars(_INSERT_STATEMENT, {"events": events_json}))
+    inserted_ids = set(session.scalars(_INSERT_STATEMENT, {"events": events_json}).all())
     new_events = [event for event in events if event.id in inserted_ids]
     _publish_events(session, new_events)
     signals.events_recorded.send(session, [event for event in new_events if event.id not in resent_ids])
