@@ -18,7 +18,10 @@ def list_homes() -> HomeListResponse:
 @blueprint.post("/homes", responses={201: HomeResponse})
 def create_home(body: CreateHomeBody) -> tuple[HomeResponse, int]:
     """Create a home that the user owns."""
-    return service.create_home(get_session(), get_current_user_id(), body.name, body.time_zone), 201
+    home = service.create_home(
+        get_session(), get_current_user_id(), body.name, body.time_zone, body.request_id
+    )
+    return home, 201
 
 
 @blueprint.patch("/homes/<uuid:id>", responses={200: HomeResponse})

@@ -6,6 +6,7 @@ from pydantic import Field
 
 from porchlight.members.models import Role
 from porchlight.patch_fields import Omittable
+from porchlight.request_ids import RequestId
 from porchlight.schemas import NormalizedName, RequestBody, ResponseModel
 from porchlight.time_zones import TimeZoneName
 
@@ -15,6 +16,7 @@ HomeName = Annotated[str, Field(min_length=1, max_length=40), NormalizedName]
 class CreateHomeBody(RequestBody):
     name: HomeName
     time_zone: TimeZoneName
+    request_id: RequestId = None
 
 
 class UpdateHomeBody(RequestBody):

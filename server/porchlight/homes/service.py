@@ -6,13 +6,14 @@ from sqlalchemy.orm import Session, aliased
 from porchlight.auth.locking import lock_account
 from porchlight.clock import get_current_time
 from porchlight.devices.service import remove_home_devices
-from porchlight.errors import ConflictError
+from porchlight.errors import ConflictError, NotFoundError
 from porchlight.homes.models import Home
 from porchlight.homes.schemas import HomeResponse, UpdateHomeBody
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
 from porchlight.members.revocation import revoke_membership
 from porchlight.permissions import can_manage_home
 from porchlight.phone_messages import publish_home_change
+from porchlight.request_ids import derive_resource_id
 
 MAX_OWNED_HOMES = 20
 
@@ -31,10 +32,15 @@ def list_homes(session: Session, user_id: UUID) -> list[HomeResponse]:
     return [_serialize_home(home, membership, owner_id) for home, membership, owner_id in rows]
 
 
-def create_home(session: Session, owner_id: UUID, name: str, time_zone: str) -> HomeResponse:
+def create_home(
+    session: Session, owner_id: UUID, name: str, time_zone: str, request_id: str | None = None
+) -> HomeResponse:
     lock_account(session, owner_id)
+    home_id = derive_resource_id(owner_id, request_id)
+    if session.get(Home, home_id):
+        return _get_created_home(session, owner_id, home_id)
     _enforce_home_limit(session, owner_id)
-    home = Home(name=name, time_zone=time_zone)
+    home = Home(id=home_id, name=name, time_zone=time_zone)
     session.add(home)
     session.flush()
     membership = Membership(home_id=home.id, user_id=owner_id, role="owner")
@@ -58,6 +64,14 @@ def delete_home(session: Session, home: Home) -> None:
     memberships = select(Membership).where(Membership.home_id == home.id, IS_ACTIVE_MEMBERSHIP)
     for membership in session.scalars(memberships).all():
         revoke_membership(session, membership)
+
+
+def _get_created_home(session: Session, user_id: UUID, home_id: UUID) -> HomeResponse:
+    """The user may have left or deleted the home since the first request."""
+    for home in list_homes(session, user_id):
+        if home.id == home_id:
+            return home
+    raise NotFoundError("home")
 
 
 def _enforce_home_limit(session: Session, owner_id: UUID) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from porchlight.patch_fields import Omittable
+from porchlight.request_ids import RequestId
 from porchlight.schemas import RequestBody, ResponseModel, SupportedYear
 from porchlight.time_zones import TimeZoneName
 from porchlight.timers.models import RunStatus, TimerAction, TimerRepeat
@@ -40,6 +41,7 @@ class CreateTimerBody(RequestBody):
     end_date: TimerDate | None = None
     time_zone: TimeZoneName | None = None
     enabled: bool = True
+    request_id: RequestId = None
 
 
 class UpdateTimerBody(RequestBody):

@@ -11,6 +11,7 @@ from porchlight.devices.models import Device
 from porchlight.errors import ConflictError, InvalidFieldError, NotFoundError
 from porchlight.homes.models import Home
 from porchlight.phone_messages import publish_home_change
+from porchlight.request_ids import derive_resource_id
 from porchlight.timers.models import Timer
 from porchlight.timers.recurrence import find_next_run, load_time_zone
 from porchlight.timers.schemas import CreateTimerBody, UpdateTimerBody
@@ -40,10 +41,17 @@ def lock_timer(session: Session, timer_id: UUID) -> Timer:
 
 
 def create_timer(session: Session, switch: Device, body: CreateTimerBody) -> Timer:
+    timer_id = derive_resource_id(switch.id, body.request_id)
+    if existing_timer := session.get(Timer, timer_id):
+        return existing_timer
+
     time_zone = body.time_zone or session.get_one(Home, switch.home_id).time_zone
     start_date = body.start_date or load_time_zone(time_zone).convert(get_current_time()).date()
-    fields = dict(body) | {"time_zone": time_zone, "start_date": start_date}
-    timer = Timer(device_id=switch.id, **fields)
+    fields = body.model_dump(by_alias=False, exclude={"request_id"}) | {
+        "time_zone": time_zone,
+        "start_date": start_date,
+    }
+    timer = Timer(id=timer_id, device_id=switch.id, **fields)
     _schedule_timer(timer)
 
     timer_count = session.scalars(select(func.count()).where(Timer.device_id == switch.id)).one()

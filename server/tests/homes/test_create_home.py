@@ -51,3 +51,28 @@ def test_revoked_member_does_not_see_the_home(factory, home):
     client = factory.create_client(factory.create_member(home, status="revoked"))
 
     assert client.get("/homes").json == {"items": []}
+
+
+REPEATABLE_BODY = {"name": "Cabin", "timeZone": "UTC", "requestId": "first"}
+
+
+def test_repeated_request_returns_the_first_home(owner_client):
+    first_home = owner_client.post("/homes", json=REPEATABLE_BODY).json
+
+    assert owner_client.post("/homes", json=REPEATABLE_BODY).json == first_home
+    assert owner_client.get("/homes").json["items"] == [first_home]
+
+
+def test_same_request_id_of_another_user_creates_another_home(factory, owner_client):
+    first_home = owner_client.post("/homes", json=REPEATABLE_BODY).json
+
+    response = factory.create_client(factory.create_user()).post("/homes", json=REPEATABLE_BODY)
+
+    assert response.json["id"] != first_home["id"]
+
+
+def test_repeated_request_does_not_restore_a_deleted_home(owner_client):
+    home_id = owner_client.post("/homes", json=REPEATABLE_BODY).json["id"]
+    owner_client.delete(f"/homes/{home_id}")
+
+    assert owner_client.post("/homes", json=REPEATABLE_BODY).status_code == 404

@@ -90,6 +90,13 @@ def test_null_clears_the_end_date(timers):
     assert timers.patch_timer(timer, endDate=None).json["endDate"] is None
 
 
+def test_repeated_request_returns_the_first_timer(timers):
+    first_timer = timers.create_timer(requestId="first")
+
+    assert timers.create_timer(requestId="first") == first_timer
+    assert timers.list_timers() == [first_timer]
+
+
 def test_ended_timer_can_be_disabled_but_not_enabled(timers):
     timer = timers.create_timer(endDate="2027-01-08")
     timers.run_scheduler("07:00")
