@@ -1,22 +1,36 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NetworkError } from '@/api/errors';
 import { useItemSheet } from '@/hooks/useSheet';
 
-import { ConfirmSheet } from './ui';
+import { ConfirmSheet, showToast } from './ui';
+
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** The mutation that saves the form. The screen cannot be left while it is pending. */
+  mutation?: { isPending: boolean; error: Error | null };
+}
 
 /** Asks before Back or Close discards typed input. After saving, leave with `popTo`, which is not asked about. */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+export function UnsavedChangesGuard({ hasChanges, mutation }: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useItemSheet<NavigationAction>();
+  const isPending = mutation?.isPending ?? false;
+  // Stays set after a refused retry, because the earlier request may still have been applied.
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
+  if (mutation?.error instanceof NetworkError && !isOutcomeUnknown) setIsOutcomeUnknown(true);
+  const variant = isOutcomeUnknown ? 'unconfirmed' : 'discard';
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
+  usePreventRemove(hasChanges || isPending, ({ data: { action } }) => {
     if (action.type === 'POP_TO') navigation.dispatch(action);
+    else if (isPending) showToast('info', t('common.stillSaving'));
     else sheet.open(action);
   });
 
-  function discardChanges(): void {
+  function leaveScreen(): void {
     sheet.close();
     if (sheet.item) navigation.dispatch(sheet.item);
   }
@@ -24,11 +38,12 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   return (
     <ConfirmSheet
       {...sheet.props}
-      icon="trash-outline"
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.action')}
-      onConfirm={discardChanges}
+      icon={isOutcomeUnknown ? 'cloud-offline-outline' : 'trash-outline'}
+      tone={isOutcomeUnknown ? 'amber' : 'red'}
+      title={t(`common.${variant}.title`)}
+      message={t(`common.${variant}.message`)}
+      confirmLabel={t(`common.${variant}.action`)}
+      onConfirm={leaveScreen}
     />
   );
 }

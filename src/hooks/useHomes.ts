@@ -11,7 +11,7 @@ import { refreshSnapshot } from '@/api/snapshot';
 import type { Home, Room, Schemas } from '@/api/types';
 import { showToast } from '@/components/ui/Toast';
 import { removeHome, useHomeStore } from '@/stores/homeStore';
-import { selectHome, usePreferencesStore } from '@/stores/preferencesStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
 
 export function useHomes(): Home[] {
   return useHomeStore((state) => state.homes);
@@ -44,14 +44,10 @@ export function useRefreshSnapshot(): () => Promise<void> {
 
 export function useCreateHome() {
   const api = useApi();
-  const refreshSnapshot = useRefreshSnapshot();
   return useMutation({
     meta: { handledErrors: 'fields' },
     mutationFn: (body: Schemas['CreateHomeBody']) => unwrapResponse(api.POST('/homes', { body })),
-    async onSuccess(home) {
-      await refreshSnapshot();
-      selectHome(home.id);
-    },
+    onSuccess: useRefreshSnapshot(),
   });
 }
 

@@ -5,7 +5,6 @@ import { unwrapResponse } from '@/api/client';
 import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
 import type { AssignableRole } from '@/domain/access';
 import type { Invite } from '@/domain/invites';
-import { selectHome } from '@/stores/preferencesStore';
 
 import { useRefreshSnapshot } from './useHomes';
 
@@ -39,14 +38,10 @@ export function useCancelInvite({ id, homeId }: Invite) {
 
 export function useRedeemInvite() {
   const api = useApi();
-  const refreshSnapshot = useRefreshSnapshot();
   return useMutation({
     meta: { handledErrors: 'all' },
     mutationFn: (code: string) =>
       unwrapResponse(api.POST('/invites/{code}/redeem', { params: { path: { code } } })),
-    onSuccess({ homeId }) {
-      selectHome(homeId);
-      return refreshSnapshot();
-    },
+    onSuccess: useRefreshSnapshot(),
   });
 }

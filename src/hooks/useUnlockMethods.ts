@@ -4,6 +4,7 @@ import { useApi } from '@/api/ApiProvider';
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
 import type { Device, Schemas } from '@/api/types';
+import type { MethodList } from '@/domain/unlockMethods';
 
 function getMethodsQueryKey(lock: Device) {
   return [...getHomeQueryKey(lock.homeId, 'methods'), lock.id];
@@ -31,6 +32,14 @@ export function useAddMethod(lock: Device) {
     async mutationFn({ failedMethodId, ...body }: Schemas['CreateMethodBody'] & { failedMethodId?: string }) {
       if (failedMethodId) await deleteMethod(api, failedMethodId);
       return unwrapResponse(api.POST('/devices/{id}/methods', { params: { path: { id: lock.id } }, body }));
+    },
+    // The list contains the method even if the refetch fails, so its absence means that it was deleted.
+    async onSuccess(method) {
+      const queryKey = getMethodsQueryKey(lock);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<MethodList>(queryKey, (list) =>
+        list?.items.every(({ id }) => id !== method.id) ? { ...list, items: [...list.items, method] } : list,
+      );
     },
     onSettled: () => refetchQueries(queryClient, getMethodsQueryKey(lock)),
   });

@@ -56,6 +56,15 @@ export class FakeServer {
     return this;
   }
 
+  /** Holds back the replies of `route` until the returned function is called. */
+  deferReply(route: string) {
+    const handler = this.handlers.get(route);
+    let sendReply: () => void;
+    const promise = new Promise<void>((resolve) => (sendReply = resolve));
+    this.setReply(route, (request) => promise.then(() => handler(request)));
+    return sendReply;
+  }
+
   /** Returns the `{ body, query, headers }` of each request to a route such as "POST /homes". */
   getRequests(route: string) {
     return this.requests.filter((request) => request.route === route);

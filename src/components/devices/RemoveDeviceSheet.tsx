@@ -5,6 +5,7 @@ import type { Device } from '@/api/types';
 import { IconList } from '@/components/IconList';
 import { ConfirmSheet, showToast } from '@/components/ui';
 import { useRemoveDevice } from '@/hooks/useDeviceSettings';
+import { useRunWhenFocused } from '@/hooks/useRunWhenFocused';
 import type { SheetControlProps } from '@/hooks/useSheet';
 
 import { OfflineLocksNotice } from './OfflineLocksNotice';
@@ -12,10 +13,11 @@ import { OfflineLocksNotice } from './OfflineLocksNotice';
 export function RemoveDeviceSheet({ device, ...sheetProps }: SheetControlProps & { device: Device }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runWhenFocused = useRunWhenFocused();
   const isOfflineLock = device.type === 'lock' && !device.online;
   const removeDevice = useRemoveDevice(device.id, () => {
     sheetProps.onClose();
-    navigation.navigate('Tabs', undefined, { pop: true });
+    runWhenFocused(() => navigation.navigate('Tabs', undefined, { pop: true }));
     showToast('success', t('device.remove.success', { name: device.name }));
   });
 

@@ -67,6 +67,8 @@ export const methods = {
     share: 'Share',
     shareText: 'Your password for {{name}} is {{password}}',
     failed: 'It wasn’t added',
+    deleted: 'It was deleted',
+    deletedMessage: '“{{label}}” was deleted from another phone.',
   },
   failures: {
     timeout: 'The lock did not confirm it within 60 seconds.',

@@ -22,6 +22,7 @@ import { createNameSchema } from '@/domain/validation';
 import { useCreateHome } from '@/hooks/useHomes';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNow } from '@/hooks/useNow';
+import { useOpenNewHome } from '@/hooks/useOpenNewHome';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/types';
@@ -33,14 +34,15 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
   const now = useNow();
   const isShortScreen = useIsShortScreen();
   const createHome = useCreateHome();
+  const openNewHome = useOpenNewHome();
   const timeZoneSheet = useSheet();
   const isFirstHome = navigation.getState().routes[0]?.name === 'CreateHome';
   const form = useServerForm({
     schema,
     defaultValues: { name: '', timeZone: getPhoneTimeZone() },
     async onSubmit(values) {
-      await createHome.mutateAsync(values);
-      if (!isFirstHome) navigation.popTo('Tabs', { screen: 'Home' });
+      const home = await createHome.mutateAsync(values);
+      if (!isFirstHome) openNewHome(home.id);
     },
   });
   const timeZone = useController({ control: form.control, name: 'timeZone' });
@@ -88,7 +90,7 @@ export function CreateHomeScreen({ navigation }: ScreenProps<'CreateHome'>) {
         value={timeZone.field.value}
         onSelect={timeZone.field.onChange}
       />
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isFirstHome} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isFirstHome} mutation={createHome} />
     </Screen>
   );
 }

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/api/errors';
 import { Screen } from '@/components/Screen';
 import { Button, CodeField, Intro, Stack, StackHeader } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { INVITE_CODE_LENGTH } from '@/domain/invites';
 import { useHomes } from '@/hooks/useHomes';
 import { useRedeemInvite } from '@/hooks/useInvites';
-import type { ScreenProps } from '@/navigation/types';
+import { useOpenNewHome } from '@/hooks/useOpenNewHome';
 import { useIsOnline } from '@/stores/connectionStore';
 
-export function JoinHomeScreen({ navigation }: ScreenProps<'JoinHome'>) {
+export function JoinHomeScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isFirstHome = useHomes().length === 0;
   const redeemInvite = useRedeemInvite();
+  const openNewHome = useOpenNewHome();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
 
@@ -24,7 +26,7 @@ export function JoinHomeScreen({ navigation }: ScreenProps<'JoinHome'>) {
     if (!isComplete) return;
     redeemInvite.mutate(typedCode, {
       // The first home replaces the whole navigator.
-      onSuccess: isFirstHome ? undefined : () => navigation.popTo('Tabs', { screen: 'Home' }),
+      onSuccess: isFirstHome ? undefined : ({ homeId }) => openNewHome(homeId),
       onError: (cause) => setError(getErrorMessage(cause)),
     });
   }
@@ -60,6 +62,7 @@ export function JoinHomeScreen({ navigation }: ScreenProps<'JoinHome'>) {
           onPress={() => submitCode(code)}
         />
       </Stack>
+      <UnsavedChangesGuard hasChanges={false} mutation={redeemInvite} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { Screen } from '@/components/Screen';
 import { showToast, StackHeader } from '@/components/ui';
 import { useCurrentHome } from '@/hooks/useHomes';
 import { useMembers } from '@/hooks/useMembers';
+import { useRunWhenFocused } from '@/hooks/useRunWhenFocused';
 import type { ScreenProps } from '@/navigation/types';
 
 import { MemberForm } from './components/MemberForm';
@@ -10,12 +11,13 @@ import { UnavailableState } from './components/UnavailableState';
 
 export function MemberEditorScreen({ route, navigation }: ScreenProps<'MemberEditor'>) {
   const home = useCurrentHome();
+  const runWhenFocused = useRunWhenFocused();
   const membersQuery = useMembers(home.id);
   const member = membersQuery.data?.find(({ id }) => id === route.params.membershipId);
 
   function closeEditor(successMessage: string): void {
     showToast('success', successMessage);
-    navigation.popTo('Members');
+    runWhenFocused(() => navigation.popTo('Members'));
   }
 
   if (member?.canEdit) return <MemberForm home={home} member={member} onDone={closeEditor} />;

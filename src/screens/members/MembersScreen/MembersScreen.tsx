@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { Button, Notice, StackHeader } from '@/components/ui';
 import { useCurrentHome } from '@/hooks/useHomes';
 import { useMembers } from '@/hooks/useMembers';
+import { useRunWhenFocused } from '@/hooks/useRunWhenFocused';
 import { useSheet } from '@/hooks/useSheet';
 import { useIsOnline } from '@/stores/connectionStore';
 
@@ -18,6 +19,7 @@ export function MembersScreen() {
   const { t } = useTranslation();
   const home = useCurrentHome();
   const navigation = useNavigation();
+  const runWhenFocused = useRunWhenFocused();
   const isOnline = useIsOnline();
   const membersQuery = useMembers(home.id);
   const leaveSheet = useSheet();
@@ -45,7 +47,11 @@ export function MembersScreen() {
                 onPress={leaveSheet.open}
               />
             )}
-            <LeaveHomeSheet {...leaveSheet.props} home={home} onLeft={navigation.goBack} />
+            <LeaveHomeSheet
+              {...leaveSheet.props}
+              home={home}
+              onLeft={() => runWhenFocused(navigation.goBack)}
+            />
           </>
         )}
       </QueryView>

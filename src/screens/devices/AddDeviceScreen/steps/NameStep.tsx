@@ -62,7 +62,7 @@ export function NameStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId: st
         <RoomPicker homeId={flow.homeId} value={room.field.value} onChange={room.field.onChange} />
         <FieldMessage error={room.fieldState.error?.message} />
       </Stack>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={updateDevice} />
     </StepScreen>
   );
 }

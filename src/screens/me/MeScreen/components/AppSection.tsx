@@ -15,7 +15,7 @@ export function AppSection() {
 
   function showGuides(): void {
     if (!canManage) return showToast('info', t('me.guidesUnavailable'));
-    navigation.navigate('Tabs', { screen: 'Home' });
+    if (navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Home' });
   }
 
   return (

@@ -95,7 +95,7 @@ export function MemberForm(props: MemberActionProps) {
           onConfirm={saveChanges}
         />
       )}
-      <UnsavedChangesGuard hasChanges={hasChanges} />
+      <UnsavedChangesGuard hasChanges={hasChanges} mutation={updateMember} />
     </Screen>
   );
 }

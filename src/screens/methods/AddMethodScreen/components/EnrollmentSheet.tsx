@@ -5,7 +5,7 @@ import type { Device } from '@/api/types';
 import { Button, ButtonRow, Card, Icon, Notice, ProgressRing, Pulse, Sheet, Text } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { METHOD_ICONS } from '@/domain/eventText';
-import { joinDetails, normalizeCode } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
 import {
   formatEnrollmentPrompt,
   formatFailureReason,
@@ -24,7 +24,6 @@ interface EnrollmentSheetProps extends SheetControlProps {
   method: UnlockMethod;
   /** Empty for a fingerprint or a card. */
   password: string;
-  isRetrying: boolean;
   onRetry: () => void;
   onDone: () => void;
 }
@@ -35,7 +34,6 @@ export function EnrollmentSheet({
   limits,
   method,
   password,
-  isRetrying,
   onRetry,
   onDone,
   visible,
@@ -49,7 +47,12 @@ export function EnrollmentSheet({
   function handleClose(): void {
     onClose();
     if (status === 'active') onDone();
-    else deleteMethod.mutate(method.id);
+    else if (status !== 'deleted') deleteMethod.mutate(method.id);
+  }
+
+  function handleRetry(): void {
+    onClose();
+    onRetry();
   }
 
   const sheetProps = { visible, onClose: handleClose, illustration: <EnrollmentRing method={method} /> };
@@ -61,7 +64,19 @@ export function EnrollmentSheet({
       : t('methods.enrollment.successMessage', { label, name: lock.name });
     return (
       <Sheet {...sheetProps} title={t(`methods.enrollment.success.${kind}`)} message={message}>
-        <SuccessActions lockName={lock.name} password={normalizeCode(password)} onDone={handleClose} />
+        <SuccessActions lockName={lock.name} password={password} onDone={handleClose} />
+      </Sheet>
+    );
+  }
+
+  if (status === 'deleted') {
+    return (
+      <Sheet
+        {...sheetProps}
+        title={t('methods.enrollment.deleted')}
+        message={t('methods.enrollment.deletedMessage', { label })}
+      >
+        <Button variant="secondary" label={t('common.goBack')} onPress={handleClose} />
       </Sheet>
     );
   }
@@ -71,7 +86,7 @@ export function EnrollmentSheet({
       <Sheet {...sheetProps} title={t('methods.enrollment.failed')} message={formatFailureReason(method)}>
         <ButtonRow>
           {cancelButton}
-          <Button label={t('common.retry')} loading={isRetrying} onPress={onRetry} />
+          <Button label={t('common.retry')} onPress={handleRetry} />
         </ButtonRow>
       </Sheet>
     );

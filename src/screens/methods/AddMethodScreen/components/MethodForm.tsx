@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -46,8 +46,8 @@ export function MethodForm({
   const isOnline = useIsOnline();
   const isShortScreen = useIsShortScreen();
   const addMethod = useAddMethod(lock);
-  const sheet = useItemSheet<UnlockMethod>();
-  const attempt = items.find(({ id }) => id === (sheet.item?.id ?? failedMethodId));
+  const sheet = useItemSheet<{ method: UnlockMethod; submittedPassword: string }>();
+  const attempt = items.find(({ id }) => id === (sheet.item?.method.id ?? failedMethodId));
 
   const form = useServerForm({
     schema: z.object({
@@ -62,17 +62,15 @@ export function MethodForm({
     },
     async onSubmit({ password, ...values }) {
       const failedId = attempt?.status === 'failed' ? attempt.id : undefined;
-      sheet.open(
-        await addMethod.mutateAsync({
-          ...values,
-          kind,
-          password: password || undefined,
-          failedMethodId: failedId,
-        }),
-      );
+      const method = await addMethod.mutateAsync({
+        ...values,
+        kind,
+        password: password || undefined,
+        failedMethodId: failedId,
+      });
+      sheet.open({ method, submittedPassword: password });
     },
   });
-  const password = useWatch({ control: form.control, name: 'password' });
 
   function fillGeneratedPassword(): void {
     form.setValue('password', generatePassword(limits.minPasswordLength), {
@@ -137,14 +135,13 @@ export function MethodForm({
           {...sheet.props}
           lock={lock}
           limits={limits}
-          method={attempt ?? sheet.item}
-          password={password}
-          isRetrying={form.isSubmitting}
+          method={attempt ?? { ...sheet.item.method, status: 'deleted', enrollment: null }}
+          password={sheet.item.submittedPassword}
           onRetry={form.submit}
           onDone={() => navigation.dispatch(StackActions.popTo('UnlockMethods', { deviceId: lock.id }))}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={addMethod} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Button, Notice, SegmentedControl, showToast, Stack, StackHeader } from 
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { TIMER_ACTIONS } from '@/domain/timerForm';
 import { useCompleteGuide } from '@/hooks/useGuides';
+import { useRunWhenFocused } from '@/hooks/useRunWhenFocused';
 import { useSaveTimer, useSwitchTimers } from '@/hooks/useTimers';
 import type { ScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/stores/connectionStore';
@@ -23,6 +24,7 @@ import { RunPreview } from './RunPreview';
 export function TimerEditor({ device, timerId }: { device: Device; timerId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'TimerEditor'>['navigation']>();
+  const runWhenFocused = useRunWhenFocused();
   const isOnline = useIsOnline();
   const completeGuide = useCompleteGuide();
   const saveTimer = useSaveTimer(device, timerId);
@@ -32,7 +34,7 @@ export function TimerEditor({ device, timerId }: { device: Device; timerId?: str
 
   function closeEditor(message: string): void {
     showToast('success', message);
-    if (navigation.isFocused()) navigation.popTo('SwitchDetail', { deviceId: device.id });
+    runWhenFocused(() => navigation.popTo('SwitchDetail', { deviceId: device.id }));
   }
 
   const form = useTimerForm(timer, async (values) => {
@@ -74,7 +76,7 @@ export function TimerEditor({ device, timerId }: { device: Device; timerId?: str
         <DateFields form={form} />
         <RunPreview schedule={form.values} />
       </Stack>
-      <UnsavedChangesGuard hasChanges={form.isDirty} />
+      <UnsavedChangesGuard hasChanges={form.isDirty} mutation={saveTimer} />
     </Screen>
   );
 }
