@@ -1,20 +1,29 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { t } from 'i18next';
 import moment, { type Moment } from 'moment-timezone';
 
-/** A wall-clock time as HH:mm, from 00:00 to 23:59. */
+/** A wall-clock time as HH:mm. A typed one can be out of range, which `findTimeOfDayError` reports. */
 export type TimeOfDay = string;
 
+export const MAX_TIME_VALUES = { hour: 23, minute: 59 };
+
 export function parseTimeOfDay(timeOfDay: TimeOfDay): { hour: number; minute: number } {
-  return { hour: Number(timeOfDay.slice(0, 2)), minute: Number(timeOfDay.slice(3)) };
+  const [hour, minute] = timeOfDay.split(':');
+  return { hour: Number(hour), minute: Number(minute) };
+}
+
+export function findTimeOfDayError(timeOfDay: TimeOfDay): string | undefined {
+  const values = parseTimeOfDay(timeOfDay);
+  const unit = (['hour', 'minute'] as const).find((name) => values[name] > MAX_TIME_VALUES[name]);
+  return unit && t(`timers.picker.${unit}.outOfRange`, { digits: String(values[unit]) });
 }
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** `hour` and `minute` wrap around independently, so hour -1 is 23 and minute 60 is 0. */
 export function createTimeOfDay(hour: number, minute: number): TimeOfDay {
-  return `${padTwoDigits((hour + 24) % 24)}:${padTwoDigits((minute + 60) % 60)}`;
+  return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
 
 /**

@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { pickChangedFields } from './changedFields';
 import { getDateKey } from './time';
+import { findTimeOfDayError } from './timeOfDay';
 import { computeNextRuns, findEmptyDayField, type Timer } from './timerRuns';
 
 const DEFAULT_TIME_OF_DAY = '07:00';
@@ -27,11 +29,13 @@ export function createTimerSchema(getNow: () => number) {
     const addIssue = (field: keyof TimerValues, message: string) =>
       context.addIssue({ code: 'custom', path: [field], message });
     const emptyDayField = findEmptyDayField(values);
+    const timeError = findTimeOfDayError(values.timeOfDay);
 
+    if (timeError) addIssue('timeOfDay', timeError);
     if (emptyDayField) addIssue(emptyDayField, t('timers.errors.noDays'));
     if (values.endDate !== null && values.endDate < values.startDate) {
       addIssue('endDate', t('timers.errors.endBeforeStart'));
-    } else if (!emptyDayField && computeNextRuns(values, getNow(), 1).length === 0) {
+    } else if (!timeError && !emptyDayField && computeNextRuns(values, getNow(), 1).length === 0) {
       addIssue('endDate', t('timers.errors.neverRuns'));
     }
   });
@@ -49,5 +53,18 @@ export function getInitialValues(timer: Timer | undefined, homeTimeZone: string,
     startDate: getDateKey(now, homeTimeZone),
     endDate: null,
     timeZone: homeTimeZone,
+  };
+}
+
+/** Returns what saving `values` changes in `timer`. A paused timer resumes, so the previewed runs happen. */
+export function computeTimerChanges(timer: Timer, values: TimerValues) {
+  const changes = pickChangedFields(fieldsSchema.parse(timer), values);
+  const { repeat, weekdays, monthDays } = values;
+  // The server clears the days that its `repeat` ignores, so these fields change together.
+  const hasRecurrenceChanged = changes.repeat ?? changes.weekdays ?? changes.monthDays;
+  return {
+    ...changes,
+    ...(hasRecurrenceChanged && { repeat, weekdays, monthDays }),
+    ...(!timer.enabled && { enabled: true }),
   };
 }

@@ -13,6 +13,8 @@ import { showToast } from '@/components/ui/Toast';
 import { removeHome, useHomeStore } from '@/stores/homeStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
+import { useIdempotentRequest } from './useIdempotentRequest';
+
 export function useHomes(): Home[] {
   return useHomeStore((state) => state.homes);
 }
@@ -46,7 +48,9 @@ export function useCreateHome() {
   const api = useApi();
   return useMutation({
     meta: { handledErrors: 'fields' },
-    mutationFn: (body: Schemas['CreateHomeBody']) => unwrapResponse(api.POST('/homes', { body })),
+    mutationFn: useIdempotentRequest((body: Schemas['CreateHomeBody']) =>
+      unwrapResponse(api.POST('/homes', { body })),
+    ),
     onSuccess: useRefreshSnapshot(),
   });
 }

@@ -3,12 +3,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/api/ApiProvider';
 import { unwrapResponse } from '@/api/client';
 import { getHomeQueryKey, refetchQueries } from '@/api/queryClient';
-import type { Device } from '@/api/types';
-import type { TimerValues } from '@/domain/timerForm';
-import { findNextSwitchRun } from '@/domain/timerRuns';
+import type { Device, Schemas } from '@/api/types';
+import { computeTimerChanges, type TimerValues } from '@/domain/timerForm';
+import { findNextSwitchRun, type Timer } from '@/domain/timerRuns';
 import { formatNextRun } from '@/domain/timerText';
 
 import { useCurrentHome } from './useHomes';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { useTimeText } from './useNow';
 
 /** All switches of a home share one request. */
@@ -40,18 +41,18 @@ function useRefetchTimers(device: Device): () => Promise<void> {
   return () => refetchQueries(queryClient, getHomeQueryKey(device.homeId, 'timers'));
 }
 
-/** Creates a timer unless `timerId` is set. Saving also enables it, so the runs in the preview happen. */
-export function useSaveTimer(device: Device, timerId?: string) {
+/** Creates a timer, or changes `initialTimer`, which is the timer as the editor first showed it. */
+export function useSaveTimer(device: Device, initialTimer?: Timer) {
   const api = useApi();
+  const createTimer = useIdempotentRequest((body: Schemas['CreateTimerBody']) =>
+    unwrapResponse(api.POST('/switches/{id}/timers', { params: { path: { id: device.id } }, body })),
+  );
   return useMutation({
     meta: { handledErrors: 'fields' },
     mutationFn(values: TimerValues) {
-      const body = { ...values, enabled: true };
-      return unwrapResponse(
-        timerId
-          ? api.PATCH('/timers/{id}', { params: { path: { id: timerId } }, body })
-          : api.POST('/switches/{id}/timers', { params: { path: { id: device.id } }, body }),
-      );
+      if (!initialTimer) return createTimer({ ...values, enabled: true });
+      const body = computeTimerChanges(initialTimer, values);
+      return unwrapResponse(api.PATCH('/timers/{id}', { params: { path: { id: initialTimer.id } }, body }));
     },
     onSuccess: useRefetchTimers(device),
   });
@@ -69,10 +70,15 @@ export function useSetTimerEnabled(device: Device, timerId: string) {
   });
 }
 
-export function useDeleteTimer(device: Device, timerId: string) {
+/** `onDeleted` runs before the timer leaves the list, so that its editor can close first. */
+export function useDeleteTimer(device: Device, timerId: string, onDeleted: () => void) {
   const api = useApi();
+  const refetchTimers = useRefetchTimers(device);
   return useMutation({
     mutationFn: () => unwrapResponse(api.DELETE('/timers/{id}', { params: { path: { id: timerId } } })),
-    onSuccess: useRefetchTimers(device),
+    onSuccess() {
+      onDeleted();
+      return refetchTimers();
+    },
   });
 }

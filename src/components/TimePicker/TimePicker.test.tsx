@@ -48,12 +48,13 @@ test('the digits of an Arabic number pad apply', async () => {
   expect(getValue()).toBe('19:00');
 });
 
-test('a minute out of range is rejected with its cause', async () => {
+test('a minute out of range stays in its tile with its cause', async () => {
   const getValue = await renderPicker('07:00');
 
   typeDigits('Minute', '75');
 
-  expect(getValue()).toBe('07:07');
+  expect(getValue()).toBe('07:75');
+  expect(screen.getByLabelText('Minute')).toHaveDisplayValue('75');
   expect(screen.getByRole('alert')).toHaveTextContent(/no minute 75/);
 });
 
@@ -62,7 +63,7 @@ test('a whole time pasted into the hour does not set a wrong hour', async () => 
 
   fireEvent.changeText(screen.getByLabelText('Hour'), '19:15');
 
-  expect(getValue()).toBe('07:00');
+  expect(getValue()).toBe('1915:00');
   expect(screen.getByRole('alert')).toHaveTextContent(/no hour 1915/);
 });
 
@@ -100,4 +101,27 @@ test('on a 12-hour clock, PM turns midnight into noon', async () => {
 
   expect(getValue()).toBe('12:30');
   expect(screen.getByLabelText('Hour')).toHaveDisplayValue('12');
+});
+
+test.each([true, false])(
+  'the hour 24 keeps its error while the minute is typed (24-hour clock: %s)',
+  async (uses24HourClock) => {
+    await renderPicker('07:00', { uses24HourClock });
+
+    typeDigits('Hour', '24');
+    fireEvent(screen.getByLabelText('Hour'), 'blur');
+    typeDigits('Minute', '30');
+
+    expect(screen.getByLabelText('Hour')).toHaveDisplayValue('24');
+    expect(screen.getByRole('alert')).toHaveTextContent(/no hour 24/);
+  },
+);
+
+test('on a 12-hour clock, correcting an invalid hour keeps AM', async () => {
+  const getValue = await renderPicker('07:00', { uses24HourClock: false });
+
+  typeDigits('Hour', '25');
+  typeDigits('Hour', '5');
+
+  expect(getValue()).toBe('05:00');
 });

@@ -4,6 +4,8 @@ import type { TextInput } from 'react-native';
 import { FieldMessage, Row, Stack, Text } from '@/components/ui';
 import {
   createTimeOfDay,
+  findTimeOfDayError,
+  MAX_TIME_VALUES,
   padTwoDigits,
   parseTimeOfDay,
   resolve12HourInput,
@@ -18,24 +20,36 @@ const MINUTE_STEP = 5;
 
 interface TimePickerProps {
   value: TimeOfDay;
+  /** Also receives a time that is out of range, which the caller must not save. */
   onChange: (value: TimeOfDay) => void;
 }
 
 /** Shows the phone's 12- or 24-hour clock. `value` is always 24-hour. Works on a screen and in a sheet. */
 export function TimePicker({ value, onChange }: TimePickerProps) {
   const minuteInputRef = useRef<TextInput>(null);
-  const [error, setError] = useState<string>();
   const [is12HourClock] = useState(uses12HourClock);
   const { hour, minute } = parseTimeOfDay(value);
-  const isPm = hour >= 12;
+  const isHourValid = hour <= MAX_TIME_VALUES.hour;
+  // The period of the last valid hour, which applies to the hour that corrects an invalid one.
+  const [isPm, setIsPm] = useState(false);
+  if (isHourValid && isPm !== hour >= 12) setIsPm(hour >= 12);
 
   const setHour = (nextHour: number) => onChange(createTimeOfDay(nextHour, minute));
   const setMinute = (nextMinute: number) => onChange(createTimeOfDay(hour, nextMinute));
 
+  function stepHour(direction: 1 | -1): void {
+    setHour(isHourValid ? (hour + direction + 24) % 24 : MAX_TIME_VALUES.hour);
+  }
+
+  function setPeriod(nextIsPm: boolean): void {
+    if (isHourValid) setHour((hour % 12) + (nextIsPm ? 12 : 0));
+    else setIsPm(nextIsPm);
+  }
+
   /** Moves to the adjacent multiple of MINUTE_STEP. */
   function stepMinute(direction: 1 | -1): void {
     const stepIndex = direction > 0 ? Math.floor(minute / MINUTE_STEP) : Math.ceil(minute / MINUTE_STEP);
-    setMinute((stepIndex + direction) * MINUTE_STEP);
+    setMinute(((stepIndex + direction) * MINUTE_STEP + 60) % 60);
   }
 
   return (
@@ -43,11 +57,10 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
       <Row gap="md">
         <TimeTile
           unit="hour"
-          text={is12HourClock ? String(hour % 12 || 12) : padTwoDigits(hour)}
+          text={is12HourClock && isHourValid ? String(hour % 12 || 12) : padTwoDigits(hour)}
           onType={(digits) => setHour(is12HourClock ? resolve12HourInput(digits, isPm) : Number(digits))}
-          onStep={(direction) => setHour(hour + direction)}
+          onStep={stepHour}
           onComplete={() => minuteInputRef.current?.focus()}
-          onErrorChange={setError}
         />
         <Text aria-hidden variant="display" maxFontSizeMultiplier={1.3}>
           :
@@ -59,13 +72,10 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
           onType={(digits) => setMinute(Number(digits))}
           onStep={stepMinute}
           onComplete={() => minuteInputRef.current?.blur()}
-          onErrorChange={setError}
         />
-        {is12HourClock && (
-          <PeriodPicker isPm={isPm} onChange={(nextIsPm) => setHour((hour % 12) + (nextIsPm ? 12 : 0))} />
-        )}
+        {is12HourClock && <PeriodPicker isPm={isPm} onChange={setPeriod} />}
       </Row>
-      <FieldMessage error={error} />
+      <FieldMessage error={findTimeOfDayError(value)} />
     </Stack>
   );
 }

@@ -6,25 +6,24 @@ import { TextInput } from 'react-native';
 
 import { IconButton, Stack } from '@/components/ui';
 import { normalizeCode } from '@/domain/text';
+import { MAX_TIME_VALUES } from '@/domain/timeOfDay';
 import { createStyles, radii, useTheme } from '@/theme';
 
 const TILE_SIZE = 80;
-const MAX_VALUES = { hour: 23, minute: 59 };
 
 interface TimeTileProps {
-  unit: keyof typeof MAX_VALUES;
+  unit: keyof typeof MAX_TIME_VALUES;
   text: string;
-  /** Called for each valid keystroke, so the value is current even if the field never loses focus. */
+  /** Called for each keystroke, so the value is current even if the field never loses focus. */
   onType: (digits: string) => void;
   onStep: (direction: 1 | -1) => void;
   /** Called when no further digit fits. */
   onComplete: () => void;
-  onErrorChange: (error: string | undefined) => void;
   inputRef?: Ref<TextInput>;
 }
 
-/** Two typeable digits between an up and a down arrow. A keystroke that exceeds the range is rejected. */
-export function TimeTile({ unit, text, onType, onStep, onComplete, onErrorChange, inputRef }: TimeTileProps) {
+/** Two typeable digits between an up and a down arrow. */
+export function TimeTile({ unit, text, onType, onStep, onComplete, inputRef }: TimeTileProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -37,18 +36,14 @@ export function TimeTile({ unit, text, onType, onStep, onComplete, onErrorChange
 
   function handleChangeText(typedText: string): void {
     const digits = normalizeCode(typedText).replace(/\D/g, '');
-    const isInRange = Number(digits) <= MAX_VALUES[unit];
-    onErrorChange(isInRange ? undefined : t(`timers.picker.${unit}.outOfRange`, { digits }));
-    if (!isInRange) return;
     setDraft(digits);
     if (digits) onType(digits);
-    if (digits.length === 2 || (unit === 'hour' && Number(digits) * 10 > MAX_VALUES.hour)) onComplete();
+    if (digits.length >= 2 || (unit === 'hour' && Number(digits) * 10 > MAX_TIME_VALUES.hour)) onComplete();
   }
 
   function handleStep(direction: 1 | -1): void {
     void selectionAsync();
     if (draft) setDraft('');
-    onErrorChange(undefined);
     onStep(direction);
   }
 
@@ -73,7 +68,11 @@ export function TimeTile({ unit, text, onType, onStep, onComplete, onErrorChange
         onChangeText={handleChangeText}
         onFocus={() => setDraft('')}
         onBlur={() => setDraft(null)}
-        style={[styles.tile, draft !== null && styles.focusedTile]}
+        style={[
+          styles.tile,
+          draft !== null && styles.focusedTile,
+          Number(text) > MAX_TIME_VALUES[unit] && styles.invalidTile,
+        ]}
       />
       <IconButton
         variant="accent"
@@ -106,4 +105,5 @@ const useStyles = createStyles(({ colors, tones }) => ({
     outlineStyle: 'solid',
     outlineWidth: 3,
   },
+  invalidTile: { borderColor: tones.red.text, backgroundColor: tones.red.tint, color: tones.red.text },
 }));

@@ -18,9 +18,9 @@ export function DeviceSettings({ device }: { device: Device }) {
   const room = useRooms(device.homeId).find(({ id }) => id === device.roomId);
   const isOnline = useIsOnline();
   const updateDevice = useUpdateDevice();
-  const nameSheet = useSheet();
-  const roomSheet = useSheet();
-  const removeSheet = useSheet();
+  const nameSheet = useSheet(device.canManage);
+  const roomSheet = useSheet(device.canManage);
+  const removeSheet = useSheet(device.canManage);
 
   return (
     <Stack gap={device.canManage ? 'xxl' : 'sm'}>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Calendar } from '@/components/calendar/Calendar';
 import { TimePicker } from '@/components/TimePicker/TimePicker';
-import { Button, ButtonRow, SegmentedControl, Sheet } from '@/components/ui';
+import { Button, ButtonRow, FieldMessage, SegmentedControl, Sheet } from '@/components/ui';
 import { type AccessWindow, convertToInstant, getLocalEdge, type WindowEdge } from '@/domain/accessWindow';
 import { formatRelativeDate, getDateKey } from '@/domain/time';
-import { formatTimeOfDay } from '@/domain/timeOfDay';
+import { findTimeOfDayError, formatTimeOfDay } from '@/domain/timeOfDay';
 import { getTimeZoneCity } from '@/domain/timeZones';
 import { useNow } from '@/hooks/useNow';
 import type { SheetControlProps } from '@/hooks/useSheet';
@@ -40,6 +40,7 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
   const today = getDateKey(now, timeZone);
   const [{ date, time }, setDateTime] = useState(() => getLocalEdge(value, edge, timeZone, now));
   const [activeTab, setActiveTab] = useState<'date' | 'time'>('date');
+  const isTimeValid = !findTimeOfDayError(time);
 
   function saveEdge(instant: string | null): void {
     onChange({ [edge]: instant });
@@ -52,7 +53,10 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
         label={t('members.window.pickerLabel')}
         options={[
           { value: 'date', label: t('members.window.date', { date: formatRelativeDate(date, today) }) },
-          { value: 'time', label: t('members.window.time', { time: formatTimeOfDay(time) }) },
+          {
+            value: 'time',
+            label: t('members.window.time', { time: isTimeValid ? formatTimeOfDay(time) : time }),
+          },
         ]}
         value={activeTab}
         onChange={setActiveTab}
@@ -67,6 +71,7 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
       ) : (
         <TimePicker value={time} onChange={(nextTime) => setDateTime({ date, time: nextTime })} />
       )}
+      {activeTab === 'date' && !isTimeValid && <FieldMessage error={findTimeOfDayError(time)} />}
       <ButtonRow>
         <Button
           variant="secondary"
@@ -75,6 +80,7 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
         />
         <Button
           label={t('common.done')}
+          disabled={!isTimeValid}
           onPress={() => saveEdge(convertToInstant({ date, time }, timeZone))}
         />
       </ButtonRow>

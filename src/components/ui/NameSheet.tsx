@@ -49,8 +49,13 @@ function NameForm({
   const form = useServerForm({
     schema: z.object({ [field]: createNameSchema(limits) }),
     defaultValues: { [field]: initialName },
-    onSubmit: (values) => onSave(values[field] ?? '').then(onClose),
+    async onSubmit(values): Promise<void> {
+      // Sending an unchanged name would undo another phone's rename.
+      if (isDirty) await onSave(values[field] ?? '');
+      onClose();
+    },
   });
+  const { isDirty } = form.formState;
 
   return (
     <>

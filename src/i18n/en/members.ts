@@ -20,7 +20,6 @@ export const members = {
       title: 'You can’t change this person',
       message: 'Admins manage members. Only the owner manages admins.',
     },
-    action: 'Go back',
   },
   roleDescriptions: {
     member: 'Lights and chosen locks',

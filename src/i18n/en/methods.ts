@@ -47,6 +47,7 @@ export const methods = {
     password: 'Password',
     passwordLength: 'Use {{minPasswordLength}} to {{maxPasswordLength}} digits',
     passwordHint: 'This lock takes {{minPasswordLength}} to {{maxPasswordLength}} digits.',
+    forbidden: { title: 'You can’t add methods', message: 'Only the owner or an admin can add them.' },
     generate: 'Make one up for me',
     submit: { fingerprint: 'Start at the lock', password: 'Add password', card: 'Start at the lock' },
   },

@@ -74,12 +74,20 @@ export const timers = {
     resume: 'Save and resume',
     saved: 'Timer saved',
   },
+  unavailable: {
+    deleted: { title: 'This timer was deleted', message: 'It no longer switches {{name}}.' },
+    forbidden: {
+      title: 'You can’t change timers',
+      message: 'Only the owner or an admin can set timers for {{name}}.',
+    },
+  },
   preview: {
     label: 'Next runs',
     title_zero: 'Next runs',
     title_one: 'Next run',
     title_other: 'Next {{count}} runs',
     noDays: 'Pick a day to see when it runs.',
+    invalidTime: 'Correct the time to see when it runs.',
     empty: 'None between these dates.',
     clockChange: 'Moved from {{time}} because the clocks go forward.',
     thenEnds: 'Then the timer ends.',

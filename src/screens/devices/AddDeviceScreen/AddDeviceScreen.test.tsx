@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CREATE_ROUTE, openFindStep, PENDING_BINDING, QR_CODE, scanCode } from '@tests/support/addDevice';
+import { createLock } from '@tests/support/factories';
 import { ErrorReply } from '@tests/support/FakeServer';
-import { advanceTime, pressButton } from '@tests/support/renderApp';
+import { advanceTime, pressButton, receiveSocketMessage } from '@tests/support/renderApp';
 
 async function startBinding() {
   await scanCode();
@@ -76,5 +77,33 @@ describe('binding', () => {
 
     expect(screen.getByText('Name your lock')).toBeOnTheScreen();
     expect(server.getRequests('POST /me/guides/bind/complete')).toHaveLength(1);
+  });
+});
+
+describe('naming', () => {
+  async function openNameStep() {
+    const { server } = await openFindStep();
+    await startBinding();
+    server.devices = [createLock()];
+    await updateBinding(server, { status: 'succeeded', deviceId: 'lock-1' });
+    return server;
+  }
+
+  test('the step ends when another phone removes the device', async () => {
+    const server = await openNameStep();
+
+    server.devices = [];
+    await receiveSocketMessage(server, 'home.changed', { resource: 'devices' });
+
+    expect(await screen.findByText('This device is gone')).toBeOnTheScreen();
+  });
+
+  test('a room that was not chosen is not sent', async () => {
+    const server = await openNameStep();
+    fireEvent.changeText(screen.getByDisplayValue('Door lock'), 'Shed');
+
+    await pressButton('Finish');
+
+    expect(server.getRequests('PATCH /devices/lock-1')[0].body).toEqual({ name: 'Shed' });
   });
 });

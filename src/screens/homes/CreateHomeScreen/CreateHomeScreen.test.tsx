@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeServer } from '@tests/support/FakeServer';
-import { renderApp } from '@tests/support/renderApp';
+import { pressButton, renderApp } from '@tests/support/renderApp';
 
 test('no string is rendered outside a Text, which is an error on a phone', async () => {
   await renderApp(new FakeServer({ homes: [] }));
@@ -10,4 +10,17 @@ test('no string is rendered outside a Text, which is an error on a phone', async
   const children = screen.UNSAFE_getAllByType('View').flatMap((view) => view.children);
 
   expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+});
+
+test('a retry after a lost reply repeats the request id', async () => {
+  const server = new FakeServer({ homes: [] });
+  await renderApp(server);
+  fireEvent.changeText(await screen.findByLabelText('Home name'), 'Cabin');
+  server.isReachable = false;
+
+  await pressButton('Create home');
+  await pressButton('Create home');
+
+  const requestIds = server.getRequests('POST /homes').map(({ body }) => body.requestId);
+  expect(requestIds).toEqual([expect.any(String), requestIds[0]]);
 });

@@ -21,14 +21,15 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
   const home = useHomes().find(({ id }) => id === route.params.homeId);
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const confirmSheet = useSheet();
+  const isOwner = home?.role === 'owner';
+  const deleteSheet = useSheet(isOwner);
+  const leaveSheet = useSheet(!isOwner);
 
   useEffect(() => {
     if (!home && isFocused) navigation.goBack();
   }, [home, isFocused, navigation]);
 
   if (!home) return null;
-  const isOwner = home.role === 'owner';
 
   return (
     <Screen refreshable header={<StackHeader title={t('homeSettings.title')} />}>
@@ -43,13 +44,13 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
           variant="dangerOutline"
           label={t(isOwner ? 'homeSettings.delete.action' : 'members.leave.action')}
           disabled={!isOnline}
-          onPress={confirmSheet.open}
+          onPress={isOwner ? deleteSheet.open : leaveSheet.open}
         />
       </Stack>
       {isOwner ? (
-        <DeleteHomeSheet {...confirmSheet.props} home={home} />
+        <DeleteHomeSheet {...deleteSheet.props} home={home} />
       ) : (
-        <LeaveHomeSheet {...confirmSheet.props} home={home} />
+        <LeaveHomeSheet {...leaveSheet.props} home={home} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createHome } from '@tests/support/factories';
 import { ErrorReply } from '@tests/support/FakeServer';
@@ -48,6 +48,16 @@ test('a start after the end blocks saving', async () => {
 
   expect(screen.getByText('Access must end after it starts')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('an hour out of range cannot become the end of the window', async () => {
+  await openEditor();
+  await pressButton(/^Ends/);
+  await pressControl('radio', /23:59/);
+
+  fireEvent.changeText(screen.getByLabelText('Hour'), '25');
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
 });
 
 test('a preset stays selected when the minute changes', async () => {

@@ -5,6 +5,8 @@ import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ui';
+import { UnavailableState } from '@/components/UnavailableState';
+import { METHOD_ICONS } from '@/domain/eventText';
 import type { MethodKind } from '@/domain/unlockMethods';
 import { useDevice } from '@/hooks/useDevices';
 import { useUnlockMethods } from '@/hooks/useUnlockMethods';
@@ -29,7 +31,15 @@ function AddMethod(props: { lock: Device; kind: MethodKind; failedMethodId?: str
         <StackHeader isModal title={t(`methods.form.titles.${props.kind}`)} subtitle={props.lock.name} />
       }
     >
-      <QueryView query={query}>{(list) => <MethodForm {...props} list={list} />}</QueryView>
+      {props.lock.canManage ? (
+        <QueryView query={query}>{(list) => <MethodForm {...props} list={list} />}</QueryView>
+      ) : (
+        <UnavailableState
+          icon={METHOD_ICONS[props.kind]}
+          title={t('methods.form.forbidden.title')}
+          message={t('methods.form.forbidden.message')}
+        />
+      )}
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ function LockMethods({ lock }: { lock: Device }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const query = useUnlockMethods(lock);
-  const kindSheet = useSheet();
+  const kindSheet = useSheet(lock.canManage);
   const addButtonProps = {
     label: t('methods.add'),
     disabled: !isOnline || !query.data,

@@ -17,7 +17,7 @@ export function RoomsScreen() {
   const rooms = useRooms(home.id);
   const devices = useDevices(home.id);
   const isOnline = useIsOnline();
-  const newRoomSheet = useSheet();
+  const newRoomSheet = useSheet(home.canManage);
   const addButtonProps = { label: t('rooms.addTitle'), disabled: !isOnline, onPress: newRoomSheet.open };
   const isEmpty = rooms.length === 0 && devices.length === 0;
   const addButton = home.canManage && !isEmpty && (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, receiveSocketMessage } from '@tests/support/renderApp';
 import { createTimer, createTimerServer, openSwitchDetail, setTimers } from '@tests/support/timers';
@@ -93,4 +93,70 @@ test('closing with changes asks first', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('an hour out of range blocks saving and previews no run', async () => {
+  const server = await openNewTimer();
+  fireEvent.changeText(screen.getByLabelText('Hour'), '25');
+
+  await pressButton('Save timer');
+
+  expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
+  expect(screen.getByText('Correct the time to see when it runs.')).toBeOnTheScreen();
+});
+
+test('saving sends only the changed field', async () => {
+  const server = await openExistingTimer();
+  await pressButton('Later hour');
+
+  await pressButton('Save timer');
+
+  expect(server.getRequests('PATCH /timers/timer-1')[0].body).toEqual({ timeOfDay: '08:00' });
+});
+
+test('changed days are sent with their repeat', async () => {
+  const server = await openExistingTimer({ repeat: 'monthly', monthDays: [1] });
+  await pressControl('checkbox', '15th');
+
+  await pressButton('Save timer');
+
+  expect(server.getRequests('PATCH /timers/timer-1')[0].body).toEqual({
+    repeat: 'monthly',
+    weekdays: [],
+    monthDays: [1, 15],
+  });
+});
+
+test('only a retry with the same values repeats the request id', async () => {
+  const server = await openNewTimer();
+  server.isReachable = false;
+
+  for (const name of ['Save timer', 'Save timer', 'Later hour', 'Save timer']) await pressButton(name);
+
+  const [firstId, retryId, changedId] = server.getRequests(CREATE_ROUTE).map(({ body }) => body.requestId);
+  expect(retryId).toBe(firstId);
+  expect(changedId).toEqual(expect.any(String));
+  expect(changedId).not.toBe(firstId);
+});
+
+test('the editor says so when another phone deletes its timer', async () => {
+  const server = await openExistingTimer();
+
+  setTimers(server, []);
+  await receiveSocketMessage(server, 'home.changed', { resource: 'timers' });
+
+  expect(await screen.findByText('This timer was deleted')).toBeOnTheScreen();
+});
+
+test('deleting closes the editor even if the list changes before the reply', async () => {
+  const server = await openExistingTimer();
+  const sendReply = server.setReply('DELETE /timers/timer-1', {}).deferReply('DELETE /timers/timer-1');
+  await pressButton('Delete timer');
+  await pressButton('Delete');
+  setTimers(server, []);
+  await receiveSocketMessage(server, 'home.changed', { resource: 'timers' });
+
+  sendReply();
+
+  expect(await screen.findByText('No timers yet')).toBeOnTheScreen();
 });

@@ -1,12 +1,16 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import limits from '@/api/limits.json';
+import { MissingDeviceScreen } from '@/components/devices/MissingDeviceScreen';
 import { RoomPicker } from '@/components/rooms/RoomPicker';
 import { Button, FieldMessage, FormTextField, Stack, Text } from '@/components/ui';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { pickChangedFields } from '@/domain/changedFields';
 import { createNameSchema } from '@/domain/validation';
+import { useDevice } from '@/hooks/useDevices';
 import { useUpdateDevice } from '@/hooks/useDeviceSettings';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useIsOnline } from '@/stores/connectionStore';
@@ -24,15 +28,26 @@ export function NameStep({ flow, deviceId }: { flow: AddDeviceFlow; deviceId: st
   const isOnline = useIsOnline();
   const updateDevice = useUpdateDevice();
   const { deviceType } = flow.state;
+  // The values with which the server creates a device.
+  const defaultValues: z.infer<typeof schema> = {
+    name: t(`addDevice.type.${deviceType}.title`),
+    roomId: null,
+  };
   const form = useServerForm({
     schema,
-    defaultValues: { name: t(`addDevice.type.${deviceType}.title`), roomId: null },
+    defaultValues,
     async onSubmit(values) {
-      await updateDevice.mutateAsync({ deviceId, ...values });
+      await updateDevice.mutateAsync({ deviceId, ...pickChangedFields(defaultValues, values) });
       flow.dispatch({ type: 'finishNaming' });
     },
   });
   const room = useController({ control: form.control, name: 'roomId' });
+
+  // The step opens before the snapshot lists the new device.
+  const isListed = useDevice(deviceId) !== undefined;
+  const [wasListed, setWasListed] = useState(false);
+  if (isListed && !wasListed) setWasListed(true);
+  if (wasListed && !isListed) return <MissingDeviceScreen />;
 
   return (
     <StepScreen

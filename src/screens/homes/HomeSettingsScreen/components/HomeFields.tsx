@@ -15,8 +15,8 @@ export function HomeFields({ home }: { home: Home }) {
   const now = useNow();
   const updateName = useUpdateHome(home.id, 'fields');
   const updateTimeZone = useUpdateHome(home.id);
-  const nameSheet = useSheet();
-  const timeZoneSheet = useSheet();
+  const nameSheet = useSheet(home.canManage);
+  const timeZoneSheet = useSheet(home.canManage);
 
   function handleTimeZoneSelect(timeZone: string): void {
     const message = t('homeSettings.timeZoneSaved', { name: home.name, city: getTimeZoneCity(timeZone) });

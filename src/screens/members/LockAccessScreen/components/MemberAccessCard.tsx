@@ -24,8 +24,8 @@ export function MemberAccessCard({ member, lock, timeZone }: MemberAccessCardPro
   const now = useNow();
   const isOnline = useIsOnline();
   const setLockGrant = useSetLockGrant(member, lock.id);
-  const removalSheet = useSheet();
-  const windowSheet = useSheet();
+  const removalSheet = useSheet(member.canEdit);
+  const windowSheet = useSheet(member.canEdit);
   const name = member.displayName;
   const status = getAccessStatus(member, lock.id, now);
   const windowText = formatAccessWindow(member, timeZone, now);

@@ -21,8 +21,8 @@ export function PendingInvites({ home, members }: { home: Home; members: Member[
   const isOnline = useIsOnline();
   const { data, error, refetch } = useInvites(home.id);
   const inviteSheet = useItemSheet<Invite>();
-  const cancelSheet = useItemSheet<Invite>();
   const invites = data?.filter(({ expiresAt }) => Date.parse(expiresAt) > now) ?? [];
+  const cancelSheet = useItemSheet<Invite>((invite) => invites.some(({ id }) => id === invite.id));
 
   function getTitle({ code, createdBy }: Invite): string {
     if (code) return code;

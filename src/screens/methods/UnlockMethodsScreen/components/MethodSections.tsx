@@ -21,8 +21,8 @@ import { MethodSheet } from './MethodSheet';
 export function MethodSections({ lock, list: { items, limits } }: { lock: Device; list: MethodList }) {
   const { t } = useTranslation();
   const now = useNow();
-  const sheet = useItemSheet<UnlockMethod>();
-  const selectedMethod = items.find(({ id }) => id === sheet.item?.id) ?? sheet.item;
+  const sheet = useItemSheet<string>();
+  const selectedMethod = items.find(({ id }) => id === sheet.item);
   const removingCount = items.filter((method) => getMethodState(method) === 'removing').length;
 
   function formatSubtitle(method: UnlockMethod): string {
@@ -44,7 +44,7 @@ export function MethodSections({ lock, list: { items, limits } }: { lock: Device
         title={method.label}
         badge={state !== 'active' && <Badge tone={tone} label={t(`methods.states.${state}`)} />}
         subtitle={formatSubtitle(method)}
-        onPress={() => sheet.open(method)}
+        onPress={() => sheet.open(method.id)}
       />
     );
   }

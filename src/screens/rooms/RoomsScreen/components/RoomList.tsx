@@ -22,8 +22,9 @@ interface RoomListProps {
 export function RoomList({ rooms, devices, canManage }: RoomListProps) {
   const { t } = useTranslation();
   const [isReordering, setIsReordering] = useState(false);
-  const roomSheet = useItemSheet<{ room: Room; deviceCount: number }>();
-  const moveSheet = useItemSheet<string>();
+  const roomSheet = useItemSheet<string>(() => canManage);
+  const moveSheet = useItemSheet<string>(() => canManage);
+  const selectedRoom = rooms.find(({ id }) => id === roomSheet.item);
   const selectedDevice = devices.find(({ id }) => id === moveSheet.item);
   const canReorder = useIsOnline() && canManage && rooms.length > 1;
   const sections = groupDevicesByRoom(rooms, devices);
@@ -58,13 +59,19 @@ export function RoomList({ rooms, devices, canManage }: RoomListProps) {
               key={section.roomId}
               section={section}
               canManage={canManage}
-              onEdit={room && (() => roomSheet.open({ room, deviceCount: section.devices.length }))}
+              onEdit={room && (() => roomSheet.open(room.id))}
               onMoveDevice={moveSheet.open}
             />
           );
         })
       )}
-      {roomSheet.item && <RoomSheets {...roomSheet.props} {...roomSheet.item} />}
+      {selectedRoom && canManage && (
+        <RoomSheets
+          {...roomSheet.props}
+          room={selectedRoom}
+          deviceCount={devices.filter(({ roomId }) => roomId === selectedRoom.id).length}
+        />
+      )}
       {selectedDevice && <MoveDeviceSheet {...moveSheet.props} device={selectedDevice} />}
     </Stack>
   );

@@ -18,12 +18,10 @@ export function DeleteTimerButton({ device, timer, onDeleted }: DeleteTimerButto
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const sheet = useSheet();
-  const deleteTimer = useDeleteTimer(device, timer.id);
-
-  function handleDeleted(): void {
+  const deleteTimer = useDeleteTimer(device, timer.id, () => {
     sheet.close();
     onDeleted();
-  }
+  });
 
   return (
     <>
@@ -44,7 +42,7 @@ export function DeleteTimerButton({ device, timer, onDeleted }: DeleteTimerButto
         })}
         confirmLabel={t('timers.delete.confirm')}
         loading={deleteTimer.isPending}
-        onConfirm={() => deleteTimer.mutate(undefined, { onSuccess: handleDeleted })}
+        onConfirm={() => deleteTimer.mutate()}
       />
     </>
   );

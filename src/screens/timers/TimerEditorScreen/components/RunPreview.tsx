@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, Stack, Text } from '@/components/ui';
 import { joinDetails } from '@/domain/text';
 import { formatCalendarDate, formatInstant, getDateKey } from '@/domain/time';
-import { formatTimeOfDay } from '@/domain/timeOfDay';
+import { findTimeOfDayError, formatTimeOfDay } from '@/domain/timeOfDay';
 import { computeNextRuns, findEmptyDayField, type TimerSchedule } from '@/domain/timerRuns';
 import { getTimeZoneCity } from '@/domain/timeZones';
 import { useNow } from '@/hooks/useNow';
@@ -19,9 +19,14 @@ export function RunPreview({ schedule }: { schedule: TimerSchedule }) {
   // Runs start on full minutes, so the list is computed again as soon as a minute begins.
   const now = Math.floor(useNow(1000) / MINUTE_MS) * MINUTE_MS;
   const { timeZone } = schedule;
-  const runs = useMemo(() => computeNextRuns(schedule, now, PREVIEW_RUN_COUNT), [schedule, now]);
+  const isTimeValid = !findTimeOfDayError(schedule.timeOfDay);
+  const runs = useMemo(
+    () => (isTimeValid ? computeNextRuns(schedule, now, PREVIEW_RUN_COUNT) : []),
+    [isTimeValid, schedule, now],
+  );
   const scheduledTime = formatTimeOfDay(schedule.timeOfDay);
-  const emptyMessage = t(findEmptyDayField(schedule) ? 'timers.preview.noDays' : 'timers.preview.empty');
+  const emptyReason = findEmptyDayField(schedule) ? 'noDays' : 'empty';
+  const emptyMessage = t(`timers.preview.${isTimeValid ? emptyReason : 'invalidTime'}`);
 
   return (
     <Stack role="group" aria-label={t('timers.preview.label')} gap="xxs" style={styles.preview}>

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '@/api/types';
 import { Screen } from '@/components/Screen';
 import { TimePicker } from '@/components/TimePicker/TimePicker';
-import { Button, Notice, SegmentedControl, showToast, Stack, StackHeader } from '@/components/ui';
+import { Button, SegmentedControl, showToast, Stack, StackHeader } from '@/components/ui';
+import { UnavailableState } from '@/components/UnavailableState';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { TIMER_ACTIONS } from '@/domain/timerForm';
 import { useCompleteGuide } from '@/hooks/useGuides';
@@ -27,10 +28,11 @@ export function TimerEditor({ device, timerId }: { device: Device; timerId?: str
   const runWhenFocused = useRunWhenFocused();
   const isOnline = useIsOnline();
   const completeGuide = useCompleteGuide();
-  const saveTimer = useSaveTimer(device, timerId);
   const { data } = useSwitchTimers(device);
+  const currentTimer = data?.timers.find(({ id }) => id === timerId);
   // The timer as Switch Detail showed it, so that another phone's change does not reset the form.
-  const [timer] = useState(() => data?.timers.find(({ id }) => id === timerId));
+  const [timer] = useState(currentTimer);
+  const saveTimer = useSaveTimer(device, timer);
 
   function closeEditor(message: string): void {
     showToast('success', message);
@@ -43,7 +45,20 @@ export function TimerEditor({ device, timerId }: { device: Device; timerId?: str
     closeEditor(t('timers.editor.saved'));
   });
 
-  const deleteButton = timer && device.canManage && (
+  if (!device.canManage || (timerId && !currentTimer)) {
+    const reason = device.canManage ? 'deleted' : 'forbidden';
+    return (
+      <Screen header={<StackHeader isModal />}>
+        <UnavailableState
+          icon="time"
+          title={t(`timers.unavailable.${reason}.title`)}
+          message={t(`timers.unavailable.${reason}.message`, { name: device.name })}
+        />
+      </Screen>
+    );
+  }
+
+  const deleteButton = timer && (
     <DeleteTimerButton device={device} timer={timer} onDeleted={() => closeEditor(t('timers.delete.done'))} />
   );
   const saveButton = (
@@ -59,7 +74,7 @@ export function TimerEditor({ device, timerId }: { device: Device; timerId?: str
   return (
     <Screen
       header={<StackHeader isModal title={title} subtitle={device.name} action={deleteButton} />}
-      footer={device.canManage ? saveButton : <Notice message={t('timers.readOnly')} />}
+      footer={saveButton}
     >
       <Stack gap="md">
         {timer && <LastRunNotice timer={timer} />}
