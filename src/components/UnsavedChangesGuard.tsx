@@ -11,17 +11,24 @@ interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   /** The mutation that saves the form. The screen cannot be left while it is pending. */
   mutation?: { isPending: boolean; error: Error | null };
+  /** The server has the input, and has not confirmed a request that undoes it. */
+  isRollbackUnconfirmed?: boolean;
 }
 
 /** Asks before Back or Close discards typed input. After saving, leave with `popTo`, which is not asked about. */
-export function UnsavedChangesGuard({ hasChanges, mutation }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({
+  hasChanges,
+  mutation,
+  isRollbackUnconfirmed,
+}: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useItemSheet<NavigationAction>();
   const isPending = mutation?.isPending ?? false;
   // Stays set after a refused retry, because the earlier request may still have been applied.
-  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
-  if (mutation?.error instanceof NetworkError && !isOutcomeUnknown) setIsOutcomeUnknown(true);
+  const [hasLostReply, setHasLostReply] = useState(false);
+  if (mutation?.error instanceof NetworkError && !hasLostReply) setHasLostReply(true);
+  const isOutcomeUnknown = hasLostReply || isRollbackUnconfirmed;
   const variant = isOutcomeUnknown ? 'unconfirmed' : 'discard';
 
   usePreventRemove(hasChanges || isPending, ({ data: { action } }) => {

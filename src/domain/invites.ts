@@ -1,11 +1,12 @@
 import type { Schemas } from '@/api/types';
 
+import type { CodeFormat } from './codeInput';
 import { formatInstant } from './time';
 import { getPhoneTimeZone } from './timeZones';
 
 export type Invite = Schemas['InviteResponse'];
 
-export const INVITE_CODE_LENGTH = 6;
+export const INVITE_CODE_FORMAT: CodeFormat = { length: 6, alphabet: '23456789ACDEFHJKMNPQRTUWXY' };
 
 /** "Sunday 17:46", on the phone's clock. An invite lasts 48 hours, so the weekday is unambiguous. */
 export function formatInviteExpiry({ expiresAt }: Invite): string {

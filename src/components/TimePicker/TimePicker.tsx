@@ -12,6 +12,7 @@ import {
   type TimeOfDay,
   uses12HourClock,
 } from '@/domain/timeOfDay';
+import { spacing } from '@/theme';
 
 import { PeriodPicker } from './PeriodPicker';
 import { TimeTile } from './TimeTile';
@@ -29,6 +30,7 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
   const minuteInputRef = useRef<TextInput>(null);
   const [is12HourClock] = useState(uses12HourClock);
   const { hour, minute } = parseTimeOfDay(value);
+  const error = findTimeOfDayError(value);
   const isHourValid = hour <= MAX_TIME_VALUES.hour;
   // The period of the last valid hour, which applies to the hour that corrects an invalid one.
   const [isPm, setIsPm] = useState(false);
@@ -53,7 +55,7 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
   }
 
   return (
-    <Stack align="center">
+    <Stack align="center" style={error !== undefined && { paddingBottom: spacing.md }}>
       <Row gap="md">
         <TimeTile
           unit="hour"
@@ -75,7 +77,7 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
         />
         {is12HourClock && <PeriodPicker isPm={isPm} onChange={setPeriod} />}
       </Row>
-      <FieldMessage error={findTimeOfDayError(value)} />
+      <FieldMessage error={error} />
     </Stack>
   );
 }

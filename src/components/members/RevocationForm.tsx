@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineLocksNotice } from '@/components/devices/OfflineLocksNotice';
 import { QueryView } from '@/components/QueryView';
-import { Button, ButtonRow, ListGroup, ListSkeleton, OptionRow, Stack, Text } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  ListGroup,
+  ListSkeleton,
+  OptionRow,
+  SheetDismissGuard,
+  Stack,
+  Text,
+} from '@/components/ui';
 import type { Member } from '@/domain/access';
 import { METHOD_ICONS } from '@/domain/eventText';
 import { toggleValue } from '@/domain/selection';
@@ -73,7 +82,12 @@ export function RevocationForm({ member, variant, onCancel, onRevoked }: Revocat
         change="methodDeletion"
       />
       <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          disabled={revokeMembership.isPending}
+          onPress={onCancel}
+        />
         <Button
           variant="danger"
           label={t(`members.${variant}.confirm`)}
@@ -82,6 +96,7 @@ export function RevocationForm({ member, variant, onCancel, onRevoked }: Revocat
           onPress={() => revokeMembership.mutate(selectedPasswords.map(({ id }) => id))}
         />
       </ButtonRow>
+      <SheetDismissGuard isActive={revokeMembership.isPending} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Calendar } from '@/components/calendar/Calendar';
 import { TimePicker } from '@/components/TimePicker/TimePicker';
-import { Button, ButtonRow, FieldMessage, SegmentedControl, Sheet } from '@/components/ui';
+import { Button, ButtonRow, FieldMessage, SegmentedControl, Sheet, SheetDismissGuard } from '@/components/ui';
 import { type AccessWindow, convertToInstant, getLocalEdge, type WindowEdge } from '@/domain/accessWindow';
 import { formatRelativeDate, getDateKey } from '@/domain/time';
 import { findTimeOfDayError, formatTimeOfDay } from '@/domain/timeOfDay';
@@ -38,8 +38,10 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
   const { t } = useTranslation();
   const now = useNow();
   const today = getDateKey(now, timeZone);
-  const [{ date, time }, setDateTime] = useState(() => getLocalEdge(value, edge, timeZone, now));
+  const [initialDateTime] = useState(() => getLocalEdge(value, edge, timeZone, now));
+  const [{ date, time }, setDateTime] = useState(initialDateTime);
   const [activeTab, setActiveTab] = useState<'date' | 'time'>('date');
+  const hasChanges = date !== initialDateTime.date || time !== initialDateTime.time;
   const isTimeValid = !findTimeOfDayError(time);
 
   function saveEdge(instant: string | null): void {
@@ -75,8 +77,8 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
       <ButtonRow>
         <Button
           variant="secondary"
-          label={t(`members.window.${edge}.unset`)}
-          onPress={() => saveEdge(null)}
+          label={t(hasChanges ? 'common.cancel' : `members.window.${edge}.unset`)}
+          onPress={hasChanges ? onClose : () => saveEdge(null)}
         />
         <Button
           label={t('common.done')}
@@ -84,6 +86,7 @@ function EdgePicker({ edge, value, timeZone, onChange, onClose }: EdgePickerProp
           onPress={() => saveEdge(convertToInstant({ date, time }, timeZone))}
         />
       </ButtonRow>
+      <SheetDismissGuard isActive={hasChanges} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
-import { Sheet } from '@/components/ui';
+import { Sheet, SheetDismissGuard } from '@/components/ui';
 import { useUpdateDevice } from '@/hooks/useDeviceSettings';
 import { useCompleteGuide } from '@/hooks/useGuides';
 import type { SheetControlProps } from '@/hooks/useSheet';
@@ -30,6 +30,7 @@ export function MoveDeviceSheet({ device, ...sheetProps }: SheetControlProps & {
         value={(isPending ? variables : device).roomId ?? null}
         onChange={handleChange}
       />
+      <SheetDismissGuard isActive={isPending} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { normalizeCode } from '@/domain/text';
+import { type CodeFormat, parseCodeInput } from '@/domain/codeInput';
 import { createStyles, radii } from '@/theme';
 
 import { FieldMessage } from './FieldMessage';
@@ -40,23 +40,17 @@ export function CodeTiles({ code, length = code.length, activeIndex, hasError }:
 
 interface CodeFieldProps extends TextInputProps {
   label: string;
-  length: number;
+  format: CodeFormat;
   value: string;
   onChangeText: (code: string) => void;
   error?: string;
 }
 
-/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
-function parseInput(text: string, previousCode: string, length: number): string {
-  const code = normalizeCode(text);
-  const appendedCode = code.startsWith(previousCode) ? code.slice(previousCode.length) : '';
-  return (appendedCode.length >= length ? appendedCode : code).slice(0, length);
-}
-
 /** One invisible input over the tiles, so that paste and autofill work. Spaces and dashes are dropped. */
-export function CodeField({ label, length, value, onChangeText, error, ...inputProps }: CodeFieldProps) {
+export function CodeField({ label, format, value, onChangeText, error, ...inputProps }: CodeFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const { length } = format;
 
   return (
     <Stack gap="sm">
@@ -73,7 +67,7 @@ export function CodeField({ label, length, value, onChangeText, error, ...inputP
           aria-label={label}
           value={value}
           caretHidden
-          onChangeText={(text) => onChangeText(parseInput(text, value, length))}
+          onChangeText={(text) => onChangeText(parseCodeInput(text, value, format))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

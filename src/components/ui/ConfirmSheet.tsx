@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
+import { SheetDismissGuard } from './SheetDismissGuard';
 
 interface ConfirmSheetProps extends SheetProps {
   confirmLabel: string;
   /** Replaces Cancel where that word would be ambiguous. */
   cancelLabel?: string;
   onConfirm: () => void;
+  /** A sent request cannot be cancelled, so the sheet stays open until its reply. */
   loading?: boolean;
 }
 
@@ -16,7 +18,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   onConfirm,
-  loading,
+  loading = false,
   tone = 'red',
   children,
   ...sheetProps
@@ -26,7 +28,12 @@ export function ConfirmSheet({
     <Sheet {...sheetProps} tone={tone}>
       {children}
       <ButtonRow>
-        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={sheetProps.onClose} />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          disabled={loading}
+          onPress={sheetProps.onClose}
+        />
         <Button
           variant={tone === 'red' ? 'danger' : 'primary'}
           label={confirmLabel}
@@ -34,6 +41,7 @@ export function ConfirmSheet({
           onPress={onConfirm}
         />
       </ButtonRow>
+      <SheetDismissGuard isActive={loading} />
     </Sheet>
   );
 }

@@ -9,6 +9,8 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+export const TAB_HEADER_HEIGHT = 64;
+
 interface StackHeaderProps {
   title?: string;
   /** Names the device that the screen is about. */
@@ -72,7 +74,7 @@ export function TabHeader({ title, action }: { title: ReactNode; action?: ReactN
 const styles = StyleSheet.create({
   stackHeader: { minHeight: 56, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   tabHeader: {
-    minHeight: 64,
+    minHeight: TAB_HEADER_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

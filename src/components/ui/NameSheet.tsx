@@ -8,6 +8,7 @@ import type { SheetControlProps } from '@/hooks/useSheet';
 
 import { Button, ButtonRow } from './Button';
 import { Sheet } from './Sheet';
+import { SheetDismissGuard } from './SheetDismissGuard';
 import { FormTextField } from './TextField';
 
 interface NameFormProps {
@@ -69,9 +70,15 @@ function NameForm({
       />
       {children}
       <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          disabled={form.isSubmitting}
+          onPress={onClose}
+        />
         <Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />
       </ButtonRow>
+      <SheetDismissGuard isActive={isDirty || form.isSubmitting} />
     </>
   );
 }

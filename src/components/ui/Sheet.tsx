@@ -1,5 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SheetControlProps } from '@/hooks/useSheet';
@@ -32,13 +33,13 @@ export function Sheet({ visible, onClose, illustration, children, ...introProps 
             padding: spacing.xl,
             paddingTop: spacing.sm,
             paddingBottom: insets.bottom + spacing.xl,
-            // The second press of a double tap would repeat the action during the closing animation.
-            pointerEvents: visible ? 'auto' : 'none',
           }}
         >
           {illustration && <Stack align="center">{illustration}</Stack>}
           <Intro {...introProps} compact />
           {children}
+          {/* Takes the second press of a double tap, which would repeat the action while the sheet closes. */}
+          {!visible && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </Stack>
       </BottomSheetScrollView>
     </SheetModal>

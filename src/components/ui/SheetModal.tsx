@@ -1,18 +1,14 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  useBottomSheet,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SheetControlProps } from '@/hooks/useSheet';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { createSheetContainer } from './createSheetContainer';
+import { InertSheetBackdrop, SheetBackdrop } from './SheetBackdrop';
+import { SetDismissibleContext } from './SheetDismissGuard';
 
 const ANIMATION_CONFIG = { duration: 260 };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -31,7 +27,12 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
   const phaseRef = useRef<'closed' | 'mounting' | 'open' | 'closing'>('closed');
   const [phaseChangeCount, setPhaseChangeCount] = useState(0);
   const name = useId();
-  const [{ Container, setContainerMounted }] = useState(() => createSheetContainer(name));
+  const [{ Container, setContainerMounted, setContainerDismissible }] = useState(() =>
+    createSheetContainer(name),
+  );
+  const [isDismissible, setIsDismissible] = useState(true);
+
+  useEffect(() => setContainerDismissible(isDismissible), [isDismissible, setContainerDismissible]);
 
   useEffect(() => {
     if (visible && phaseRef.current === 'closed') {
@@ -54,7 +55,7 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
   );
 
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    if (isDismissible) onClose();
     return true;
   });
 
@@ -95,8 +96,9 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      enablePanDownToClose={isDismissible}
       containerComponent={Container}
-      backdropComponent={Backdrop}
+      backdropComponent={isDismissible ? SheetBackdrop : InertSheetBackdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       // The defaults merge the whole sheet into one slider for screen readers.
@@ -104,38 +106,8 @@ export function SheetModal({ visible, onClose, fullHeight, children }: SheetModa
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      {children}
+      <SetDismissibleContext value={setIsDismissible}>{children}</SetDismissibleContext>
     </BottomSheetModal>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { close } = useBottomSheet();
-  const label = t('common.closeSheet');
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      style={[props.style, styles.backdrop]}
-    >
-      {/* Without an action, a screen reader taps the backdrop's center, where a tall sheet has controls. */}
-      <View
-        accessible
-        role="button"
-        aria-label={label}
-        accessibilityActions={[{ name: 'activate', label }]}
-        onAccessibilityAction={() => close()}
-        onAccessibilityTap={() => close()}
-        style={StyleSheet.absoluteFill}
-      />
-    </BottomSheetBackdrop>
   );
 }
 
@@ -150,7 +122,6 @@ function Handle() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,

@@ -51,7 +51,11 @@ function ScreenLayer({ children }: PropsWithChildren) {
 }
 
 /** The root view of the sheet called `name`. */
-export function SheetLayer({ name, children }: PropsWithChildren<{ name: string }>) {
+export function SheetLayer({
+  name,
+  isDismissible,
+  children,
+}: PropsWithChildren<{ name: string; isDismissible: boolean }>) {
   const { dismiss } = useBottomSheetModal();
   const zIndex = useSheetStore(({ sheetNames }) => sheetNames.indexOf(name) + 1);
   const isCovered = useSheetStore(({ sheetNames }) => sheetNames.at(-1) !== name);
@@ -63,7 +67,7 @@ export function SheetLayer({ name, children }: PropsWithChildren<{ name: string 
       // Keeps VoiceOver out of this view's siblings, which are the other layers.
       accessibilityViewIsModal={!isCovered}
       importantForAccessibility={getAccessibilityImportance(isCovered)}
-      onAccessibilityEscape={() => dismiss(name)}
+      onAccessibilityEscape={() => isDismissible && dismiss(name)}
       style={[StyleSheet.absoluteFill, styles.sheetLayer, { zIndex }]}
     >
       {children}

@@ -4,6 +4,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { createStyles, radii, shadows, spacing } from '@/theme';
 
+import { TAB_HEADER_HEIGHT } from './Header';
 import { IconTile } from './IconTile';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -38,9 +39,10 @@ const renderToast: ToastConfig[string] = ({ type, text1, isVisible }) =>
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, info: renderToast, error: renderToast };
 
+/** Shows toasts below the header. Touches pass through them. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TAB_HEADER_HEIGHT} swipeable={false} />;
 }
 
 const useStyles = createStyles(({ colors, tones, isDark }) => ({
@@ -52,5 +54,6 @@ const useStyles = createStyles(({ colors, tones, isDark }) => ({
     borderRadius: radii.card,
     backgroundColor: isDark ? tones.neutral.tint : colors.surface,
     boxShadow: shadows.overlay,
+    pointerEvents: 'none',
   },
 }));

@@ -4,15 +4,24 @@ import { create } from 'zustand';
 import { SheetLayer } from './SheetProvider';
 
 /**
- * Returns the root component of one sheet and a function that unmounts it. The library restores the portal
+ * Returns the root component of one sheet and the setters of its state. The library restores the portal
  * of a dismissed sheet whose owner renders at that moment, and props no longer reach that portal.
  */
 export function createSheetContainer(name: string) {
-  const useIsMounted = create<boolean>(() => false);
+  const useContainerStore = create(() => ({ isMounted: false, isDismissible: true }));
 
   function Container({ children }: PropsWithChildren) {
-    return useIsMounted() ? <SheetLayer name={name}>{children}</SheetLayer> : null;
+    const { isMounted, isDismissible } = useContainerStore();
+    return isMounted ? (
+      <SheetLayer name={name} isDismissible={isDismissible}>
+        {children}
+      </SheetLayer>
+    ) : null;
   }
 
-  return { Container, setContainerMounted: (isMounted: boolean) => useIsMounted.setState(isMounted) };
+  return {
+    Container,
+    setContainerMounted: (isMounted: boolean) => useContainerStore.setState({ isMounted }),
+    setContainerDismissible: (isDismissible: boolean) => useContainerStore.setState({ isDismissible }),
+  };
 }

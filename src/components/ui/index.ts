@@ -25,6 +25,7 @@ export { Pulse } from './Pulse';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetDismissGuard } from './SheetDismissGuard';
 export { ListSkeleton, Skeleton } from './Skeleton';
 export { Row, Stack } from './Stack';
 export { Text } from './Text';

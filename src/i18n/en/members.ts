@@ -63,7 +63,7 @@ export const members = {
     codeLabel: 'Invite code {{characters}}',
     expiry: 'Works once, until {{time}}',
     share: 'Share code',
-    // The code comes first, so that pasting the whole message fills the code field.
+    // The code comes first, so that the code field cannot take a home's name for it.
     shareText:
       '{{code}} is your invite code for {{home}} on Porchlight. Sign in to the app and tap “I have an invite code”, or “Join a home” on the Me tab. It works once, until {{time}}.',
     copy: 'Copy',

@@ -10,14 +10,14 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { ResendCodeButton } from './components/ResendCodeButton';
 
-const CODE_LENGTH = 6;
+const CODE_FORMAT = { length: 6, alphabet: '0123456789' };
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const { email } = route.params;
   const { t } = useTranslation();
   const verifyCode = useVerifyCode();
   const form = useServerForm({
-    schema: z.object({ code: z.string().length(CODE_LENGTH, t('auth.code.incomplete')) }),
+    schema: z.object({ code: z.string().length(CODE_FORMAT.length, t('auth.code.incomplete')) }),
     defaultValues: { code: '' },
     onSubmit: ({ code }) => verifyCode.mutateAsync({ email, code }),
   });
@@ -27,7 +27,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
     if (code === field.value) return;
     form.clearErrors();
     form.setValue('code', code);
-    if (code.length === CODE_LENGTH) form.submit();
+    if (code.length === CODE_FORMAT.length) form.submit();
   }
 
   return (
@@ -36,7 +36,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
         <Intro icon="mail-open" title={t('auth.code.title')} message={t('auth.code.message', { email })} />
         <CodeField
           label={t('auth.code.label')}
-          length={CODE_LENGTH}
+          format={CODE_FORMAT}
           value={field.value}
           error={fieldState.error?.message}
           onChangeText={handleChangeCode}

@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/api/errors';
 import { Screen } from '@/components/Screen';
 import { Button, CodeField, Intro, Stack, StackHeader } from '@/components/ui';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import { INVITE_CODE_LENGTH } from '@/domain/invites';
+import { INVITE_CODE_FORMAT } from '@/domain/invites';
 import { useHomes } from '@/hooks/useHomes';
 import { useRedeemInvite } from '@/hooks/useInvites';
 import { useOpenNewHome } from '@/hooks/useOpenNewHome';
@@ -21,7 +21,7 @@ export function JoinHomeScreen() {
   const [error, setError] = useState<string>();
 
   function submitCode(typedCode: string): void {
-    const isComplete = typedCode.length === INVITE_CODE_LENGTH && /^[A-Z0-9]+$/.test(typedCode);
+    const isComplete = typedCode.length === INVITE_CODE_FORMAT.length && /^[A-Z0-9]+$/.test(typedCode);
     setError(isComplete ? undefined : t('members.join.incomplete'));
     if (!isComplete) return;
     redeemInvite.mutate(typedCode, {
@@ -35,7 +35,7 @@ export function JoinHomeScreen() {
     if (nextCode === code || redeemInvite.isPending) return;
     setCode(nextCode);
     setError(undefined);
-    if (nextCode.length === INVITE_CODE_LENGTH) submitCode(nextCode);
+    if (nextCode.length === INVITE_CODE_FORMAT.length) submitCode(nextCode);
   }
 
   return (
@@ -44,7 +44,7 @@ export function JoinHomeScreen() {
         <Intro icon="ticket" title={t('members.join.title')} message={t('members.join.message')} />
         <CodeField
           label={t('members.join.label')}
-          length={INVITE_CODE_LENGTH}
+          format={INVITE_CODE_FORMAT}
           value={code}
           error={error}
           onChangeText={handleChangeCode}

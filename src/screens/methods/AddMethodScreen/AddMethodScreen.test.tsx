@@ -103,6 +103,17 @@ test('after a lost reply and a refused retry, closing says that the password may
   expect(screen.getByText(/may have been saved/)).toBeOnTheScreen();
 });
 
+test('after a failed cancellation, closing says that the password may be saved', async () => {
+  const { server } = await openKindSheet();
+  await submitPassword('135790');
+  server.isReachable = false;
+  await pressButton('Cancel');
+
+  await pressButton('Close');
+
+  expect(screen.getByText(/may have been saved/)).toBeOnTheScreen();
+});
+
 test('an enrollment ends when another phone deletes its method', async () => {
   const { server, list } = await openKindSheet();
   await submitPassword('135790');

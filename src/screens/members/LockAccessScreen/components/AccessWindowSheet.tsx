@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessWindowFields } from '@/components/members/AccessWindowFields';
-import { Button, ButtonRow, Sheet } from '@/components/ui';
+import { Button, ButtonRow, Sheet, SheetDismissGuard } from '@/components/ui';
 import type { Member } from '@/domain/access';
 import { type AccessWindow, isValidWindow } from '@/domain/accessWindow';
 import { useUpdateMember } from '@/hooks/useMembers';
@@ -44,7 +44,12 @@ function AccessWindowForm({ member, timeZone, onClose }: AccessWindowFormProps) 
         onChange={(edges) => setChanges({ ...changes, ...edges })}
       />
       <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          disabled={updateMember.isPending}
+          onPress={onClose}
+        />
         <Button
           label={t('common.save')}
           loading={updateMember.isPending}
@@ -52,6 +57,7 @@ function AccessWindowForm({ member, timeZone, onClose }: AccessWindowFormProps) 
           onPress={() => updateMember.mutate(changes, { onSuccess: onClose })}
         />
       </ButtonRow>
+      <SheetDismissGuard isActive={Object.keys(changes).length > 0} />
     </>
   );
 }

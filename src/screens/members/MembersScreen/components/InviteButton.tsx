@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Home } from '@/api/types';
 import { RolePicker } from '@/components/members/RolePicker';
-import { Button, Notice, Sheet } from '@/components/ui';
+import { Button, Notice, Sheet, SheetDismissGuard } from '@/components/ui';
 import type { AssignableRole } from '@/domain/access';
 import type { Invite } from '@/domain/invites';
 import { useCreateInvite } from '@/hooks/useInvites';
@@ -52,6 +52,7 @@ export function InviteButton({ home }: { home: Home }) {
           disabled={!isOnline}
           onPress={() => createInvite.mutate(role, { onSuccess: showInvite })}
         />
+        <SheetDismissGuard isActive={createInvite.isPending} />
       </Sheet>
       {inviteSheet.item && <InviteSheet {...inviteSheet.props} home={home} invite={inviteSheet.item} />}
     </>

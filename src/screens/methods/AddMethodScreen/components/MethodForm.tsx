@@ -141,7 +141,11 @@ export function MethodForm({
           onDone={() => navigation.dispatch(StackActions.popTo('UnlockMethods', { deviceId: lock.id }))}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={addMethod} />
+      <UnsavedChangesGuard
+        hasChanges={form.formState.isDirty}
+        mutation={addMethod}
+        isRollbackUnconfirmed={attempt?.status === 'pending' || attempt?.status === 'active'}
+      />
     </>
   );
 }
