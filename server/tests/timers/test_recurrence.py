@@ -15,7 +15,8 @@ VECTORS = json.loads((Path(__file__).parents[3] / "tests/fixtures/timer-vectors.
 
 
 def build_timer(**fields):
-    return Timer(**dict(CreateTimerBody.model_validate(create_body(**fields))))
+    body = CreateTimerBody.model_validate(create_body(**fields))
+    return Timer(**body.model_dump(by_alias=False, exclude={"request_id"}))
 
 
 @pytest.mark.parametrize("vector", VECTORS, ids=lambda vector: vector["name"])
