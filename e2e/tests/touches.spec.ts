@@ -1,19 +1,39 @@
+import type { Page } from '@playwright/test';
+
 import { getHeading, openAppAs, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { waitForSheetsToClose } from '../support/homes';
 import { openAccessAs, openMembersAs } from '../support/members';
 import { openSwitchAs } from '../support/timers';
 
-test('a toast does not take a tap on Back', async ({ page, demo }) => {
-  await openSwitchAs(page, demo.users.Alex, 'Desk lamp');
-  const backBox = await page.getByRole('button', { name: 'Back' }).boundingBox();
-  await pressButton(page, 'Add Timer');
-  await pressButton(page, 'Save timer');
-  await expect(page.getByRole('alert').filter({ hasText: 'Timer saved' })).toBeInViewport({ ratio: 1 });
+function getToast(page: Page) {
+  return page.getByRole('alert').filter({ hasText: 'Timer saved' });
+}
 
-  await page.mouse.click(backBox.x + backBox.width / 2, backBox.y + backBox.height / 2);
+test.describe('a toast', () => {
+  test.beforeEach(async ({ page, demo }) => {
+    await openSwitchAs(page, demo.users.Alex, 'Desk lamp');
+    await pressButton(page, 'Add Timer');
+    await pressButton(page, 'Save timer');
+    await expect(getToast(page)).toBeInViewport({ ratio: 1 });
+    await (await getToast(page).elementHandle()).waitForElementState('stable');
+  });
 
-  await expect(getHeading(page, 'Timers')).toBeHidden();
+  test('does not cover Back', async ({ page }) => {
+    const backBox = await page.getByRole('button', { name: 'Back', exact: true }).boundingBox();
+    const toastBox = await getToast(page).boundingBox();
+
+    expect(toastBox.y).toBeGreaterThanOrEqual(backBox.y + backBox.height);
+  });
+
+  test('takes no tap', async ({ page }) => {
+    const isHitTarget = await getToast(page).evaluate((toast) => {
+      const { x, y, width, height } = toast.getBoundingClientRect();
+      return toast.parentElement.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    });
+
+    expect(isHitTarget).toBe(false);
+  });
 });
 
 test('no tap reaches the button of a closing sheet', async ({ page, demo }) => {

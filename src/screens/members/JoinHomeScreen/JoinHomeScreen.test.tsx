@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ErrorReply, FakeServer } from '@tests/support/FakeServer';
 import { openMeTabRow } from '@tests/support/members';
 
-test.each(['k7m-4qx', 'K7M4QX is your invite code for Flat'])(
+test.each(['k7m-4qx', 'Code: K7M4QX', 'K7M4QX is your invite code for Flat'])(
   'the refusal of %p is shown and the code is kept',
   async (text) => {
     const refusal = new ErrorReply(409, { code: 'invite_expired', message: 'This code has expired.' });
