@@ -1,8 +1,9 @@
 """Builds the responses that show a lock's methods to one member."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, case, exists, func, literal_column, select
+from sqlalchemy import ColumnElement, any_, bindparam, case, exists, func, literal_column, select
 from sqlalchemy.orm import Session
 
 from porchlight.auth.models import User
@@ -10,10 +11,16 @@ from porchlight.clock import get_current_time
 from porchlight.devices.models import Device
 from porchlight.gateways.models import Gateway
 from porchlight.members.models import IS_ACTIVE_MEMBERSHIP, Membership
-from porchlight.permissions import can_add_method, can_delete_method, can_hold_method, can_manage_home
+from porchlight.permissions import (
+    can_add_method,
+    can_delete_method,
+    can_hold_method,
+    can_manage_home,
+    find_unlock_restriction,
+)
 from porchlight.restore.suspension import IS_SUSPENDED_MEMBERSHIP
 from porchlight.unlock_events.models import UnlockEvent
-from porchlight.unlock_methods.expected_state import compute_expected_window, load_holders
+from porchlight.unlock_methods.expected_state import load_holders
 from porchlight.unlock_methods.limits import compute_limits
 from porchlight.unlock_methods.models import IS_LISTED_METHOD, LIVE_STATUSES, MethodStatus, UnlockMethod
 from porchlight.unlock_methods.schemas import (
@@ -38,12 +45,23 @@ _IS_DISABLE_UNCONFIRMED = case(
     (UnlockMethod.next_sync_at.is_not(None), ~UnlockMethod.is_disabled | Gateway.connection_id.is_(None)),
     else_=~UnlockMethod.is_disabled & ~_HAS_SUSPENDED_HOLDER,
 )
-_METHODS_QUERY = (
-    select(UnlockMethod, User.display_name, _LAST_USE_QUERY.scalar_subquery(), _IS_DISABLE_UNCONFIRMED)
+_DISABLE_PENDING_IDS_QUERY = (
+    select(UnlockMethod.id)
     .join(Device, Device.id == UnlockMethod.device_id)
     .join(Gateway, Gateway.id == Device.gateway_id)
+    .where(Device.id == bindparam("lock_id"), UnlockMethod.holder_user_id == any_(bindparam("user_ids")))
+    .where(UnlockMethod.status == "active", _IS_DISABLE_UNCONFIRMED)
+)
+_METHODS_QUERY = (
+    select(UnlockMethod, User.display_name, _LAST_USE_QUERY.scalar_subquery())
     .outerjoin(User, User.id == UnlockMethod.holder_user_id)
     .order_by(UnlockMethod.created_at, UnlockMethod.id)
+)
+_MEMBERS_QUERY = (
+    select(Membership, User.display_name)
+    .join(User, User.id == Membership.user_id)
+    .where(Membership.home_id == bindparam("home_id"), IS_ACTIVE_MEMBERSHIP)
+    .order_by(Membership.created_at, Membership.id)
 )
 _RESERVED_COUNT_QUERY = select(func.count()).where(
     UnlockMethod.device_id == bindparam("lock_id"), UnlockMethod.has_reservation
@@ -53,27 +71,27 @@ _RESERVED_COUNT_QUERY = select(func.count()).where(
 def list_methods(
     session: Session, lock: Device, actor: Membership, statuses: Sequence[MethodStatus]
 ) -> MethodListResponse:
-    is_locks_method = UnlockMethod.device_id == lock.id
     has_status = UnlockMethod.status.in_(set(statuses)) if statuses else IS_LISTED_METHOD
     reserved_count = session.scalars(_RESERVED_COUNT_QUERY, {"lock_id": lock.id}).one()
     return MethodListResponse(
-        items=_serialize_methods(session, actor, is_locks_method & has_status),
+        items=_serialize_methods(session, lock.id, actor, has_status),
         limits=compute_limits(lock, reserved_count),
         holders=_list_holders(session, lock, actor),
     )
 
 
 def serialize_method(session: Session, method: UnlockMethod, actor: Membership) -> MethodResponse:
-    return _serialize_methods(session, actor, UnlockMethod.id == method.id)[0]
+    return _serialize_methods(session, method.device_id, actor, UnlockMethod.id == method.id)[0]
 
 
 def _serialize_methods(
-    session: Session, actor: Membership, condition: ColumnElement[bool]
+    session: Session, lock_id: UUID, actor: Membership, condition: ColumnElement[bool]
 ) -> list[MethodResponse]:
     if not can_manage_home(actor):
         condition &= UnlockMethod.holder_user_id == actor.user_id
-    rows = session.execute(_METHODS_QUERY.where(condition)).all()
+    rows = session.execute(_METHODS_QUERY.where(UnlockMethod.device_id == lock_id, condition)).all()
     memberships = load_holders(session, actor.home_id, [method for method, *_ in rows])
+    disable_pending_ids = _load_disable_pending_ids(session, lock_id, memberships.values())
     return [
         MethodResponse(
             id=method.id,
@@ -88,20 +106,23 @@ def _serialize_methods(
             last_used_at=last_used_at,
             is_external=method.is_external,
             is_removal_pending=method.is_on_lock and method.status not in LIVE_STATUSES,
-            is_disable_pending=is_disable_unconfirmed
-            and _is_outside_window(method, memberships.get(method.holder_user_id)),
+            is_disable_pending=method.id in disable_pending_ids,
             failure_reason=method.failure_reason,
             enrollment=_serialize_enrollment(method) if method.status == "pending" else None,
             can_delete=method.status != "deleted"
             and can_delete_method(actor, memberships.get(method.holder_user_id)),
         )
-        for method, holder_name, last_used_at, is_disable_unconfirmed in rows
+        for method, holder_name, last_used_at in rows
     ]
 
 
-def _is_outside_window(method: UnlockMethod, holder: Membership | None) -> bool:
-    window = compute_expected_window(method, holder) if method.status == "active" else None
-    return window is not None and not window.contains_time(get_current_time())
+def _load_disable_pending_ids(session: Session, lock_id: UUID, holders: Iterable[Membership]) -> set[UUID]:
+    """Return the ids of the methods that may be enabled outside their holder's access window."""
+    now = get_current_time()
+    user_ids = [holder.user_id for holder in holders if find_unlock_restriction(holder, lock_id, now)]
+    if not user_ids:
+        return set()
+    return set(session.scalars(_DISABLE_PENDING_IDS_QUERY, {"lock_id": lock_id, "user_ids": user_ids}))
 
 
 def _serialize_enrollment(method: UnlockMethod) -> EnrollmentResponse:
@@ -113,12 +134,7 @@ def _serialize_enrollment(method: UnlockMethod) -> EnrollmentResponse:
 
 
 def _list_holders(session: Session, lock: Device, actor: Membership) -> list[MethodHolderResponse]:
-    rows = session.execute(
-        select(Membership, User.display_name)
-        .join(User, User.id == Membership.user_id)
-        .where(Membership.home_id == lock.home_id, IS_ACTIVE_MEMBERSHIP)
-        .order_by(Membership.created_at, Membership.id)
-    )
+    rows = session.execute(_MEMBERS_QUERY, {"home_id": lock.home_id})
     return [
         MethodHolderResponse(user_id=membership.user_id, display_name=display_name)
         for membership, display_name in rows
