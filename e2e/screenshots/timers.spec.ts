@@ -110,3 +110,18 @@ test.describe('on a 12-hour phone', () => {
     await captureScreen(page, 'timer-delete');
   });
 });
+
+test('a timer with an invalid time, and one that is being saved', async ({ page, demo }) => {
+  await page.route(`${API_URL}/switches/*/timers`, () => {});
+  await openSwitchAs(page, demo.users.Alex, 'Desk lamp');
+  await pressButton(page, 'Add Timer');
+  await typeTime(page, '25');
+  await captureScreen(page, 'timer-time-error');
+
+  await pressButton(page, 'Save timer');
+  await typeTime(page, '0730');
+  await pressButton(page, 'Save timer');
+  await pressButton(page, 'Close');
+  await expect(page.getByText(/^Still saving/)).toBeVisible();
+  await captureScreen(page, 'timer-saving');
+});

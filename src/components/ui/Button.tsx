@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { MAX_LABEL_FONT_SCALE, radii, spacing, typography, useTheme } from '@/theme';
@@ -20,6 +20,11 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
+/** Paper's own spinner is a progress bar without an accessible name. */
+function renderSpinner({ color }: { color: string }) {
+  return <ActivityIndicator aria-hidden color={color} />;
+}
+
 export function Button({ label, onPress, variant = 'primary', icon, loading, disabled }: ButtonProps) {
   const { colors, tones } = useTheme();
   const variants = {
@@ -38,8 +43,7 @@ export function Button({ label, onPress, variant = 'primary', icon, loading, dis
     <PaperButton
       {...variants[variant]}
       accessibilityLabel={label}
-      icon={icon && (({ color }) => <Icon name={icon} color={color} />)}
-      loading={loading}
+      icon={loading ? renderSpinner : icon && (({ color }) => <Icon name={icon} color={color} />)}
       disabled={disabled}
       onPress={() => !loading && onPress()}
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
