@@ -1,4 +1,5 @@
 import { getHeading, pressButton } from '../support/actions';
+import { API_URL } from '../support/addresses';
 import { createApiClient } from '../support/clients';
 import { expect, test } from '../support/fixtures';
 import {
@@ -119,4 +120,20 @@ test('without the server, cached timers are read-only', async ({ page, demo }) =
 
   await expect(page.getByRole('switch', { name: /^Turn off at 23:00/ })).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Add Timer' })).toBeDisabled();
+});
+
+test('saving again after a lost reply creates one timer', async ({ page, demo }) => {
+  await openSwitchAs(page, demo.users.Alex, 'Desk lamp');
+  await pressButton(page, 'Add Timer');
+  await page.route(`${API_URL}/switches/*/timers`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await pressButton(page, 'Save timer');
+  await expect(page.getByRole('alert')).toBeVisible();
+  const createdTimers = await listTimers(demo, 'Desk lamp');
+
+  await pressButton(page, 'Save timer');
+
+  await expect(page.getByText('1 of 30')).toBeVisible();
+  expect(await listTimers(demo, 'Desk lamp')).toEqual(createdTimers);
 });
