@@ -2,13 +2,13 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 
-const LIMIT_KEYWORDS = ['minLength', 'maxLength', 'minimum', 'maximum', 'maxItems'];
+const LIMIT_KEYWORDS = ['minLength', 'maxLength', 'minimum', 'maximum', 'maxItems', 'pattern'];
 
-/** Returns the limits of each request body field, so that forms do not declare them again. */
+/** Returns the limits of each field, so that forms do not declare them again. */
 function extractLimits(schemas) {
   const limits = {};
-  for (const [schemaName, schema] of Object.entries(schemas).filter(([name]) => name.endsWith('Body'))) {
-    for (const [fieldName, field] of Object.entries(schema.properties)) {
+  for (const [schemaName, schema] of Object.entries(schemas)) {
+    for (const [fieldName, field] of Object.entries(schema.properties ?? {})) {
       const keywords = Object.entries(field.anyOf?.[0] ?? field);
       const fieldLimits = keywords.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword));
       if (fieldLimits.length > 0) (limits[schemaName] ??= {})[fieldName] = Object.fromEntries(fieldLimits);

@@ -2,15 +2,14 @@ import { normalizeCode } from './text';
 
 export interface CodeFormat {
   length: number;
-  /** The characters from which the server generates the code. */
-  alphabet: string;
+  /** Matches a whole code as the server generates it. */
+  pattern: RegExp;
 }
 
 const OUTER_PUNCTUATION = /^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu;
 
 /** Finds a code in a message, as one word or as two halves. Upper case or a digit tells it from prose. */
-function findCode(message: string, { length, alphabet }: CodeFormat): string | undefined {
-  const pattern = new RegExp(`^[${alphabet}]{${length}}$`);
+function findCode(message: string, { length, pattern }: CodeFormat): string | undefined {
   const words = message.split(/[\s:]+/).map((word) => word.replace(OUTER_PUNCTUATION, ''));
   const joinedHalves = words.map((word, index) =>
     word.length === length / 2 ? word + (words[index + 1] ?? '') : '',

@@ -1,3 +1,4 @@
+import limits from '@/api/limits.json';
 import type { Schemas } from '@/api/types';
 
 import type { CodeFormat } from './codeInput';
@@ -6,7 +7,10 @@ import { getPhoneTimeZone } from './timeZones';
 
 export type Invite = Schemas['InviteResponse'];
 
-export const INVITE_CODE_FORMAT: CodeFormat = { length: 6, alphabet: '23456789ACDEFHJKMNPQRTUWXY' };
+export const INVITE_CODE_FORMAT: CodeFormat = {
+  length: limits.InviteResponse.code.maxLength,
+  pattern: new RegExp(limits.InviteResponse.code.pattern),
+};
 
 /** "Sunday 17:46", on the phone's clock. An invite lasts 48 hours, so the weekday is unambiguous. */
 export function formatInviteExpiry({ expiresAt }: Invite): string {

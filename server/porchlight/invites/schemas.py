@@ -4,8 +4,11 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field
 
+from porchlight.invites.codes import CODE_ALPHABET, CODE_LENGTH
 from porchlight.members.models import AssignableRole
 from porchlight.schemas import NormalizedCode, RequestBody, ResponseModel
+
+InviteCode = Annotated[str, Field(max_length=CODE_LENGTH, pattern=f"^[{CODE_ALPHABET}]{{{CODE_LENGTH}}}$")]
 
 
 class InviteCodePath(BaseModel):
@@ -19,7 +22,7 @@ class CreateInviteBody(RequestBody):
 
 class InviteResponse(ResponseModel):
     id: UUID
-    code: str | None = Field(description="Null unless the requesting user created the invite.")
+    code: InviteCode | None = Field(description="Null unless the requesting user created the invite.")
     home_id: UUID
     role: AssignableRole
     created_by: UUID

@@ -32,7 +32,7 @@ test.each([
   render(
     <CodeField
       label="Code"
-      format={{ length: 6, alphabet: '0123456789' }}
+      format={{ length: 6, pattern: /^\d{6}$/ }}
       value={value}
       onChangeText={onChangeText}
     />,

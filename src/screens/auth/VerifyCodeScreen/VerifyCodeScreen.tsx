@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { ResendCodeButton } from './components/ResendCodeButton';
 
-const CODE_FORMAT = { length: 6, alphabet: '0123456789' };
+const CODE_FORMAT = { length: 6, pattern: /^\d{6}$/ };
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const { email } = route.params;
