@@ -87,5 +87,6 @@ class Scenario:
     def _create_sign_in_code(self):
         email = f"{secrets.token_hex(4)}@example.com"
         send_sign_in_code(self._factory.session, self._context, email, client_address=email)
+        self._factory.session.commit()
         (message,) = self._context.mail_sender.list_messages(email)
         return {"email": email, "sign_in_code": extract_sign_in_code(message["body"])}
