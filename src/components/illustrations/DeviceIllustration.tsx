@@ -1,12 +1,13 @@
-import { useId } from 'react';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import type { Device } from '@/api/types';
 import { Icon, type IconName } from '@/components/ui';
 import { TRANSITION_DURATION_MS } from '@/config/timings';
 import { createStyles, radii, spacing, type Tone, useTheme } from '@/theme';
+
+import { LampGlow } from './LampGlow';
 
 const KEYPAD_POINTS = [32, 41, 50].flatMap((cy) => [46, 55, 64].map((cx) => ({ cx, cy })));
 
@@ -58,19 +59,12 @@ function LockShapes() {
 
 function SwitchShapes() {
   const { isDark } = useTheme();
-  const glowId = useId();
   const bodyColor = isDark ? '#6366F1' : '#4F46E5';
   const ironColor = isDark ? '#A5B4FC' : '#312E81';
 
   return (
     <>
-      <Defs>
-        <RadialGradient id={glowId}>
-          <Stop offset="0" stopColor="#FBBF24" stopOpacity={0.75} />
-          <Stop offset="1" stopColor="#FBBF24" stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Circle cx={85} cy={48} r={32} fill={`url(#${glowId})`} />
+      <LampGlow cx={85} cy={48} r={32} />
       <Path d="M85 6v22" stroke={ironColor} strokeWidth={2} />
       <Circle cx={85} cy={43} r={7} fill="#FBBF24" />
       <Path d="M70 42a15 15 0 0 1 30 0z" fill={ironColor} />

@@ -1,5 +1,6 @@
-import { useId } from 'react';
-import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { LampGlow } from './LampGlow';
 
 /** Keyed by what lies behind the artwork. */
 const PALETTES = {
@@ -15,18 +16,11 @@ interface PorchArtworkProps {
 
 /** The door, lamp and plant in a 260 by 200 area of an `Svg`. They stand on y = 186. */
 export function PorchArtwork({ background, isUnlit }: PorchArtworkProps) {
-  const glowId = useId();
   const palette = PALETTES[background];
 
   return (
     <G>
-      <Defs>
-        <RadialGradient id={glowId}>
-          <Stop offset="0" stopColor="#FBBF24" stopOpacity={0.75} />
-          <Stop offset="1" stopColor="#FBBF24" stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      {!isUnlit && <Circle cx={186} cy={80} r={52} fill={`url(#${glowId})`} />}
+      {!isUnlit && <LampGlow cx={186} cy={80} r={52} />}
       <Path d="M82 170V84a38 38 0 0 1 76 0v86z" fill={palette.door} />
       <Path d="M98 86a22 22 0 0 1 44 0v8H98z" fill={isUnlit ? palette.lowerStep : '#FDE68A'} />
       <Path d="M120 62v32" stroke={palette.door} strokeWidth={3} />
